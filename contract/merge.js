@@ -1,0 +1,36 @@
+import {EDITABLE_FIELDS, normaliseField} from './records.js';
+
+const isSame = (kind, field, first, second) =>
+  JSON.stringify(normaliseField(kind, field, first)) ===
+  JSON.stringify(normaliseField(kind, field, second));
+
+export const changedFields = (kind, before, after) =>
+  EDITABLE_FIELDS[kind].filter(
+    field => !isSame(kind, field, before[field], after[field]),
+  );
+
+/** The fields of an exported horse or owner that count: all, without `previous`. */
+export const exportedFields = (kind, {previous}) =>
+  EDITABLE_FIELDS[kind].filter(field => !previous || field in previous);
+
+/**
+ * Lays an exported horse or owner over the one held. `overwritten` lists each
+ * field that someone else had meanwhile changed to another value.
+ */
+export const mergeExported = (kind, held, exported) => {
+  const merged = {...held};
+  const overwritten = [];
+  for (const field of exportedFields(kind, exported)) {
+    const kept = normaliseField(kind, field, exported[field]);
+    if (
+      exported.previous &&
+      !isSame(kind, field, held[field], exported.previous[field]) &&
+      !isSame(kind, field, held[field], kept)
+    ) {
+      const lost = normaliseField(kind, field, held[field]);
+      overwritten.push({field, lost, kept});
+    }
+    merged[field] = kept;
+  }
+  return {merged, overwritten};
+};

@@ -1,0 +1,19 @@
+import Big from 'big.js';
+
+import {decimalPlaces} from './numbers.js';
+
+/** Quantity × rate in cents, half away from zero. Null when either is unknown. */
+export const chargeAmount = (quantity, rate) =>
+  quantity === null || rate === null
+    ? null
+    : new Big(quantity).times(rate).round(2, Big.roundHalfUp).toNumber();
+
+export const addMoney = (first, second) =>
+  new Big(first).plus(second).toNumber();
+
+/** A rate keeps its further decimals, so that 1.005 is not shown as 1.01. */
+export const rateDigits = rate =>
+  new Big(rate).toFixed(Math.min(6, Math.max(2, decimalPlaces(rate))));
+
+export const amountDigits = amount =>
+  new Big(amount).round(2, Big.roundHalfUp).toFixed(2);

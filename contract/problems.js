@@ -1,0 +1,35 @@
+/**
+ * What can be wrong with one value. A problem is `{code, ...details}`; the app
+ * translates the code, and the relay answers with these sentences.
+ */
+export const PROBLEM_MESSAGES = {
+  required: 'This is required.',
+  notText: 'This must be text.',
+  notList: 'This must be a list.',
+  notNumber: 'This must be a number.',
+  notListed: 'Choose one of the listed values.',
+  tooLong: 'Use at most {{limit}} characters. This has {{count}}.',
+  tooMany: 'At most {{limit}} are allowed.',
+  notSerial: 'Use letters and digits only.',
+  notEmail: 'Enter an address such as name@example.com.',
+  notDate: 'Enter a real date, as YYYY-MM-DD.',
+  notYear: 'Enter four digits, such as 2024.',
+  yearOutOfRange: 'Enter a year from {{first}} to {{last}}.',
+  notAbove: 'Enter a number above {{limit}}.',
+  negativeNumber: 'A minus sign is not allowed. Enter a positive number.',
+  tooLarge: 'Enter at most {{limit}}.',
+  tooManyDecimals: 'Use at most {{limit}} decimals.',
+  ambiguousNumber:
+    '“{{typed}}” is ambiguous. Type {{whole}} or {{decimal}} instead.',
+  unreadableNumber:
+    '“{{typed}}” is not a plain number. Use digits, as in 45.5.',
+  sharesTotal: 'Shares must total 100. They total {{total}}.',
+  repeatedOwner: 'Each owner can have only one share.',
+  noRecipient: 'Choose at least one recipient.',
+};
+
+export const problemMessage = problem =>
+  PROBLEM_MESSAGES[problem.code].replace(
+    /{{(\w+)}}/g,
+    (_, detail) => problem[detail],
+  );

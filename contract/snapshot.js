@@ -1,0 +1,110 @@
+import * as v from 'valibot';
+
+import {HORSE_BIRTHDAYS} from './records.js';
+
+const MOST_PROBLEMS = 20;
+
+const id = v.pipe(v.string('must be text'), v.nonEmpty('is missing'));
+const numberOrBlank = v.nullish(
+  v.union([v.number(), v.literal('')], 'must be a number'),
+);
+const shape = entries =>
+  v.object(entries, issue =>
+    issue.expected === 'Object' ? 'must be an object' : 'is missing',
+  );
+
+/**
+ * The lists of a snapshot. Only their structure is checked: whatever else the
+ * office holds is taken as it is.
+ */
+export const SNAPSHOT_LISTS = {
+  horses: {
+    kind: 'horse',
+    key: 'id',
+    schema: shape({id, balance: numberOrBlank}),
+  },
+  owners: {
+    kind: 'owner',
+    key: 'id',
+    schema: shape({id, balance: numberOrBlank}),
+  },
+  ownerships: {
+    kind: 'ownership',
+    schema: shape({horseId: id, ownerId: id, sharePercent: numberOrBlank}),
+  },
+  chargeItems: {
+    kind: 'chargeItem',
+    key: 'code',
+    schema: shape({code: id, defaultRate: numberOrBlank}),
+  },
+  charges: {
+    kind: 'charge',
+    key: 'id',
+    schema: shape({
+      id,
+      quantity: numberOrBlank,
+      rate: numberOrBlank,
+      amount: numberOrBlank,
+    }),
+  },
+};
+
+const TIMESTAMP_MESSAGE = 'must be a time such as 2027-01-05T18:00:00Z';
+
+export const snapshotHead = shape({
+  snapshotId: id,
+  createdAt: v.pipe(
+    v.string(TIMESTAMP_MESSAGE),
+    v.isoTimestamp(TIMESTAMP_MESSAGE),
+  ),
+  horseBirthday: v.nullish(
+    v.picklist(HORSE_BIRTHDAYS, `must be ${HORSE_BIRTHDAYS.join(' or ')}`),
+  ),
+  ...Object.fromEntries(
+    Object.keys(SNAPSHOT_LISTS).map(list => [
+      list,
+      v.custom(Array.isArray, 'must be a list'),
+    ]),
+  ),
+});
+
+const faultsOf = (schema, value) =>
+  (v.safeParse(schema, value, {abortPipeEarly: true}).issues ?? []).map(
+    ({path, message}) => ({field: path?.[0].key, fault: message}),
+  );
+
+const describe = (place, {field, fault}) =>
+  field ? `${place}: ${field} ${fault}.` : `${place} ${fault}.`;
+
+/** What is structurally broken, as `{kind, id, field, message}` each. */
+export const findSnapshotProblems = snapshot => {
+  const problems = faultsOf(snapshotHead, snapshot).map(found => ({
+    kind: 'snapshot',
+    field: found.field,
+    message: describe('The snapshot', found),
+  }));
+  if (problems.length > 0) {
+    return problems;
+  }
+
+  for (const [list, {kind, key, schema}] of Object.entries(SNAPSHOT_LISTS)) {
+    const seen = new Set();
+    for (const [index, record] of snapshot[list].entries()) {
+      const faults = faultsOf(schema, record);
+      if (key && faults.length === 0 && seen.has(record[key])) {
+        faults.push({field: key, fault: `“${record[key]}” is repeated`});
+      }
+      seen.add(record?.[key]);
+      for (const found of faults) {
+        const label = record?.name ?? record?.[key];
+        const place = `${list}[${index}]${label ? ` (${label})` : ''}`;
+        const message = describe(place, found);
+        problems.push({kind, id: record?.[key], field: found.field, message});
+      }
+      if (problems.length >= MOST_PROBLEMS) {
+        return problems;
+      }
+    }
+  }
+  return problems;
+};
