@@ -1,0 +1,5 @@
+module.exports = {
+  project: {
+    ios: {automaticPodsInstallation: true},
+  },
+};

@@ -1,0 +1,2 @@
+// The relay serves the browser build itself.
+export const RELAY_URL = window.location.origin;
