@@ -1,0 +1,66 @@
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {SECONDS_LIMITS} from '../../../contract/limits.js';
+import {PHOTO_FORMAT, extensionOf, wholeSeconds} from './mediaFormat';
+import {requestPermission} from './permissions';
+
+const PHOTO_OPTIONS = {
+  quality: PHOTO_FORMAT.quality,
+  maxWidth: PHOTO_FORMAT.longestSide,
+  maxHeight: PHOTO_FORMAT.longestSide,
+};
+
+const CAMERA_OPTIONS = {
+  ...PHOTO_OPTIONS,
+  durationLimit: SECONDS_LIMITS.video,
+  // At "high" a minute of video is well over the size limit.
+  videoQuality: 'medium',
+};
+
+const LIBRARY_OPTIONS = {
+  ...PHOTO_OPTIONS,
+  mediaType: 'mixed',
+  // Formats that owners without an iPhone can play.
+  assetRepresentationMode: 'compatible',
+};
+
+const CAMERA_PERMISSIONS = {photo: ['camera'], video: ['camera', 'microphone']};
+
+const describeAsset = ({uri, fileSize, duration}) => {
+  // The reported type can be wrong, but only videos come with a duration.
+  const isVideo = duration !== undefined;
+  return {
+    source: uri,
+    type: isVideo ? 'video' : 'photo',
+    extension: extensionOf(uri, isVideo ? 'mp4' : 'jpg'),
+    bytes: fileSize,
+    seconds: isVideo ? wholeSeconds(duration) : null,
+  };
+};
+
+const readResponse = ({didCancel, errorCode, errorMessage, assets}, from) => {
+  if (didCancel) {
+    return null;
+  }
+  if (errorCode === 'permission') {
+    return {denied: from};
+  }
+  // iOS answers with an empty asset when it cannot fetch or convert the file.
+  if (!assets?.[0]?.fileSize) {
+    throw new Error(errorMessage ?? errorCode ?? 'The picker gave no file');
+  }
+  return describeAsset(assets[0]);
+};
+
+/** Resolves to null when cancelled, to `{denied}`, or to the picked file. */
+export const pickMedia = async ({from, type}) => {
+  if (from === 'library') {
+    return readResponse(await launchImageLibrary(LIBRARY_OPTIONS), from);
+  }
+  for (const permission of CAMERA_PERMISSIONS[type]) {
+    if (!(await requestPermission(permission))) {
+      return {denied: permission};
+    }
+  }
+  const response = await launchCamera({...CAMERA_OPTIONS, mediaType: type});
+  return readResponse(response, from);
+};
