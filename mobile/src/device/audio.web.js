@@ -4,7 +4,7 @@ import {TICK_SECONDS, createRecordingClock} from './recordingClock';
 // AAC comes first because every owner's phone can play it.
 const FORMATS = [
   {mimeType: 'audio/mp4;codecs=mp4a.40.2', extension: 'm4a'},
-  {mimeType: 'audio/webm', extension: 'webm'},
+  {mimeType: 'audio/webm', extension: 'weba'},
   {mimeType: 'audio/mp4', extension: 'm4a'},
 ];
 const BITS_PER_SECOND = 64000;

@@ -7,6 +7,7 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {uploadType} from './mediaFormat';
 
 // iOS moves this folder at each update, so callers keep names and never paths.
 const FOLDER = `${DocumentDirectoryPath}/note-media`;
@@ -52,6 +53,5 @@ export const fileUri = async name => {
 export const uploadPart = async name => ({
   uri: await fileUri(name),
   name,
-  // Android needs some type; the relay reads the real one from the bytes.
-  type: 'application/octet-stream',
+  type: uploadType(name),
 });

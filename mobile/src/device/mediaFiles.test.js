@@ -64,6 +64,11 @@ test("an upload part has all that React Native's FormData needs", async () => {
   expect(part).toEqual({name: 'a.jpg', type: 'application/octet-stream'});
 });
 
+test('a recording is uploaded as sound', async () => {
+  await keepFile(temporaryFile('a.m4a', 'voice').path, 'a.m4a');
+  expect((await uploadPart('a.m4a')).type).toBe('audio/mp4');
+});
+
 test('a missing file cannot be uploaded', async () => {
   await expect(uploadPart('gone.jpg')).rejects.toThrow('gone.jpg is missing');
 });

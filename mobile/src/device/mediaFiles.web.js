@@ -1,3 +1,5 @@
+import {uploadType} from './mediaFormat';
+
 const objectUrls = new Map();
 
 const openFolder = async () => {
@@ -52,4 +54,5 @@ export const fileUri = async name => {
   return objectUrls.get(name);
 };
 
-export const uploadPart = readFile;
+export const uploadPart = async name =>
+  new File([await readFile(name)], name, {type: uploadType(name)});

@@ -11,3 +11,9 @@ export const wholeSeconds = duration => {
   }
   return Math.floor(duration);
 };
+
+const SOUND_TYPES = {m4a: 'audio/mp4', weba: 'audio/webm'};
+
+/** The relay reads the type from the bytes, which cannot tell sound from video. */
+export const uploadType = name =>
+  SOUND_TYPES[extensionOf(name)] ?? 'application/octet-stream';
