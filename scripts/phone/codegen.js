@@ -1,0 +1,35 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import {MOBILE, ROOT, readJson, runReactNativeScript} from './workspace.js';
+
+const GENERATED = {
+  android: name => `android/app/build/generated/source/codegen/jni/${name}.h`,
+  ios: name => `build/generated/ios/ReactCodegen/${name}/${name}.h`,
+};
+
+const librarySpecs = () =>
+  Object.keys(readJson(path.join(MOBILE, 'package.json')).dependencies)
+    .map(name => path.join(ROOT, 'node_modules', name, 'package.json'))
+    .map(file => readJson(file).codegenConfig)
+    .filter(config => config?.name && config.type !== 'components');
+
+export const checkCodegen = async scratch => {
+  const output = path.join(scratch, 'codegen');
+  await runReactNativeScript(
+    'scripts/generate-codegen-artifacts.js',
+    [
+      ['--path', MOBILE],
+      ['--targetPlatform', 'all'],
+      ['--outputPath', output],
+      // Otherwise React Native's own specs are written into node_modules.
+      '--forceOutputPath',
+    ].flat(),
+    scratch,
+  );
+  // The script also succeeds when it has overlooked a library.
+  return librarySpecs().flatMap(({name}) =>
+    Object.entries(GENERATED)
+      .filter(([, header]) => !existsSync(path.join(output, header(name))))
+      .map(([platform]) => `${name} was not generated for ${platform}`),
+  );
+};
