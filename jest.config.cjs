@@ -33,6 +33,7 @@ module.exports = {
         ],
       },
       transformIgnorePatterns,
+      moduleNameMapper: {'^file-type$': require.resolve('file-type')},
     },
   ],
 };

@@ -9,9 +9,11 @@ export const changedFields = (kind, before, after) =>
     field => !isSame(kind, field, before[field], after[field]),
   );
 
-/** The fields of an exported horse or owner that count: all, without `previous`. */
-export const exportedFields = (kind, {previous}) =>
-  EDITABLE_FIELDS[kind].filter(field => !previous || field in previous);
+/** The fields of an exported horse or owner that count: without `previous`, all it has. */
+export const exportedFields = (kind, exported) =>
+  EDITABLE_FIELDS[kind].filter(
+    field => field in (exported.previous ?? exported),
+  );
 
 /**
  * Lays an exported horse or owner over the one held. `overwritten` lists each

@@ -28,6 +28,22 @@ export const PROBLEM_MESSAGES = {
   noRecipient: 'Choose at least one recipient.',
 };
 
+/** Why the relay passed a record on to the office with a warning. */
+export const WARNING_MESSAGES = {
+  recordRemoved:
+    'The office has removed this record. Your change was passed on, but will not show after an import.',
+  horseRemoved:
+    'The office no longer lists this horse. The entry was passed on for the office to place.',
+  ownerRemoved:
+    'The office no longer lists one of these owners. The shares were passed on as they are.',
+  itemRemoved:
+    'The office no longer lists this charge item. The charge was passed on for the office to check.',
+  itemUnpriced:
+    'This charge item has no default. The charge was passed on for the office to complete.',
+  chargeDiffers:
+    'The office already has this charge with other values, and keeps those.',
+};
+
 export const problemMessage = problem =>
   PROBLEM_MESSAGES[problem.code].replace(
     /{{(\w+)}}/g,

@@ -3,6 +3,14 @@ export const SEXES = ['colt', 'filly', 'gelding', 'mare', 'stallion'];
 export const STATUSES = ['active', 'retired', 'departed'];
 export const HORSE_BIRTHDAYS = ['01-01', '07-01', '08-01'];
 
+/** The list of an export package that holds each kind of record. */
+export const EXPORT_LISTS = {
+  owner: 'owners',
+  horse: 'horses',
+  charge: 'charges',
+  note: 'notes',
+};
+
 const text = value => String(value ?? '');
 
 const listedWord = words => value => {
@@ -67,3 +75,8 @@ export const editableValues = (kind, record) =>
 
 export const pickFields = (record, fields) =>
   Object.fromEntries(fields.map(field => [field, record[field]]));
+
+// Serials and usernames ignore letter case and outer spaces.
+export const canonicalSerial = serial => serial.trim().toUpperCase();
+export const canonicalUsername = username =>
+  username.trim().normalize('NFC').toLowerCase();

@@ -1,1 +1,28 @@
 #!/usr/bin/env node
+import {readFileSync} from 'node:fs';
+
+import {program} from 'commander';
+
+import {defineAccountCommands} from './commands/accounts.js';
+import {defineDataCommands} from './commands/data.js';
+import {defineServerCommands} from './commands/servers.js';
+
+const {version} = JSON.parse(
+  readFileSync(new URL('../../package.json', import.meta.url)),
+);
+
+program
+  .name('horse-trainer')
+  .description(
+    'The relay between a trainer’s accounting program and its phones.',
+  )
+  .version(version);
+defineServerCommands(program);
+defineAccountCommands(program);
+defineDataCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(`error: ${error.message}`);
+}

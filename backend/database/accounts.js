@@ -1,0 +1,65 @@
+export const insertStable = (db, serial, officeKeyHash) =>
+  db.run(
+    'INSERT INTO stables (serial, officeKeyHash) VALUES (?, ?)',
+    serial,
+    officeKeyHash,
+  ).lastInsertRowid;
+
+export const updateOfficeKey = (db, stableId, officeKeyHash) =>
+  db.run(
+    'UPDATE stables SET officeKeyHash = ? WHERE id = ?',
+    officeKeyHash,
+    stableId,
+  );
+
+export const findStableId = (db, serial) =>
+  db.get('SELECT id FROM stables WHERE serial = ?', serial)?.id;
+
+export const findStableIdByOfficeKey = (db, hash) =>
+  db.get('SELECT id FROM stables WHERE officeKeyHash = ?', hash)?.id;
+
+export const insertUser = (db, user) =>
+  db.run(
+    `INSERT INTO users (id, stableId, username, role, passwordHash)
+     VALUES (:id, :stableId, :username, :role, :passwordHash)`,
+    user,
+  );
+
+export const findUser = (db, stableId, username) =>
+  db.get(
+    'SELECT * FROM users WHERE stableId = ? AND username = ?',
+    stableId,
+    username,
+  );
+
+export const updatePasswordHash = (db, userId, passwordHash) =>
+  db.write(() => {
+    db.run(
+      'UPDATE users SET passwordHash = ? WHERE id = ?',
+      passwordHash,
+      userId,
+    );
+    db.run('DELETE FROM tokens WHERE userId = ?', userId);
+  });
+
+export const deleteUser = (db, userId) =>
+  db.run('DELETE FROM users WHERE id = ?', userId);
+
+export const insertToken = (db, token, now) =>
+  db.write(() => {
+    db.run(
+      'DELETE FROM tokens WHERE userId = ? AND expiresAt <= ?',
+      token.userId,
+      now,
+    );
+    db.run('INSERT INTO tokens VALUES (:hash, :userId, :expiresAt)', token);
+  });
+
+export const findUserByToken = (db, hash, now) =>
+  db.get(
+    `SELECT users.id, stableId, username, role
+     FROM tokens JOIN users ON users.id = userId
+     WHERE hash = ? AND expiresAt > ?`,
+    hash,
+    now,
+  );

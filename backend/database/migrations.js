@@ -1,0 +1,91 @@
+/** Step n brings a database from version n to n + 1. A released step never changes. */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE stables (
+    id INTEGER PRIMARY KEY,
+    serial TEXT NOT NULL UNIQUE,
+    officeKeyHash TEXT NOT NULL UNIQUE
+  );
+
+  CREATE TABLE users (
+    id TEXT PRIMARY KEY,
+    stableId INTEGER NOT NULL REFERENCES stables,
+    username TEXT NOT NULL,
+    role TEXT NOT NULL,
+    passwordHash TEXT NOT NULL,
+    UNIQUE (stableId, username)
+  );
+
+  CREATE TABLE tokens (
+    hash TEXT PRIMARY KEY,
+    userId TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+    expiresAt INTEGER NOT NULL
+  );
+  CREATE INDEX tokensByUser ON tokens (userId);
+
+  CREATE TABLE publishes (
+    stableId INTEGER PRIMARY KEY REFERENCES stables,
+    publishId TEXT NOT NULL,
+    snapshotId TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    horseBirthday TEXT NOT NULL,
+    appliedThrough INTEGER NOT NULL
+  );
+
+  -- The published snapshot with later exports laid over it, kept as each role's
+  -- JSON so that serving it is only joining text. Shares are filed by horse.
+  CREATE TABLE records (
+    stableId INTEGER NOT NULL REFERENCES stables,
+    list TEXT NOT NULL,
+    key TEXT NOT NULL,
+    adminJson TEXT NOT NULL,
+    staffJson TEXT NOT NULL,
+    UNIQUE (stableId, list, key)
+  );
+  CREATE INDEX recordsInOrder ON records (stableId, list);
+
+  -- Outlives an item's removal, to price a charge that was entered before it.
+  CREATE TABLE lastRates (
+    stableId INTEGER NOT NULL REFERENCES stables,
+    code TEXT NOT NULL,
+    rate REAL NOT NULL,
+    PRIMARY KEY (stableId, code)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE exports (
+    stableId INTEGER NOT NULL REFERENCES stables,
+    sequence INTEGER NOT NULL,
+    packageId TEXT NOT NULL,
+    result TEXT NOT NULL,
+    body TEXT NOT NULL,
+    UNIQUE (stableId, sequence),
+    UNIQUE (stableId, packageId)
+  );
+
+  -- Every charge and note ever exported, so that none is recorded twice.
+  CREATE TABLE recordedEntries (
+    stableId INTEGER NOT NULL REFERENCES stables,
+    list TEXT NOT NULL,
+    id TEXT NOT NULL,
+    sequence INTEGER NOT NULL,
+    PRIMARY KEY (stableId, list, id)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE media (
+    id TEXT PRIMARY KEY,
+    stableId INTEGER NOT NULL REFERENCES stables,
+    fileName TEXT NOT NULL UNIQUE,
+    mimeType TEXT NOT NULL,
+    bytes INTEGER NOT NULL
+  );
+
+  CREATE TABLE deliveries (
+    stableId INTEGER NOT NULL REFERENCES stables,
+    noteId TEXT NOT NULL,
+    address TEXT NOT NULL,
+    sentAt INTEGER NOT NULL,
+    PRIMARY KEY (stableId, noteId, address)
+  ) WITHOUT ROWID;
+  CREATE INDEX deliveriesByTime ON deliveries (stableId, sentAt);
+  `,
+];

@@ -1,0 +1,2 @@
+export const bearerOf = request =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';

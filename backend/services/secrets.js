@@ -1,0 +1,32 @@
+import {createHash, randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
+import {promisify} from 'node:util';
+
+const SCRYPT_COST = {N: 2 ** 15, r: 8, p: 1};
+const KEY_BYTES = 32;
+
+const derive = (password, salt, cost) =>
+  promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, {
+    ...cost,
+    maxmem: 256 * cost.N * cost.r,
+  });
+
+export const newSecret = () => randomBytes(24).toString('hex');
+
+/** For random secrets, which need no slow hash. */
+export const hashSecret = secret =>
+  createHash('sha256').update(secret).digest('hex');
+
+// The cost is stored with each hash, so that it can be raised later.
+export const hashPassword = async password => {
+  const salt = newSecret();
+  const key = await derive(password, salt, SCRYPT_COST);
+  return JSON.stringify({cost: SCRYPT_COST, salt, key: key.toString('hex')});
+};
+
+export const matchesPassword = async (password, passwordHash) => {
+  const {cost, salt, key} = JSON.parse(passwordHash);
+  return timingSafeEqual(
+    await derive(password, salt, cost),
+    Buffer.from(key, 'hex'),
+  );
+};

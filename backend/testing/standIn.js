@@ -1,0 +1,122 @@
+import {randomUUID} from 'node:crypto';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {simpleParser} from 'mailparser';
+
+import {ROLES} from '../../contract/records.js';
+import {insertUser} from '../database/accounts.js';
+import {startInbox} from '../demo/inbox.js';
+import {applyAndPublish} from '../demo/sampleOffice.js';
+import {buildServer} from '../routes/server.js';
+import {addStable} from '../services/accounts.js';
+import {collectAll} from '../services/collect.js';
+import {publishSnapshot} from '../services/publish.js';
+import {openRelay} from '../services/relay.js';
+import {hashPassword} from '../services/secrets.js';
+import {startSession} from '../services/sessions.js';
+import {addFaultSwitches} from './faults.js';
+
+export const PASSWORD = 'correct horse ';
+
+export const makeTempFolder = () =>
+  mkdtempSync(join(tmpdir(), 'horse-trainer-'));
+
+/** Adds stables with users `admin` and `staff`, sparing each the slow hash. */
+export const createStableMaker = async db => {
+  const passwordHash = await hashPassword(PASSWORD);
+
+  return snapshot => {
+    const stable = addStable(db, `S${randomUUID().slice(-12)}`);
+    const {stableId, serial} = stable;
+    const users = {};
+    for (const role of ROLES) {
+      users[role] = {id: randomUUID(), stableId, username: role, role};
+      insertUser(db, {...users[role], passwordHash});
+    }
+    if (snapshot) {
+      publishSnapshot(db, stableId, snapshot);
+    }
+    return {
+      ...stable,
+      login: username => ({serial, username, password: PASSWORD}),
+      session: role => ({
+        serial,
+        username: role,
+        ...startSession(db, users[role]),
+      }),
+      publish: book => publishSnapshot(db, stableId, book),
+      applyAndPublish: () => applyAndPublish(db, stableId),
+      exports: after => collectAll(db, stableId, after),
+      received: list => collectAll(db, stableId).flatMap(sent => sent[list]),
+    };
+  };
+};
+
+/** The real relay, in memory unless given `dataDir`, with an inbox and fault switches. */
+export const startStandIn = async ({
+  dataDir,
+  withMail = true,
+  ...options
+} = {}) => {
+  const folder = dataDir ?? makeTempFolder();
+  const mails = [];
+  const smtpRefusals = new Map();
+  const inbox = await startInbox({
+    onMail: async (raw, {rcptTo}) => {
+      const envelope = rcptTo.map(({address}) => address);
+      mails.push({...(await simpleParser(raw)), raw: String(raw), envelope});
+    },
+    checkRecipient: address =>
+      smtpRefusals.has(address)
+        ? Object.assign(new Error('Mailbox unavailable'), {
+            responseCode: smtpRefusals.get(address),
+          })
+        : undefined,
+  });
+  const relay = openRelay({
+    dataDir: folder,
+    inMemory: !dataDir,
+    mail: withMail ? {smtpUrl: inbox.smtpUrl, from: 'notes@example.com'} : undefined,
+  });
+  const app = buildServer(relay, {logLevel: 'silent', ...options});
+  const faults = addFaultSwitches(app);
+  const url = await app.listen({host: '127.0.0.1', port: 0});
+  if (relay.mail) {
+    relay.mail.publicUrl = url;
+  }
+
+  return {
+    ...faults,
+    url,
+    relay,
+    mails,
+    smtpRefusals,
+    addStable: await createStableMaker(relay.db),
+    heal: () => {
+      faults.heal();
+      mails.length = 0;
+      smtpRefusals.clear();
+    },
+    close: async () => {
+      const closing = app.close();
+      app.server.closeAllConnections();
+      await closing;
+      relay.close();
+      await inbox.close();
+      if (!dataDir) {
+        rmSync(folder, {recursive: true});
+      }
+    },
+  };
+};
+
+/** One stand-in for a whole Jest file, healed before each test. */
+export const shareStandIn = options => {
+  const standIn = {};
+  beforeAll(async () => Object.assign(standIn, await startStandIn(options)));
+  beforeEach(() => standIn.heal());
+  afterAll(() => standIn.close());
+  return standIn;
+};
