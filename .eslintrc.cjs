@@ -69,6 +69,7 @@ module.exports = {
   rules: {
     'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
     'import/named': 'error',
+    'react/react-in-jsx-scope': 'off',
   },
   settings: {'import/ignore': ['node_modules']},
   overrides: [

@@ -7,7 +7,7 @@ import {
   RECIPIENTS_PER_NOTE,
   TEXT_LIMITS,
 } from './limits.js';
-import {decimalPlaces} from './numbers.js';
+import {decimalPlaces, parseNumber} from './numbers.js';
 import {SEXES, STATUSES} from './records.js';
 import {WHOLE_HORSE, totalShares} from './shares.js';
 
@@ -68,8 +68,18 @@ const foalYear = v.pipe(
 const calendarDate = v.pipe(
   string,
   v.isoDate(problem('notDate')),
-  v.check(date => new Date(date).toJSON().startsWith(date), problem('notDate')),
+  v.check(
+    date => new Date(date).toJSON()?.startsWith(date),
+    problem('notDate'),
+  ),
 );
+
+const NUMBER_SCHEMAS = {
+  foalYear,
+  quantity: decimal(NUMBER_LIMITS.quantity),
+  rate: decimal(NUMBER_LIMITS.rate),
+  sharePercent: decimal(NUMBER_LIMITS.sharePercent),
+};
 
 export const recordId = requiredText(200);
 
@@ -77,7 +87,7 @@ const totalOf = shares => totalShares(shares.map(share => share.sharePercent));
 const ownerships = v.pipe(
   v.array(
     v.object(
-      {ownerId: recordId, sharePercent: decimal(NUMBER_LIMITS.sharePercent)},
+      {ownerId: recordId, sharePercent: NUMBER_SCHEMAS.sharePercent},
       problem('required'),
     ),
     wrongType('notList'),
@@ -134,8 +144,8 @@ export const ENTRY_SCHEMAS = {
     horseId: recordId,
     date: calendarDate,
     itemCode: recordId,
-    quantity: decimal(NUMBER_LIMITS.quantity),
-    rate: v.nullish(decimal(NUMBER_LIMITS.rate)),
+    quantity: NUMBER_SCHEMAS.quantity,
+    rate: v.nullish(NUMBER_SCHEMAS.rate),
     description: optionalText(charge.description),
   },
   note: {
@@ -150,6 +160,14 @@ export const ENTRY_SCHEMAS = {
   },
 };
 
+const problemsOf = (schema, value) =>
+  (v.safeParse(schema, value, {abortPipeEarly: true}).issues ?? []).map(
+    ({message, path}) => ({
+      ...(path && {index: path[0].key}),
+      ...JSON.parse(message),
+    }),
+  );
+
 /**
  * Checks the named fields of a record. Gives the first problem of each as
  * `{field, code, ...details}`, with `index` when it lies in an item of a list.
@@ -159,15 +177,22 @@ export const findEntryProblems = (
   record,
   fields = Object.keys(ENTRY_SCHEMAS[kind]),
 ) =>
-  fields.flatMap(field => {
-    const {issues = []} = v.safeParse(
-      ENTRY_SCHEMAS[kind][field],
-      record[field],
-      {abortPipeEarly: true},
-    );
-    return issues.map(({message, path}) => ({
+  fields.flatMap(field =>
+    problemsOf(ENTRY_SCHEMAS[kind][field], record[field]).map(found => ({
       field,
-      ...(path && {index: path[0].key}),
-      ...JSON.parse(message),
-    }));
-  });
+      ...found,
+    })),
+  );
+
+/** Reads what was typed for one of NUMBER_LIMITS, as `{value}` or `{problem}`. */
+export const readNumber = (name, typed) => {
+  if (
+    name === 'foalYear' &&
+    !/^(\d{4})?$/.test(typed.normalize('NFKC').trim())
+  ) {
+    return {problem: {code: 'notYear'}};
+  }
+  const parsed = parseNumber(typed, NUMBER_LIMITS[name]);
+  const [found] = problemsOf(v.nullish(NUMBER_SCHEMAS[name]), parsed.value);
+  return found ? {problem: found} : parsed;
+};

@@ -78,7 +78,9 @@ export const startStandIn = async ({
   const relay = openRelay({
     dataDir: folder,
     inMemory: !dataDir,
-    mail: withMail ? {smtpUrl: inbox.smtpUrl, from: 'notes@example.com'} : undefined,
+    mail: withMail
+      ? {smtpUrl: inbox.smtpUrl, from: 'notes@example.com'}
+      : undefined,
   });
   const app = buildServer(relay, {logLevel: 'silent', ...options});
   const faults = addFaultSwitches(app);

@@ -1,0 +1,85 @@
+const PHONE = {width: 390, height: 844};
+
+/** A user with a phone-sized browser, who finds each control by its role and name. */
+export const openApp = async (browser, url, options) => {
+  const context = await browser.newContext({
+    viewport: PHONE,
+    permissions: ['microphone', 'clipboard-read', 'clipboard-write'],
+    ...options,
+  });
+  context.setDefaultTimeout(20000);
+  const page = await context.newPage();
+  const errors = [];
+  const origins = new Set();
+  page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+  page.on('pageerror', error => errors.push(error.message));
+  context.on('request', request => origins.add(new URL(request.url()).origin));
+  await page.goto(url);
+
+  const control = (role, name) => page.getByRole(role, {name, exact: true}).last();
+  // Covered screens stay in the page, hidden from assistive technology.
+  const text = words =>
+    page.getByText(words).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+
+  const user = {
+    page,
+    context,
+    errors,
+    origins,
+    control,
+    text,
+    field: name => control('textbox', name),
+    tap: (name, role = 'button') => control(role, name).click(),
+    fill: (name, value) => user.field(name).fill(value),
+    choose: (name, label) => control('combobox', name).selectOption({label}),
+    sees: words => text(words).first().waitFor(),
+    paste: async clipboard => {
+      await page.evaluate(value => navigator.clipboard.writeText(value), clipboard);
+      await page.keyboard.press('ControlOrMeta+V');
+    },
+    goHome: async () => {
+      const home = control('button', 'Menu');
+      const back = control('button', 'Back');
+      await home.or(back).first().waitFor();
+      while (!(await home.isVisible())) {
+        const shown = await back.elementHandle();
+        await shown.click();
+        await shown.waitForElementState('hidden');
+      }
+    },
+    submitLogin: async (username, password = 'paddock') => {
+      await user.fill('Serial number', 'DEMO1');
+      await user.fill('Username', username);
+      await user.fill('Password', password);
+      await user.tap('Login');
+    },
+    signIn: async username => {
+      await user.submitLogin(username);
+      await user.sees(`Hello, ${username}`);
+    },
+    signOut: async () => {
+      await user.goHome();
+      await user.tap('Menu');
+      await user.tap('Sign out');
+    },
+    runImport: async () => {
+      await user.goHome();
+      await user.tap('Import');
+      await user.tap('Import now');
+      await user.sees('Import complete');
+    },
+    runExport: async () => {
+      await user.goHome();
+      await user.tap('Export');
+      await user.tap('Send');
+      await user.sees('Export complete');
+    },
+    open: async (tile, name) => {
+      await user.goHome();
+      await user.tap(tile);
+      await user.fill('Search by name', name);
+      await page.getByRole('button').filter({has: page.getByText(name, {exact: true})}).first().click();
+    },
+  };
+  return user;
+};

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+
+import {showAmount, showTime} from '../src/locales/format';
+import {Row} from './Row';
+
+export const BalanceRow = ({record: {balance, pricesAt}}) => {
+  const {t} = useTranslation();
+  return (
+    <Row
+      title={t('common.balance')}
+      details={[
+        pricesAt
+          ? t('common.asOf', {time: showTime(pricesAt)})
+          : t('common.noPrices'),
+      ]}
+      value={showAmount(balance)}
+    />
+  );
+};

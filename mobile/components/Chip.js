@@ -1,0 +1,36 @@
+import {TouchableRipple} from 'react-native-paper';
+
+import {TOUCH_SIZE, radius, space, themed} from '../src/theme';
+import {Words} from './Words';
+
+/** A suggestion to tap or, given `isSelected`, one choice of a filter. */
+export const Chip = ({label, isSelected, onPress}) => {
+  const styles = useStyles();
+  return (
+    <TouchableRipple
+      borderless
+      accessibilityRole={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}>
+      <Words variant="action" color={isSelected ? 'primary' : 'secondary'}>
+        {label}
+      </Words>
+    </TouchableRipple>
+  );
+};
+
+const useStyles = themed(colors => ({
+  chip: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
+}));

@@ -1,0 +1,14 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+
+import {useColors} from '../src/theme';
+
+/** Icons only decorate: the control around one carries the name. */
+export const Glyph = ({name, size = 22, color = 'secondary'}) => (
+  <MaterialDesignIcons
+    name={name}
+    size={size}
+    color={useColors()[color] ?? color}
+    allowFontScaling={false}
+    aria-hidden
+  />
+);

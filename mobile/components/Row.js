@@ -1,0 +1,97 @@
+import {StyleSheet, View} from 'react-native';
+
+import {FIELD_HEIGHT, space, useIsCramped} from '../src/theme';
+import {Card, Tappable} from './Card';
+import {Glyph} from './Glyph';
+import {InitialsDisc} from './InitialsDisc';
+import {StatePill} from './StatePill';
+import {Words} from './Words';
+
+const RowContent = ({
+  disc,
+  title,
+  titleVariant,
+  state,
+  details = [],
+  value,
+  hasChevron,
+}) => {
+  const isValueBelow = useIsCramped() && disc !== undefined;
+  const figure = value ? (
+    <Words variant="figure" style={isValueBelow ? null : styles.value}>
+      {value}
+    </Words>
+  ) : null;
+
+  return (
+    <View style={[styles.row, hasChevron && styles.beforeChevron]}>
+      {disc !== undefined && <InitialsDisc name={disc} />}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Words variant={titleVariant} style={styles.title}>
+            {title}
+          </Words>
+          <StatePill state={state} />
+        </View>
+        {details.filter(Boolean).map((detail, line) => (
+          <Words
+            key={line}
+            variant={line === 0 ? 'detail' : 'caption'}
+            color={line === 0 ? 'secondary' : 'muted'}>
+            {detail}
+          </Words>
+        ))}
+        {isValueBelow && figure}
+      </View>
+      {!isValueBelow && figure}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Glyph name="chevron-right" color="muted" />
+        </View>
+      )}
+    </View>
+  );
+};
+
+/** A line of a Section: a title with its state and details, and a value on the right. */
+export const Row = ({onPress, ...content}) => (
+  <Tappable onPress={onPress}>
+    <RowContent {...content} hasChevron={Boolean(onPress)} />
+  </Tappable>
+);
+
+/** The same as a card of its own, for long lists. */
+export const CardRow = ({onPress, ...content}) => (
+  <View style={styles.cardGap}>
+    <Card onPress={onPress}>
+      <RowContent
+        {...content}
+        titleVariant="strong"
+        hasChevron={Boolean(onPress)}
+      />
+    </Card>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: FIELD_HEIGHT,
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+  },
+  beforeChevron: {paddingRight: space.sm},
+  text: {flex: 1, gap: 1},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  title: {flexShrink: 1, maxWidth: '100%'},
+  value: {maxWidth: '62%'},
+  chevron: {marginLeft: -space.sm},
+  cardGap: {paddingBottom: 10},
+});

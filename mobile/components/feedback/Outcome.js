@@ -1,0 +1,38 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radius, space, useColors} from '../../src/theme';
+import {Glyph} from '../Glyph';
+import {Words} from '../Words';
+
+/** A large icon over a message: an empty list, or a job that is done. */
+export const Outcome = ({icon, tone = 'primary', title, hint, children}) => (
+  <View style={styles.outcome}>
+    <View style={[styles.disc, {backgroundColor: useColors()[`${tone}Tint`]}]}>
+      <Glyph name={icon} size={36} color={tone} />
+    </View>
+    <Words
+      variant="title"
+      role="heading"
+      aria-live="polite"
+      style={styles.centred}>
+      {title}
+    </Words>
+    {hint ? (
+      <Words variant="detail" color="secondary" style={styles.centred}>
+        {hint}
+      </Words>
+    ) : null}
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  outcome: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.xl,
+    paddingBottom: space.sm,
+  },
+  disc: {padding: 18, borderRadius: radius.pill},
+  centred: {textAlign: 'center', maxWidth: '100%'},
+});

@@ -1,0 +1,99 @@
+import {Picker} from '@react-native-picker/picker';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Platform} from 'react-native';
+
+import {FIELD_HEIGHT, radius, themed, type, useColors} from '../../src/theme';
+import {ActionButton} from '../ActionButton';
+import {Dialog} from '../layout/Dialog';
+import {FieldButton} from './FieldButton';
+import {FieldBox, FieldFrame} from './FieldFrame';
+
+// On iOS the picker is a tall wheel, so it opens in a dialog.
+const WheelButton = ({label, text, children}) => {
+  const {t} = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const open = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+  const close = () => setIsOpen(false);
+  return (
+    <>
+      <FieldButton label={label} text={text} icon="menu-down" onPress={open} />
+      {isOpen && (
+        <Dialog
+          title={label}
+          onClose={close}
+          buttons={<ActionButton label={t('common.done')} onPress={close} />}>
+          {children}
+        </Dialog>
+      )}
+    </>
+  );
+};
+
+/**
+ * One of `options`, each `{value, label}`. They must include the present value,
+ * or iOS would show the first instead. `above` goes between label and box.
+ */
+export const ChoiceField = ({
+  label,
+  value,
+  options,
+  onChange,
+  problem,
+  anchorRef,
+  above,
+}) => {
+  const styles = useStyles();
+  const colors = useColors();
+  const isWheel = Platform.OS === 'ios';
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={chosen => chosen !== value && onChange(chosen)}
+      dropdownIconColor={colors.secondary}
+      itemStyle={{color: colors.text}}
+      style={
+        !isWheel && [styles.dropdown, Platform.OS === 'web' && styles.inBrowser]
+      }>
+      {options.map(option => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <FieldFrame label={label} problem={problem} anchorRef={anchorRef}>
+      {above}
+      <FieldBox hasProblem={Boolean(problem)}>
+        {isWheel ? (
+          <WheelButton
+            label={label}
+            text={options.find(option => option.value === value)?.label}>
+            {picker}
+          </WheelButton>
+        ) : (
+          picker
+        )}
+      </FieldBox>
+    </FieldFrame>
+  );
+};
+
+const useStyles = themed(colors => ({
+  dropdown: {flex: 1, minHeight: FIELD_HEIGHT - 2, color: colors.text},
+  inBrowser: {
+    minWidth: 0,
+    marginRight: 10,
+    paddingLeft: 10,
+    borderWidth: 0,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+  },
+}));

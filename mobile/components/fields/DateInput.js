@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import DateTimePickerModal from 'react-native-modal-datetime-picker';
+
+import {fromDateText, showDate, toDateText} from '../../src/locales/format';
+import {FieldButton} from './FieldButton';
+
+/** The inside of a date field. Its value is "YYYY-MM-DD". */
+export const DateInput = ({label, value, onChange}) => {
+  const [shownDate, setShownDate] = useState(() => fromDateText(value));
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FieldButton
+        label={label}
+        text={showDate(value)}
+        icon="calendar"
+        onPress={() => {
+          Keyboard.dismiss();
+          setShownDate(fromDateText(value));
+          setIsOpen(true);
+        }}
+      />
+      <DateTimePickerModal
+        isVisible={isOpen}
+        mode="date"
+        date={shownDate}
+        onCancel={() => setIsOpen(false)}
+        onConfirm={date => {
+          setIsOpen(false);
+          onChange(toDateText(date));
+        }}
+      />
+    </>
+  );
+};

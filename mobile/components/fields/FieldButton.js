@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radius, space} from '../../src/theme';
+import {Tappable} from '../Card';
+import {Glyph} from '../Glyph';
+import {Words} from '../Words';
+
+/** The inside of a field whose value is chosen in a dialog. */
+export const FieldButton = ({label, text, icon, onPress}) => (
+  <Tappable
+    accessibilityLabel={label}
+    accessibilityValue={{text}}
+    onPress={onPress}
+    style={styles.button}>
+    <View style={styles.line}>
+      <Words style={styles.text}>{text}</Words>
+      <Glyph name={icon} />
+    </View>
+  </Tappable>
+);
+
+const styles = StyleSheet.create({
+  button: {flex: 1, borderRadius: radius.field},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.md,
+    paddingLeft: 14,
+  },
+  text: {flex: 1},
+});

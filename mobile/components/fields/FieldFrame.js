@@ -1,0 +1,95 @@
+import {useContext} from 'react';
+import {View} from 'react-native';
+
+import {showProblem} from '../../src/locales/format';
+import {FIELD_HEIGHT, radius, space, themed} from '../../src/theme';
+import {useAnnouncement} from '../feedback/useAnnouncement';
+import {Words} from '../Words';
+import {FieldSide} from './FieldRow';
+
+/** The bordered box that every kind of field sits in. */
+export const FieldBox = ({isFocused, hasProblem, style, children}) => {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.box,
+        isFocused && styles.focused,
+        hasProblem && styles.wrong,
+        style,
+      ]}>
+      {children}
+    </View>
+  );
+};
+
+/** The line under a field. It is always there, so that a notice moves nothing. */
+export const FieldMessage = ({problem, notice}) => {
+  const styles = useStyles();
+  const side = useContext(FieldSide);
+  const message = problem ? showProblem(problem) : notice;
+  useAnnouncement(message);
+  return (
+    <View aria-live="polite" style={[styles.message, !problem && styles[side]]}>
+      <Words
+        variant="caption"
+        color={problem ? 'error' : 'pending'}
+        style={!problem && side === 'end' && styles.endText}>
+        {message || '\u00a0'}
+      </Words>
+    </View>
+  );
+};
+
+/** A label above a field, with `aside` at its right, and the message line below. */
+export const FieldFrame = ({
+  label,
+  aside,
+  asideTone = 'muted',
+  problem,
+  notice,
+  anchorRef,
+  children,
+}) => {
+  const styles = useStyles();
+  return (
+    <View ref={anchorRef} collapsable={false}>
+      <View style={styles.labelLine}>
+        <Words variant="label" color="muted" aria-hidden style={styles.label}>
+          {label}
+        </Words>
+        {aside ? (
+          <Words variant="badge" color={asideTone}>
+            {aside}
+          </Words>
+        ) : null}
+      </View>
+      {children}
+      <FieldMessage problem={problem} notice={notice} />
+    </View>
+  );
+};
+
+const useStyles = themed(colors => ({
+  labelLine: {flexDirection: 'row', gap: space.sm, marginBottom: space.xs},
+  label: {flex: 1},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: FIELD_HEIGHT,
+    borderWidth: 1,
+    borderRadius: radius.field,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+  wrong: {borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}`},
+  message: {paddingTop: space.xxs},
+  // Under a half-width field, a notice runs on under its neighbour instead of wrapping.
+  start: {width: '200%'},
+  end: {width: '200%', alignSelf: 'flex-end'},
+  endText: {textAlign: 'right'},
+}));

@@ -1,0 +1,36 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useHorseNames} from '../../src/hooks/horses';
+import {joinDetails, showName} from '../../src/locales/format';
+import {SearchChoiceField} from './SearchChoiceField';
+
+export const HorseField = ({missingName, ...field}) => {
+  const {t} = useTranslation();
+  const {data: horses} = useHorseNames();
+  const options = useMemo(
+    () =>
+      (horses ?? []).map(
+        ({id, name, searchKey, isActive, hasNamesake, dam, location}) => ({
+          value: id,
+          name,
+          searchKey,
+          label: joinDetails(
+            showName(name),
+            hasNamesake && (dam ? t('horse.outOf', {dam}) : location),
+            !isActive && t('horse.notActive'),
+          ),
+        }),
+      ),
+    [horses, t],
+  );
+  return (
+    <SearchChoiceField
+      label={t('field.horseId')}
+      searchLabel={t('horse.find')}
+      missingLabel={horses ? missingName || t('horse.removedHorse') : ''}
+      options={options}
+      {...field}
+    />
+  );
+};

@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {readNumber} from '../../../contract/entries.js';
+import {NUMBER_LIMITS, NUMBER_TEXT_LIMIT} from '../../../contract/limits.js';
+import {FieldFrame, FieldMessage} from './FieldFrame';
+import {InputBox} from './InputBox';
+
+/**
+ * A field for one of NUMBER_LIMITS. It keeps the text as typed and explains a
+ * wrong one, since cutting a number would make another number. `renderRow` lays
+ * the bare input out in a row, in place of the label above it.
+ */
+export const NumberField = ({
+  name,
+  label,
+  aside,
+  value,
+  onChange,
+  problem,
+  anchorRef,
+  renderRow,
+  ...input
+}) => {
+  const {t} = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const [wasRefused, setWasRefused] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
+
+  const message = {
+    problem:
+      problem ??
+      (isTouched && !isFocused ? readNumber(name, value).problem : undefined),
+    notice: wasRefused ? t('entry.numberTooLong') : undefined,
+  };
+  const box = (
+    <InputBox
+      accessibilityLabel={label}
+      value={value}
+      limit={NUMBER_TEXT_LIMIT}
+      hasProblem={Boolean(message.problem)}
+      inputMode={NUMBER_LIMITS[name].decimals > 0 ? 'decimal' : 'numeric'}
+      selectTextOnFocus
+      onFocusChange={setIsFocused}
+      onChange={(text, cut) => {
+        setIsTouched(true);
+        setWasRefused(Boolean(cut));
+        onChange(cut ? value : text);
+      }}
+      {...input}
+      style={[styles.digits, input.style]}
+    />
+  );
+
+  return renderRow ? (
+    <View ref={anchorRef} collapsable={false}>
+      {renderRow(
+        box,
+        (message.problem || message.notice) && <FieldMessage {...message} />,
+      )}
+    </View>
+  ) : (
+    <FieldFrame label={label} aside={aside} anchorRef={anchorRef} {...message}>
+      {box}
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({digits: {fontVariant: ['tabular-nums']}});

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {TEXT_LIMITS} from '../../../contract/limits.js';
+import {useNameSearch} from '../../src/hooks/search';
+import {space} from '../../src/theme';
+import {ChoiceField} from './ChoiceField';
+import {SearchField} from './SearchField';
+import {Suggestions} from './Suggestions';
+
+const SEARCH_FROM = 15;
+const MOST_SUGGESTIONS = 4;
+
+/**
+ * A ChoiceField for a list that may be long, narrowed by a search box. Options
+ * also have `name` and `searchKey`. `missingLabel` names a value that is not listed.
+ */
+export const SearchChoiceField = ({
+  options,
+  searchLabel,
+  missingLabel,
+  value,
+  onChange,
+  ...field
+}) => {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const matches = useNameSearch(options, typed);
+  const isSearching = typed.trim() !== '';
+  const choose = chosen => {
+    setTyped('');
+    onChange(chosen);
+  };
+
+  const prompt = isSearching
+    ? t('entry.chooseMatch', {count: matches.length})
+    : t('entry.choose');
+  const current = options.find(option => option.value === value) ?? {
+    value,
+    label: value ? missingLabel : prompt,
+  };
+  const listed = matches.includes(current) ? matches : [current, ...matches];
+
+  return (
+    <ChoiceField
+      {...field}
+      value={value}
+      onChange={choose}
+      options={listed.map(option => ({
+        value: option.value,
+        label: option.label,
+      }))}
+      above={
+        options.length >= SEARCH_FROM && (
+          <View style={styles.search}>
+            <SearchField
+              label={searchLabel}
+              value={typed}
+              onChange={setTyped}
+              limit={TEXT_LIMITS.horse.name}
+            />
+            {isSearching && (
+              <Suggestions
+                options={matches.slice(0, MOST_SUGGESTIONS)}
+                onPick={choose}
+              />
+            )}
+          </View>
+        )
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({search: {gap: 6, paddingBottom: space.xs}});

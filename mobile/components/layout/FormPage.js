@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {showFailure} from '../../src/locales/format';
+import {space} from '../../src/theme';
+import {ActionButton} from '../ActionButton';
+import {Notice} from '../feedback/Notice';
+import {Footer, Page} from './ScreenFrame';
+
+/** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
+export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Page ref={entry.scroller} style={styles.fields}>
+        {children}
+      </Page>
+      <Footer>
+        {entry.failure && (
+          <Notice tone="error" text={showFailure(entry.failure)} />
+        )}
+        <ActionButton
+          label={submitLabel ?? t('common.save')}
+          onPress={entry.submit}
+          disabled={entry.isSaving || isBlocked}
+        />
+      </Footer>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({fields: {gap: space.xxs}});

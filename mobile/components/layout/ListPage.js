@@ -1,0 +1,81 @@
+import {FlashList} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {space} from '../../src/theme';
+import {ActionButton} from '../ActionButton';
+import {Words} from '../Words';
+
+const keyOf = ({id}) => id;
+
+/**
+ * A long list under a fixed head: heading, add button and `controls`. It goes
+ * back to the top when `filterKey` changes, and otherwise keeps its place.
+ */
+export const ListPage = ({
+  heading,
+  add,
+  controls,
+  records,
+  renderRow,
+  empty,
+  filterKey,
+  ...list
+}) => {
+  const flashList = useRef(null);
+  useEffect(() => {
+    flashList.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filterKey]);
+
+  return (
+    <>
+      <View style={styles.head}>
+        {heading && (
+          <View style={styles.headingLine}>
+            <Words
+              variant="display"
+              role="heading"
+              maxFontSizeMultiplier={1.3}
+              style={styles.heading}>
+              {heading}
+            </Words>
+            {add && <ActionButton look="pill" icon="plus" {...add} />}
+          </View>
+        )}
+        {controls}
+      </View>
+      {records.length > 0 ? (
+        <FlashList
+          ref={flashList}
+          data={records}
+          keyExtractor={keyOf}
+          renderItem={({item}) => renderRow(item)}
+          contentContainerStyle={styles.rows}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{disabled: true}}
+          {...list}
+        />
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.rows}>
+          {empty}
+        </ScrollView>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: {gap: 10, padding: space.lg, paddingBottom: 10},
+  headingLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  heading: {flexShrink: 1},
+  rows: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+});

@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {asSerial} from '../../../contract/characters.js';
+import {TEXT_LIMITS} from '../../../contract/limits.js';
+import {GlyphButton} from '../../components/ActionButton';
+import {Notice} from '../../components/feedback/Notice';
+import {Outcome} from '../../components/feedback/Outcome';
+import {TextField} from '../../components/fields/TextField';
+import {FormPage} from '../../components/layout/FormPage';
+import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {useLoginEntry} from '../../src/hooks/account';
+import {space} from '../../src/theme';
+
+const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false};
+
+export const Login = () => {
+  const {t} = useTranslation();
+  const entry = useLoginEntry();
+  const [showsPassword, setShowsPassword] = useState(false);
+
+  return (
+    <ScreenFrame isRoot title={t('common.appName')}>
+      <FormPage entry={entry} submitLabel={t('login.submit')}>
+        <View style={styles.intro}>
+          <Outcome
+            icon="horseshoe"
+            title={t('login.welcome')}
+            hint={t('login.intro')}
+          />
+          {entry.hasExpired && <Notice text={t('failure.unauthorised')} />}
+        </View>
+        <TextField
+          label={t('field.serial')}
+          limit={TEXT_LIMITS.login.serial}
+          clean={asSerial}
+          {...AS_TYPED}
+          {...entry.bind('serial')}
+        />
+        <TextField
+          label={t('field.username')}
+          limit={TEXT_LIMITS.login.username}
+          autoComplete="username"
+          {...AS_TYPED}
+          {...entry.bind('username')}
+        />
+        <TextField
+          label={t('field.password')}
+          secureTextEntry={!showsPassword}
+          autoComplete="current-password"
+          {...AS_TYPED}
+          {...entry.bind('password')}
+          enterKeyHint="go"
+          onNext={entry.submit}
+          after={
+            <GlyphButton
+              icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
+              label={t(
+                showsPassword ? 'login.hidePassword' : 'login.showPassword',
+              )}
+              onPress={() => setShowsPassword(!showsPassword)}
+            />
+          }
+        />
+      </FormPage>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  intro: {gap: space.sm, paddingBottom: space.lg},
+});

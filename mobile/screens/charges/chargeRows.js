@@ -1,0 +1,30 @@
+import {
+  joinDetails,
+  showChargeName,
+  showDate,
+  showHorseOf,
+  showPriceOf,
+  showQuantity,
+} from '../../src/locales/format';
+
+const dateAndQuantity = charge =>
+  joinDetails(showDate(charge.date), showQuantity(charge));
+
+/** A Row's content for a charge among those of many horses. */
+export const enteredChargeRow = charge => ({
+  title: showHorseOf(charge),
+  state: charge.exportState,
+  details: [showChargeName(charge), dateAndQuantity(charge)],
+  value: showPriceOf(charge, 'amount'),
+});
+
+/** A Row's content for a charge that is listed under its horse. */
+export const horseChargeRow = (charge, navigation) => ({
+  title: showChargeName(charge),
+  details: [dateAndQuantity(charge)],
+  value: showPriceOf(charge, 'amount'),
+  ...(charge.exportState !== 'exported' && {
+    state: charge.exportState,
+    onPress: () => navigation.navigate('ChargeEdit', {id: charge.id}),
+  }),
+});

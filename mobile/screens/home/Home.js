@@ -1,0 +1,121 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Loaded} from '../../components/feedback/Loaded';
+import {Glyph} from '../../components/Glyph';
+import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {Words} from '../../components/Words';
+import {useHome} from '../../src/hooks/home';
+import {useSession} from '../../src/hooks/phone';
+import {showCount, showTime} from '../../src/locales/format';
+import {radius, space, themed} from '../../src/theme';
+import {AccountMenu} from './AccountMenu';
+import {Tile} from './Tile';
+
+const Banner = ({lastImportAt, pending}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const lines = {
+    'cloud-download-outline': lastImportAt
+      ? t('home.lastImport', {time: showTime(lastImportAt)})
+      : t('home.neverImported'),
+    'cloud-upload-outline': t('count.changes', {count: pending.total}),
+  };
+  return (
+    <View style={styles.banner}>
+      <Words variant="title" color="onPrimary" role="heading">
+        {t('home.hello', {name: useSession().username})}
+      </Words>
+      {Object.entries(lines).map(([icon, text]) => (
+        <View key={icon} style={styles.bannerLine}>
+          <Glyph name={icon} size={18} color="onPrimary" />
+          <Words color="onPrimary" style={styles.bannerText}>
+            {text}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const describeTiles = (
+  t,
+  {activeHorses, owners, pending, unsentNotes, failedNotes, hasRemarks},
+) => ({
+  HorseList: {
+    icon: 'horse-variant',
+    title: t('list.horses'),
+    status: t('home.active', {number: showCount(activeHorses)}),
+  },
+  OwnerList: {
+    icon: 'account-group',
+    title: t('list.owners'),
+    status: t('home.listed', {number: showCount(owners)}),
+  },
+  ChargeList: {
+    icon: 'receipt-text-outline',
+    title: t('list.charges'),
+    status: t('home.unexported', {count: pending.charges}),
+  },
+  NoteList: {
+    icon: 'note-text-outline',
+    title: t('list.notes'),
+    ...(failedNotes > 0
+      ? {
+          status: t('home.notesFailed', {number: failedNotes}),
+          statusTone: 'error',
+        }
+      : {status: t('home.notesUnsent', {count: unsentNotes})}),
+  },
+  Import: {
+    icon: 'cloud-download-outline',
+    title: t('import.title'),
+    status: t('home.importHint'),
+  },
+  Export: {
+    icon: 'cloud-upload-outline',
+    title: t('export.title'),
+    ...(hasRemarks
+      ? {status: t('home.remarks'), statusTone: 'pending'}
+      : {status: t('home.exportHint')}),
+    badge: pending.total,
+  },
+});
+
+export const Home = ({navigation}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <ScreenFrame isRoot title={t('common.appName')} action={<AccountMenu />}>
+      <Loaded query={useHome()}>
+        {home => (
+          <Page style={styles.page}>
+            <Banner {...home} />
+            <View style={styles.tiles}>
+              {Object.entries(describeTiles(t, home)).map(([route, tile]) => (
+                <Tile
+                  key={route}
+                  {...tile}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+            </View>
+          </Page>
+        )}
+      </Loaded>
+    </ScreenFrame>
+  );
+};
+
+const useStyles = themed(colors => ({
+  page: {gap: 10},
+  banner: {
+    gap: 6,
+    padding: 20,
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  bannerLine: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  bannerText: {flex: 1},
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
+}));

@@ -1,0 +1,108 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {TEXT_LIMITS} from '../../../contract/limits.js';
+import {SEXES, STATUSES} from '../../../contract/records.js';
+import {Loaded} from '../../components/feedback/Loaded';
+import {ChoiceField} from '../../components/fields/ChoiceField';
+import {FieldRow} from '../../components/fields/FieldRow';
+import {NumberField} from '../../components/fields/NumberField';
+import {Suggestions} from '../../components/fields/Suggestions';
+import {TextField} from '../../components/fields/TextField';
+import {FormPage} from '../../components/layout/FormPage';
+import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {useHorseEntry, useHorseSeed} from '../../src/hooks/horseEntry';
+import {useSuggestions} from '../../src/hooks/horses';
+import {showAge, showWord} from '../../src/locales/format';
+import {SharesEditor} from './SharesEditor';
+
+const UsedValues = ({field, typed, onPick}) => (
+  <Suggestions
+    options={useSuggestions(field, typed).map(({name}) => ({
+      value: name,
+      label: name,
+    }))}
+    onPick={onPick}
+  />
+);
+
+const HorseForm = ({seed, onSaved}) => {
+  const {t} = useTranslation();
+  const entry = useHorseEntry(seed, onSaved);
+  // Suggestions outlast the focus, or a tap on one would find it gone.
+  const [lastFocused, setLastFocused] = useState(null);
+
+  const text = field => (
+    <TextField
+      label={t(`field.${field}`)}
+      limit={TEXT_LIMITS.horse[field]}
+      autoCapitalize="words"
+      autoCorrect={false}
+      onFocusChange={hasFocus => hasFocus && setLastFocused(field)}
+      {...entry.bind(field)}
+    />
+  );
+  const suggestionsFor = (...fields) =>
+    fields.includes(lastFocused) && (
+      <UsedValues
+        field={lastFocused}
+        typed={entry.values[lastFocused]}
+        onPick={value => {
+          entry.set({[lastFocused]: value});
+          setLastFocused(null);
+        }}
+      />
+    );
+  // The office's own word, such as "Rig", stays on offer.
+  const choice = (field, words) => (
+    <ChoiceField
+      label={t(`field.${field}`)}
+      options={[...new Set([...words, seed.horse[field]])].map(word => ({
+        value: word,
+        label: showWord(word) || t('entry.notSet'),
+      }))}
+      {...entry.bind(field)}
+    />
+  );
+
+  return (
+    <FormPage entry={entry}>
+      {text('name')}
+      <FieldRow>
+        <NumberField
+          name="foalYear"
+          label={t('field.foalYear')}
+          aside={showAge(entry.age)}
+          {...entry.bind('foalYear')}
+        />
+        {choice('sex', ['', ...SEXES])}
+      </FieldRow>
+      <FieldRow>
+        {text('colour')}
+        {choice('status', STATUSES)}
+      </FieldRow>
+      {suggestionsFor('colour')}
+      <FieldRow>
+        {text('sire')}
+        {text('dam')}
+      </FieldRow>
+      {suggestionsFor('sire', 'dam')}
+      {text('location')}
+      {suggestionsFor('location')}
+      <SharesEditor entry={entry} />
+    </FormPage>
+  );
+};
+
+export const HorseEdit = ({route: {params}, navigation}) => {
+  const {t} = useTranslation();
+  const showDetail = id =>
+    params.id ? navigation.goBack() : navigation.replace('HorseDetail', {id});
+  return (
+    <ScreenFrame title={t(params.id ? 'horse.editTitle' : 'horse.add')}>
+      <Loaded query={useHorseSeed(params)}>
+        {seed => <HorseForm seed={seed} onSaved={showDetail} />}
+      </Loaded>
+    </ScreenFrame>
+  );
+};

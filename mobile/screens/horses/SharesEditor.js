@@ -1,0 +1,155 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {readNumber} from '../../../contract/entries.js';
+import {
+  WHOLE_HORSE,
+  splitEvenly,
+  totalShares,
+} from '../../../contract/shares.js';
+import {ActionButton, GlyphButton} from '../../components/ActionButton';
+import {Meter} from '../../components/feedback/Meter';
+import {FieldMessage} from '../../components/fields/FieldFrame';
+import {NumberField} from '../../components/fields/NumberField';
+import {Section} from '../../components/Section';
+import {StatePill} from '../../components/StatePill';
+import {Words} from '../../components/Words';
+import {TOUCH_SIZE, space} from '../../src/theme';
+import {OwnerPicker} from './OwnerPicker';
+
+const ShareRow = ({share, onChange, onRemove, ...place}) => {
+  const {t} = useTranslation();
+  const name = share.name ?? t('horse.removedOwner');
+  return (
+    <NumberField
+      name="sharePercent"
+      label={t('shares.shareOf', {name})}
+      value={share.typed}
+      onChange={onChange}
+      boxStyle={styles.box}
+      style={styles.digits}
+      after={<Words color="secondary">%</Words>}
+      {...place}
+      renderRow={(input, message) => (
+        <View style={styles.share}>
+          <View style={styles.line}>
+            <View style={styles.owner}>
+              <Words style={styles.name}>{name}</Words>
+              {share.isNewOwner && <StatePill state="new" />}
+            </View>
+            {input}
+            <GlyphButton
+              icon="close"
+              label={t('shares.remove', {name})}
+              onPress={onRemove}
+            />
+          </View>
+          {message}
+        </View>
+      )}
+    />
+  );
+};
+
+const RunningTotal = ({shares, anchorRef, problem}) => {
+  const {t} = useTranslation();
+  const total = totalShares(
+    shares.map(({typed}) => readNumber('sharePercent', typed).value),
+  );
+  const unevenTone = problem ? 'error' : 'pending';
+  const tone = total === WHOLE_HORSE ? 'success' : unevenTone;
+  return (
+    <View ref={anchorRef} collapsable={false} style={styles.total}>
+      <Meter fraction={total / WHOLE_HORSE} tone={tone} />
+      {problem ? (
+        <FieldMessage problem={problem} />
+      ) : (
+        <Words variant="action" color={tone} aria-live="polite">
+          {t('shares.total', {total})}
+        </Words>
+      )}
+    </View>
+  );
+};
+
+export const SharesEditor = ({entry}) => {
+  const {t} = useTranslation();
+  const [isPicking, setIsPicking] = useState(false);
+  const shares = entry.values.ownerships;
+  const setShares = ownerships => entry.set({ownerships});
+  const split = () => {
+    const even = splitEvenly(shares.length);
+    setShares(
+      shares.map((share, index) => ({...share, typed: String(even[index])})),
+    );
+  };
+
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Words variant="label" color="muted" role="heading">
+          {t('field.ownerships')}
+        </Words>
+        {shares.length > 0 && (
+          <ActionButton
+            look="link"
+            label={t('shares.splitEvenly')}
+            onPress={split}
+          />
+        )}
+      </View>
+      <Section>
+        {shares.map((share, index) => (
+          <ShareRow
+            key={`${share.ownerId} ${index}`}
+            share={share}
+            onChange={typed =>
+              setShares(
+                shares.map(held => (held === share ? {...held, typed} : held)),
+              )
+            }
+            onRemove={() => setShares(shares.filter(held => held !== share))}
+            {...entry.place(`ownerships.${index}`)}
+          />
+        ))}
+        <ActionButton
+          look="link"
+          icon="plus"
+          label={t('shares.addOwner')}
+          onPress={() => setIsPicking(true)}
+        />
+      </Section>
+      {shares.length > 0 && (
+        <RunningTotal shares={shares} {...entry.place('ownerships')} />
+      )}
+      {isPicking && (
+        <OwnerPicker
+          takenIds={shares.map(share => share.ownerId)}
+          onClose={() => setIsPicking(false)}
+          onPick={owner => {
+            setIsPicking(false);
+            entry.addShare(owner);
+          }}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_SIZE,
+    marginTop: -space.md,
+  },
+  share: {paddingLeft: 14, paddingRight: space.xxs, paddingVertical: 6},
+  line: {flexDirection: 'row', alignItems: 'center'},
+  owner: {flex: 1, alignItems: 'flex-start', paddingRight: space.sm},
+  name: {maxWidth: '100%'},
+  box: {width: 98, paddingRight: space.sm},
+  digits: {paddingLeft: space.xs, paddingRight: space.xxs, textAlign: 'right'},
+  total: {gap: 6, paddingTop: space.md},
+});

@@ -1,0 +1,24 @@
+import {isNoteEditable} from '../../src/hooks/notes';
+import {capitalise, showFailure, showTime} from '../../src/locales/format';
+
+export const describeRefusals = (t, note) =>
+  note.refused.map(refusal => t('note.refused', refusal)).join('\n');
+
+export const describeSending = (t, note) =>
+  note.failure
+    ? showFailure(note.failure)
+    : {
+        queued: t('note.queuedHint'),
+        sent: note.sentAt && capitalise(showTime(note.sentAt)),
+      }[note.state];
+
+/** A Row's content for a note. */
+export const noteRow = (t, note, navigation) => ({
+  title: note.subject || t('note.noSubject'),
+  state: note.state,
+  details: [describeSending(t, note), describeRefusals(t, note)],
+  onPress: () =>
+    navigation.navigate(isNoteEditable(note) ? 'NoteCompose' : 'NoteDetail', {
+      id: note.id,
+    }),
+});

@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {NOTE_EMAILS_PER_OWNER, TEXT_LIMITS} from '../../../contract/limits.js';
+import {ActionButton} from '../../components/ActionButton';
+import {Loaded} from '../../components/feedback/Loaded';
+import {FieldMessage} from '../../components/fields/FieldFrame';
+import {EMAIL_INPUT, TextField} from '../../components/fields/TextField';
+import {FormPage} from '../../components/layout/FormPage';
+import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {Words} from '../../components/Words';
+import {useOwnerEntry, useOwnerSeed} from '../../src/hooks/owners';
+import {space} from '../../src/theme';
+
+const OwnerForm = ({owner, onSaved}) => {
+  const {t} = useTranslation();
+  const entry = useOwnerEntry(owner, onSaved);
+  const {noteEmails} = entry.values;
+  const listPlace = entry.place('noteEmails');
+
+  const text = (field, props) => (
+    <TextField
+      label={t(`field.${field}`)}
+      limit={TEXT_LIMITS.owner[field]}
+      {...entry.bind(field)}
+      {...props}
+    />
+  );
+  const addressInput = store => ({
+    ...EMAIL_INPUT,
+    onChange: (address, cut) => {
+      entry.noteAddressEdit(address, Boolean(cut));
+      store(address);
+    },
+  });
+  const storeNoteEmail = row => address =>
+    entry.set({
+      noteEmails: noteEmails.map((held, index) =>
+        index === row ? address : held,
+      ),
+    });
+
+  return (
+    <FormPage entry={entry}>
+      {text('name', {autoCapitalize: 'words', autoCorrect: false})}
+      {text('phone', {inputMode: 'tel'})}
+      {text(
+        'email',
+        addressInput(email => entry.set({email})),
+      )}
+      {text('address1', {autoCapitalize: 'words'})}
+      {text('address2', {autoCapitalize: 'words'})}
+      {noteEmails.map((address, row) => (
+        <TextField
+          key={row}
+          label={t('owner.noteEmail', {number: row + 1})}
+          limit={TEXT_LIMITS.owner.noteEmails}
+          value={address}
+          {...entry.place(`noteEmails.${row}`)}
+          {...addressInput(storeNoteEmail(row))}
+        />
+      ))}
+      <View ref={listPlace.anchorRef} collapsable={false} style={styles.more}>
+        {listPlace.problem && <FieldMessage problem={listPlace.problem} />}
+        {noteEmails.length < NOTE_EMAILS_PER_OWNER && (
+          <ActionButton
+            look="compact"
+            icon="plus"
+            label={t('owner.addNoteEmail')}
+            onPress={() => entry.set({noteEmails: [...noteEmails, '']})}
+          />
+        )}
+        <Words variant="caption" color="muted">
+          {t('owner.noteEmailsHint')}
+        </Words>
+      </View>
+    </FormPage>
+  );
+};
+
+export const OwnerEdit = ({route: {params}, navigation}) => {
+  const {t} = useTranslation();
+  const showDetail = id =>
+    params.id ? navigation.goBack() : navigation.replace('OwnerDetail', {id});
+  return (
+    <ScreenFrame title={t(params.id ? 'owner.editTitle' : 'owner.add')}>
+      <Loaded query={useOwnerSeed(params.id)}>
+        {owner => <OwnerForm owner={owner} onSaved={showDetail} />}
+      </Loaded>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({more: {gap: space.sm}});

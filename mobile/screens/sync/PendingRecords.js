@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {EXPORT_LISTS} from '../../../contract/records.js';
+import {ActionButton} from '../../components/ActionButton';
+import {CountStrip} from '../../components/CountStrip';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {
+  joinDetails,
+  showEdit,
+  showName,
+  showWord,
+} from '../../src/locales/format';
+import {enteredChargeRow} from '../charges/chargeRows';
+import {RECORD_ROUTES} from './recordRoutes';
+
+const ROWS_AT_A_TIME = 50;
+
+const editableRow = summarise => record => ({
+  title: showName(record.name),
+  state: record.changeState,
+  details: [record.edits.map(showEdit).join('\n') || summarise(record)],
+});
+
+const ROWS = {
+  horse: editableRow(horse => joinDetails(showWord(horse.sex), horse.location)),
+  owner: editableRow(owner => joinDetails(owner.phone, owner.email)),
+  charge: charge => ({
+    ...enteredChargeRow(charge),
+    state: charge.exportState === 'sealed' ? 'sealed' : undefined,
+  }),
+  note: note => ({title: note.horseName, details: [note.subject]}),
+};
+
+const PendingSection = ({kind, records}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  return (
+    <Section label={t(`list.${EXPORT_LISTS[kind]}`)}>
+      {records.slice(0, shown).map(record => (
+        <Row
+          key={record.id}
+          {...ROWS[kind](record)}
+          onPress={() =>
+            navigation.navigate(RECORD_ROUTES[kind], {id: record.id})
+          }
+        />
+      ))}
+      {records.length > shown && (
+        <ActionButton
+          look="link"
+          label={t('export.showMore')}
+          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
+        />
+      )}
+    </Section>
+  );
+};
+
+export const PendingRecords = ({lists}) => {
+  const {t} = useTranslation();
+  const kinds = Object.keys(ROWS).map(kind => [kind, EXPORT_LISTS[kind]]);
+  const countsByState = records =>
+    Object.entries({new: 'import.added', modified: 'import.changed'}).flatMap(
+      ([state, words]) => {
+        const number = records.filter(
+          record => record.changeState === state,
+        ).length;
+        return number > 0 ? [t(words, {number})] : [];
+      },
+    );
+
+  return (
+    <>
+      <CountStrip
+        counts={kinds.map(([, list]) => ({
+          label: t(`list.${list}`),
+          count: lists[list].length,
+          details: countsByState(lists[list]),
+        }))}
+      />
+      {kinds.map(([kind, list]) => (
+        <PendingSection key={kind} kind={kind} records={lists[list]} />
+      ))}
+    </>
+  );
+};

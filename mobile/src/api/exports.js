@@ -1,0 +1,17 @@
+import * as v from 'valibot';
+
+import {exportAnswer} from '../../../contract/api.js';
+import {readAnswer} from './client.js';
+
+/** Resolves only to the relay's result for this very package. */
+export const postPackage = async (request, {packageId, body}, onProgress) =>
+  readAnswer(
+    v.object({...exportAnswer.entries, packageId: v.literal(packageId)}),
+    await request({
+      method: 'POST',
+      url: '/export',
+      headers: {'Content-Type': 'application/json'},
+      data: body,
+      onProgress,
+    }),
+  );

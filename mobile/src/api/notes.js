@@ -1,0 +1,20 @@
+import {mediaAnswer, noteAnswer} from '../../../contract/api.js';
+import {readAnswer} from './client.js';
+
+export const postMedia = async (request, file) => {
+  const form = new FormData();
+  form.append('file', file);
+  const response = await request({
+    method: 'POST',
+    url: '/media',
+    headers: {'Content-Type': 'multipart/form-data'},
+    data: form,
+  });
+  return readAnswer(mediaAnswer, response).mediaId;
+};
+
+export const postNote = async (request, note) =>
+  readAnswer(
+    noteAnswer,
+    await request({method: 'POST', url: '/notes/send', data: note}),
+  );

@@ -1,0 +1,66 @@
+import {chargeAmount} from '../../../contract/money.js';
+import {searchKeyOf} from './nameKeys.js';
+import {deleteRow, insertRow, updateRow} from './rows.js';
+import {nextRevision} from './syncMeta.js';
+
+// A charge without a rate of its own is shown at the default that the phone holds.
+const SELECT_CHARGES = `
+  SELECT charges.id, horseId, horses.name AS horseName, itemCode,
+    chargeItems.description AS itemName, date, quantity, charges.description,
+    coalesce(rate, iif(usesDefaultRate, defaultRate, NULL)) AS rate, amount,
+    usesDefaultRate, exportState, charges.revision
+  FROM charges
+  LEFT JOIN horses ON horses.id = horseId
+  LEFT JOIN chargeItems ON code = itemCode`;
+
+export const selectCharges = async (sql, clauses, ...params) => {
+  const rows = await sql.all(`${SELECT_CHARGES} ${clauses}`, ...params);
+  for (const row of rows) {
+    row.amount ??= chargeAmount(row.quantity, row.rate);
+  }
+  return rows;
+};
+
+export const findCharge = async (sql, id) =>
+  (await selectCharges(sql, 'WHERE charges.id = ?', id))[0] ?? null;
+
+export const listEnteredCharges = sql =>
+  selectCharges(sql, 'WHERE entryNumber IS NOT NULL ORDER BY entryNumber DESC');
+
+export const listChargesOfHorse = (sql, horseId, limit = -1) =>
+  selectCharges(
+    sql,
+    'WHERE horseId = ? ORDER BY date DESC, charges.rowid DESC LIMIT ?',
+    horseId,
+    limit,
+  );
+
+export const listChargeItems = async sql => {
+  const items = await sql.all(`SELECT code, defaultRate,
+      coalesce(nullif(description, ''), code) AS name
+    FROM chargeItems ORDER BY name COLLATE NOCASE, code`);
+  return items.map(item => ({
+    ...item,
+    searchKey: searchKeyOf(`${item.name} ${item.code}`),
+  }));
+};
+
+const stamped = async (sql, values) => ({
+  ...values,
+  ...('rate' in values && {usesDefaultRate: Number(values.rate === null)}),
+  revision: await nextRevision(sql),
+});
+
+export const insertCharge = async (sql, values) => {
+  const row = await stamped(sql, values);
+  await insertRow(sql, 'charges', {
+    ...row,
+    entryNumber: row.revision,
+    exportState: 'pending',
+  });
+};
+
+export const updateCharge = async (sql, id, changes) =>
+  updateRow(sql, 'charges', id, await stamped(sql, changes));
+
+export const deleteCharge = (sql, id) => deleteRow(sql, 'charges', id);

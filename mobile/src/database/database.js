@@ -1,0 +1,95 @@
+import {Failure} from '../failure.js';
+import {MIGRATIONS} from './migrations.js';
+
+const SETTINGS = [
+  // Large pages load faster. With one connection, WAL would only write twice.
+  'page_size = 16384',
+  // A saved charge has to survive a flat battery, not only a crash.
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'temp_store = MEMORY',
+  'cache_size = -16000',
+];
+
+const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|quota/i;
+
+const asFailure = error =>
+  error instanceof Failure
+    ? error
+    : new Failure(FULL_DISK.test(error.message) ? 'diskFull' : 'storage', {
+        cause: error,
+      });
+
+const inTransaction = async (sql, work) => {
+  await sql.run('BEGIN IMMEDIATE');
+  try {
+    const result = await work(sql);
+    await sql.run('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has rolled back already.
+    await sql.run('ROLLBACK').catch(() => {});
+    throw error;
+  }
+};
+
+const migrate = async sql => {
+  const {user_version: version} = await sql.get('PRAGMA user_version');
+  if (version > MIGRATIONS.length) {
+    throw new Failure('newerDatabase');
+  }
+  if (version < MIGRATIONS.length) {
+    for (const statement of MIGRATIONS.slice(version).flat()) {
+      await sql.run(statement);
+    }
+    await sql.run(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  }
+};
+
+const prepare = async execute => {
+  const all = (statement, ...params) =>
+    execute(statement, params).catch(error => {
+      throw asFailure(error);
+    });
+  const sql = {all, run: all, get: async (...args) => (await all(...args))[0]};
+  for (const setting of SETTINGS) {
+    await sql.run(`PRAGMA ${setting}`);
+  }
+  await inTransaction(sql, migrate);
+  return sql;
+};
+
+/**
+ * The local copy, opened at its first use. `connect` gives a function that runs
+ * one statement. Work takes turns, because on a shared connection a stray
+ * statement would join someone else's transaction.
+ */
+export const createDatabase = connect => {
+  const listeners = new Set();
+  let execute;
+  let sql;
+  let lastTurn = Promise.resolve();
+
+  const takeTurn = work => {
+    const turn = lastTurn.then(async () => {
+      execute ??= await connect();
+      sql ??= await prepare(execute);
+      return work(sql);
+    });
+    lastTurn = turn.catch(() => {});
+    return turn;
+  };
+
+  return {
+    read: takeTurn,
+    write: async work => {
+      const result = await takeTurn(() => inTransaction(sql, work));
+      listeners.forEach(listener => listener());
+      return result;
+    },
+    onCommit: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+};

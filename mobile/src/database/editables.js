@@ -1,0 +1,78 @@
+import {changedFields} from '../../../contract/merge.js';
+import {
+  EXPORT_LISTS as TABLES,
+  editableValues,
+  pickFields,
+} from '../../../contract/records.js';
+import {sortKeyOf} from './nameKeys.js';
+import {deleteRow, insertRow, updateRow} from './rows.js';
+import {nextRevision} from './syncMeta.js';
+
+// Horses and owners are edited, tracked and exported alike.
+
+const LIST_COLUMNS = {horse: 'ownerships', owner: 'noteEmails'};
+
+export const asEditable = (kind, row) => {
+  const list = LIST_COLUMNS[kind];
+  return {
+    id: row.id,
+    remoteId: row.remoteId,
+    ...editableValues(kind, {...row, [list]: JSON.parse(row[list])}),
+    balance: row.balance,
+    changeState: row.changeState,
+    isSealed: Boolean(row.isSealed),
+    previous: JSON.parse(row.previous),
+    revision: row.revision,
+  };
+};
+
+export const findEditable = async (sql, kind, id) => {
+  const row = await sql.get(`SELECT * FROM ${TABLES[kind]} WHERE id = ?`, id);
+  return row ? asEditable(kind, row) : null;
+};
+
+/** The agreed value of each field that differs from it, or null if none does. */
+const previousOf = (kind, agreed, current) => {
+  const fields = changedFields(kind, agreed, current);
+  return fields.length > 0 ? pickFields(agreed, fields) : null;
+};
+
+const stamped = async (sql, changes) => ({
+  ...changes,
+  ...('name' in changes && {sortKey: sortKeyOf(changes.name)}),
+  revision: await nextRevision(sql),
+  updatedAt: new Date().toISOString(),
+});
+
+export const insertEditable = async (sql, kind, id, values) =>
+  insertRow(sql, TABLES[kind], {
+    id,
+    isNew: 1,
+    ...(await stamped(sql, editableValues(kind, values))),
+  });
+
+export const changeEditable = async (sql, kind, record, changes) => {
+  const agreed = {...record, ...record.previous};
+  const previous =
+    record.changeState === 'new'
+      ? null
+      : previousOf(kind, agreed, {...record, ...changes});
+  await updateRow(sql, TABLES[kind], record.id, {
+    ...(await stamped(sql, changes)),
+    previous,
+  });
+};
+
+/** Takes a record back to what the relay knows of it, which for a new one is nothing. */
+export const revertEditable = (sql, kind, record) =>
+  record.changeState === 'new'
+    ? deleteRow(sql, TABLES[kind], record.id)
+    : changeEditable(sql, kind, record, record.previous ?? {});
+
+/** The sent values become the agreed ones, so an edit made since stays pending. */
+export const agreeEditable = async (sql, kind, sent) =>
+  updateRow(sql, TABLES[kind], sent.id, {
+    isNew: 0,
+    isSealed: 0,
+    previous: previousOf(kind, sent, await findEditable(sql, kind, sent.id)),
+  });

@@ -1,0 +1,96 @@
+// A snapshot is loaded in bulk, so these constraints are also its checks.
+const ID = name =>
+  `${name} NOT NULL CHECK (typeof(${name}) = 'text' AND ${name} <> '')`;
+const NUMBER = name => `${name} REAL CHECK (typeof(${name}) <> 'text')`;
+const TEXT = name => `${name} TEXT NOT NULL DEFAULT ''`;
+
+// `previous` holds the agreed value of each field that now differs from it.
+const CHANGE_TRACKING = `
+  sortKey TEXT,
+  updatedAt TEXT,
+  revision INTEGER NOT NULL DEFAULT 0,
+  isNew INTEGER NOT NULL DEFAULT 0,
+  isSealed INTEGER NOT NULL DEFAULT 0,
+  previous TEXT,
+  changeState TEXT GENERATED ALWAYS AS (CASE
+    WHEN isNew THEN 'new'
+    WHEN isSealed OR previous IS NOT NULL THEN 'modified'
+    ELSE 'clean' END)`;
+
+const FIRST_RELEASE = [
+  `CREATE TABLE syncMeta (
+    serial TEXT,
+    snapshotId TEXT,
+    snapshotAt TEXT,
+    etag TEXT,
+    horseBirthday TEXT NOT NULL DEFAULT '01-01',
+    lastImportAt TEXT,
+    lastExportAt TEXT,
+    pricesAt TEXT,
+    revision INTEGER NOT NULL DEFAULT 0
+  )`,
+  'INSERT INTO syncMeta DEFAULT VALUES',
+
+  `CREATE TABLE horses (
+    ${ID('id')} PRIMARY KEY, remoteId TEXT, ${TEXT('name')}, foalYear INTEGER,
+    ${TEXT('sex')}, ${TEXT('colour')}, ${TEXT('sire')},
+    ${TEXT('dam')}, ${TEXT('location')}, ${TEXT('status')},
+    ownerships TEXT NOT NULL DEFAULT '[]', ${NUMBER('balance')},
+    ${CHANGE_TRACKING}
+  )`,
+  'CREATE INDEX horsesByName ON horses (sortKey)',
+  "CREATE INDEX pendingHorses ON horses (revision) WHERE changeState <> 'clean'",
+
+  `CREATE TABLE owners (
+    ${ID('id')} PRIMARY KEY, remoteId TEXT, ${TEXT('name')}, ${TEXT('phone')},
+    ${TEXT('email')}, noteEmails TEXT NOT NULL DEFAULT '[]',
+    ${TEXT('address1')}, ${TEXT('address2')}, ${NUMBER('balance')},
+    ${CHANGE_TRACKING}
+  )`,
+  "CREATE INDEX pendingOwners ON owners (revision) WHERE changeState <> 'clean'",
+
+  // A horse's shares change as one field, so they are stored as one.
+  `CREATE VIEW ownerships AS
+    SELECT horses.id AS horseId, value ->> 'ownerId' AS ownerId,
+      value ->> 'sharePercent' AS sharePercent
+    FROM horses, json_each(horses.ownerships)`,
+
+  `CREATE TABLE chargeItems (
+    ${ID('code')} PRIMARY KEY, ${TEXT('description')}, ${NUMBER('defaultRate')}
+  )`,
+
+  // Only a charge entered on this phone has an entryNumber.
+  `CREATE TABLE charges (
+    ${ID('id')} PRIMARY KEY, horseId TEXT, itemCode TEXT, date TEXT,
+    ${NUMBER('quantity')}, ${NUMBER('rate')}, ${NUMBER('amount')},
+    ${TEXT('description')}, createdBy TEXT,
+    usesDefaultRate INTEGER, entryNumber INTEGER, revision INTEGER,
+    exportState TEXT NOT NULL DEFAULT 'exported'
+  )`,
+  'CREATE INDEX chargesByHorse ON charges (horseId)',
+  'CREATE INDEX enteredCharges ON charges (entryNumber) WHERE entryNumber IS NOT NULL',
+  "CREATE INDEX pendingCharges ON charges (revision) WHERE exportState <> 'exported'",
+
+  `CREATE TABLE notes (
+    id TEXT PRIMARY KEY, horseId TEXT, ${TEXT('horseName')},
+    ${TEXT('subject')}, ${TEXT('body')}, recipients TEXT NOT NULL DEFAULT '[]',
+    mediaType TEXT, mediaFile TEXT, mediaId TEXT, audioFile TEXT, audioId TEXT,
+    state TEXT NOT NULL DEFAULT 'draft',
+    attempts INTEGER NOT NULL DEFAULT 0, failure TEXT,
+    refused TEXT NOT NULL DEFAULT '[]', sentAt TEXT,
+    revision INTEGER NOT NULL,
+    exportState TEXT NOT NULL DEFAULT 'pending'
+  )`,
+  'CREATE INDEX notesByHorse ON notes (horseId)',
+  `CREATE INDEX pendingNotes ON notes (revision)
+    WHERE state = 'sent' AND exportState <> 'exported'`,
+
+  `CREATE TABLE sealedPackage (
+    slot INTEGER PRIMARY KEY CHECK (slot = 1),
+    packageId TEXT NOT NULL, revision INTEGER NOT NULL, body TEXT NOT NULL
+  )`,
+  'CREATE TABLE exportRemarks (remark TEXT NOT NULL)',
+];
+
+/** Step n brings a database from version n to n + 1. A released step never changes. */
+export const MIGRATIONS = [FIRST_RELEASE];

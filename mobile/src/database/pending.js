@@ -1,0 +1,69 @@
+import {deleteCharge, selectCharges} from './charges.js';
+import {asEditable, revertEditable} from './editables.js';
+import {selectNotes} from './notes.js';
+import {withOwnerNames} from './owners.js';
+
+/** What is not yet at the office. Each condition has its own partial index. */
+export const IS_PENDING = {
+  owners: "changeState <> 'clean'",
+  horses: "changeState <> 'clean'",
+  charges: "exportState <> 'exported'",
+  notes: "state = 'sent' AND exportState <> 'exported'",
+};
+
+const COUNT_PENDING = `SELECT ${Object.entries(IS_PENDING).map(
+  ([table, condition]) =>
+    `(SELECT count(*) FROM ${table} WHERE ${condition}) AS ${table}`,
+)}`;
+
+export const countPending = async sql => {
+  const counts = await sql.get(COUNT_PENDING);
+  return {...counts, total: Object.values(counts).reduce((a, b) => a + b)};
+};
+
+/** The pending rows of a table, oldest change first. */
+export const selectPendingRows = (sql, table, limit = -1) =>
+  sql.all(
+    `SELECT * FROM ${table} WHERE ${IS_PENDING[table]} ORDER BY revision LIMIT ?`,
+    limit,
+  );
+
+export const listPending = async sql => ({
+  owners: (await selectPendingRows(sql, 'owners')).map(row =>
+    asEditable('owner', row),
+  ),
+  horses: (await selectPendingRows(sql, 'horses')).map(row =>
+    asEditable('horse', row),
+  ),
+  charges: await selectCharges(
+    sql,
+    `WHERE ${IS_PENDING.charges} ORDER BY charges.revision`,
+  ),
+  notes: await selectNotes(sql, `WHERE ${IS_PENDING.notes} ORDER BY revision`),
+});
+
+/** Each changed field of a horse or owner, as `{field, before, after}`. */
+export const listEdits = async (sql, record) => {
+  const edits = [];
+  for (const [field, before] of Object.entries(record.previous ?? {})) {
+    edits.push({
+      field,
+      before: await withOwnerNames(sql, field, before),
+      after: await withOwnerNames(sql, field, record[field]),
+    });
+  }
+  return edits;
+};
+
+/** Sent notes stay: they have reached their owners, and the office must hear of it. */
+export const discardPending = async (sql, {owners, horses, charges}) => {
+  for (const charge of charges) {
+    await deleteCharge(sql, charge.id);
+  }
+  for (const horse of horses) {
+    await revertEditable(sql, 'horse', horse);
+  }
+  for (const owner of owners) {
+    await revertEditable(sql, 'owner', owner);
+  }
+};

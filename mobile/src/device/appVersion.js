@@ -1,0 +1,3 @@
+import {getVersion} from 'react-native-device-info';
+
+export const appVersion = () => getVersion();

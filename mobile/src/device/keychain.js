@@ -1,0 +1,24 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import {getItem, setItem} from 'react-native-sensitive-info';
+
+const KEY = 'logins';
+// Without 'none' each read would ask for a fingerprint or a face.
+const OPTIONS = {service: 'horse-trainer', accessControl: 'none'};
+
+// The iOS keychain outlives an uninstall and this file does not, so an item
+// without it belongs to an earlier install.
+const INSTALL_MARK = `${DocumentDirectoryPath}/keychain-in-use`;
+
+export const read = async () =>
+  (await exists(INSTALL_MARK))
+    ? (await getItem(KEY, OPTIONS))?.value ?? null
+    : null;
+
+export const write = async value => {
+  await setItem(KEY, value, OPTIONS);
+  await writeFile(INSTALL_MARK, '');
+};

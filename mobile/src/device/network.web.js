@@ -1,0 +1,8 @@
+export const watchConnection = listener => {
+  const report = () => listener(navigator.onLine);
+  const events = ['online', 'offline'];
+  events.forEach(event => window.addEventListener(event, report));
+  report();
+  return () =>
+    events.forEach(event => window.removeEventListener(event, report));
+};

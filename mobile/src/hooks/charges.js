@@ -1,0 +1,112 @@
+import {useTranslation} from 'react-i18next';
+
+import {findEntryProblems, readNumber} from '../../../contract/entries.js';
+import {chargeAmount, rateDigits} from '../../../contract/money.js';
+import {
+  findCharge,
+  listChargeItems,
+  listEnteredCharges,
+} from '../database/charges';
+import {today} from '../locales/format';
+import {removeCharge, saveCharge} from '../services/charges';
+import {readNumbers, useEntry, useLeaveGuard} from './entry';
+import {confirmAndRun, flash} from './feedback';
+import {useFormSeed, useLocalQuery} from './localQuery';
+import {usePhone, useSeesPrices} from './phone';
+
+export const useChargeList = () =>
+  useLocalQuery(['charges'], listEnteredCharges);
+
+export const useChargeSeed = ({id, horseId = ''}) =>
+  useFormSeed(sql =>
+    id
+      ? findCharge(sql, id)
+      : {horseId, date: today(), itemCode: '', quantity: 1, description: ''},
+  );
+
+// An office's default that could not be typed, such as a credit, is left blank,
+// which stands for that default.
+const asTypedRate = (rate = null) =>
+  rate === null || findEntryProblems('charge', {rate}, ['rate']).length > 0
+    ? ''
+    : rateDigits(rate);
+
+const totalOf = (typed, item) => {
+  const {value: quantity = null} = readNumber('quantity', typed.quantity);
+  const {value: rate, problem} = readNumber('rate', typed.rate);
+  return problem
+    ? null
+    : chargeAmount(quantity, rate ?? item?.defaultRate ?? null);
+};
+
+export const useChargeEntry = (charge, onDone) => {
+  const {t} = useTranslation();
+  const phone = usePhone();
+  const seesPrices = useSeesPrices();
+  const {data: items} = useLocalQuery(['chargeItems'], listChargeItems);
+  const {id} = charge;
+  const itemOf = code => items?.find(item => item.code === code);
+
+  const entry = useEntry({
+    initial: {
+      horseId: charge.horseId,
+      date: charge.date,
+      itemCode: charge.itemCode,
+      quantity: String(charge.quantity),
+      ...(seesPrices && {rate: asTypedRate(charge.rate)}),
+      description: charge.description,
+    },
+    isNew: !id,
+    onSaved: onDone,
+    save: async entered => {
+      const {values, problems} = readNumbers(entered, ['quantity', 'rate']);
+      // The rate on show is the one meant, even if the new item left it the same.
+      if (seesPrices && values.itemCode && !('rate' in values)) {
+        values.rate = readNumber('rate', entry.latest.current.rate).value;
+      }
+      problems.push(
+        ...findEntryProblems('charge', values, Object.keys(values)),
+      );
+      if (problems.length > 0) {
+        return {problems};
+      }
+      const saved = await saveCharge(phone, {id, changes: values});
+      flash(t('charge.saved'));
+      return {saved};
+    },
+  });
+  useLeaveGuard(entry);
+  const {values} = entry;
+
+  const chooseItem = itemCode => {
+    const item = itemOf(itemCode);
+    const isOwnText = ![itemOf(values.itemCode)?.name, ''].includes(
+      values.description,
+    );
+    entry.set({
+      itemCode,
+      ...(!isOwnText && {description: item?.name ?? ''}),
+      ...(seesPrices && {rate: asTypedRate(item?.defaultRate)}),
+    });
+  };
+
+  const remove = async () => {
+    const question = {
+      title: t('charge.deleteTitle'),
+      message: t('charge.deleteMessage'),
+      action: t('charge.delete'),
+      done: t('charge.deleted'),
+    };
+    if (await confirmAndRun(question, () => removeCharge(phone, id))) {
+      entry.close();
+    }
+  };
+
+  return {
+    ...entry,
+    items,
+    chooseItem,
+    remove,
+    ...(seesPrices && {amount: totalOf(values, itemOf(values.itemCode))}),
+  };
+};

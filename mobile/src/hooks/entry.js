@@ -1,0 +1,155 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {readNumber} from '../../../contract/entries.js';
+import {pickFields} from '../../../contract/records.js';
+import {confirm} from './feedback';
+
+const keyOf = ({field, index}) =>
+  index === undefined ? field : `${field}.${index}`;
+
+/** Reads the typed numbers among `values`, and collects what is wrong with them. */
+export const readNumbers = (values, fields) => {
+  const read = {...values};
+  const problems = [];
+  for (const field of fields.filter(name => name in values)) {
+    const {value, problem} = readNumber(field, values[field]);
+    read[field] = value;
+    if (problem) {
+      problems.push({field, ...problem});
+    }
+  }
+  return {values: read, problems};
+};
+
+/** Knows where a form's fields are, to scroll to one and to move on to the next. */
+const useFieldPlaces = fields => {
+  const anchors = useRef({});
+  const inputs = useRef({});
+  const scroller = useRef(null);
+  const rank = key => {
+    const [field, index = 1000] = key.split('.');
+    return fields.indexOf(field) * 10000 + Number(index);
+  };
+  const inOrder = keys => [...keys].sort((a, b) => rank(a) - rank(b));
+
+  return {
+    scroller,
+    revealFirst: problems =>
+      scroller.current?.reveal(
+        anchors.current[inOrder(problems.map(keyOf))[0]],
+      ),
+    propsOf: key => ({
+      anchorRef: view => {
+        anchors.current[key] = view;
+      },
+      inputRef: input => {
+        inputs.current[key] = input;
+      },
+      onNext: () => {
+        const mounted = inOrder(
+          Object.keys(inputs.current).filter(k => inputs.current[k]),
+        );
+        const next = inputs.current[mounted[mounted.indexOf(key) + 1]];
+        return next ? next.focus() : inputs.current[key].blur();
+      },
+    }),
+  };
+};
+
+/**
+ * The state of a form, whose fields come in the order of `initial`.
+ * `save(entered)` gets the changed values, or all of them when `isNew`. It
+ * resolves to `{problems}`, to `{saved}`, or to nothing if the user backed out.
+ */
+export const useEntry = ({initial, isNew, save, onSaved}) => {
+  const [start] = useState(initial);
+  const [values, setValues] = useState(start);
+  const [status, setStatus] = useState({problems: []});
+  const latest = useRef(start);
+  const isBusy = useRef(false);
+  const fields = Object.keys(start);
+  const places = useFieldPlaces(fields);
+
+  const changedIn = current =>
+    fields.filter(
+      field => JSON.stringify(current[field]) !== JSON.stringify(start[field]),
+    );
+
+  const set = changes => {
+    latest.current = {...latest.current, ...changes};
+    setValues(latest.current);
+    setStatus(held => ({
+      ...held,
+      problems: held.problems.filter(({field}) => !(field in changes)),
+    }));
+  };
+
+  const submit = async () => {
+    if (isBusy.current) {
+      return;
+    }
+    isBusy.current = true;
+    setStatus({problems: [], isSaving: true});
+    const {current} = latest;
+    const outcome = await save(
+      pickFields(current, isNew ? fields : changedIn(current)),
+    ).catch(failure =>
+      failure.code === 'invalid' ? {problems: failure.problems} : {failure},
+    );
+    // It stays busy once saved, so that a second tap cannot save again.
+    isBusy.current = Boolean(outcome?.saved);
+    setStatus({problems: [], ...outcome});
+    if (outcome?.problems) {
+      places.revealFirst(outcome.problems);
+    }
+  };
+
+  const finish = useRef(onSaved);
+  useEffect(() => {
+    if (status.saved) {
+      finish.current?.(status.saved);
+    }
+  }, [status.saved]);
+
+  const place = key => ({
+    ...places.propsOf(key),
+    problem: status.problems.find(problem => keyOf(problem) === key),
+  });
+
+  return {
+    values,
+    latest,
+    set,
+    submit,
+    place,
+    bind: field => ({
+      ...place(field),
+      value: values[field],
+      onChange: value => set({[field]: value}),
+    }),
+    /** Ends the form without saving it, as when its record has been deleted. */
+    close: () => setStatus({problems: [], saved: true}),
+    scroller: places.scroller,
+    failure: status.failure,
+    isSaving: Boolean(status.isSaving || status.saved),
+    hasUnsavedEdits: !status.saved && changedIn(values).length > 0,
+  };
+};
+
+export const useLeaveGuard = entry => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  usePreventRemove(entry.hasUnsavedEdits, async ({data}) => {
+    const isSure = await confirm({
+      title: t('entry.leaveTitle'),
+      message: t('entry.leaveMessage'),
+      action: t('entry.leave'),
+      cancelLabel: t('entry.keepEditing'),
+    });
+    if (isSure) {
+      navigation.dispatch(data.action);
+    }
+  });
+};

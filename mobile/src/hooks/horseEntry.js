@@ -1,0 +1,135 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {horseAge} from '../../../contract/age.js';
+import {readNumber} from '../../../contract/entries.js';
+import {changedFields} from '../../../contract/merge.js';
+import {editableValues, pickFields} from '../../../contract/records.js';
+import {findEditable} from '../database/editables';
+import {hasOtherHorseNamed, listSharesOfHorse} from '../database/horses';
+import {newId} from '../database/rows';
+import {readSyncMeta} from '../database/syncMeta';
+import {today} from '../locales/format';
+import {findEditableProblems, saveHorse} from '../services/editables';
+import {readNumbers, useEntry, useLeaveGuard} from './entry';
+import {confirm, flash} from './feedback';
+import {useFormSeed, useRead} from './localQuery';
+import {usePhone} from './phone';
+
+export const useHorseSeed = ({id, name}) =>
+  useFormSeed(async sql => {
+    const horse = id
+      ? await findEditable(sql, 'horse', id)
+      : editableValues('horse', {name, status: 'active'});
+    return (
+      horse && {
+        horse,
+        shares: id ? await listSharesOfHorse(sql, id) : [],
+        horseBirthday: (await readSyncMeta(sql)).horseBirthday,
+      }
+    );
+  });
+
+const asTyped = ({horse, shares}) => ({
+  ...editableValues('horse', horse),
+  foalYear: String(horse.foalYear ?? ''),
+  ownerships: shares.map(({ownerId, name, sharePercent}) => ({
+    ownerId,
+    name,
+    typed: String(sharePercent ?? ''),
+  })),
+});
+
+const readTyped = entered => {
+  const {values, problems} = readNumbers(entered, ['foalYear']);
+  if (entered.ownerships) {
+    values.ownerships = entered.ownerships.map(({ownerId, typed}, index) => {
+      const {value, problem} = readNumber('sharePercent', typed);
+      if (problem) {
+        problems.push({field: 'ownerships', index, ...problem});
+      }
+      return {ownerId, sharePercent: value};
+    });
+  }
+  return {values, problems};
+};
+
+export const useHorseEntry = (seed, onSaved) => {
+  const {t} = useTranslation();
+  const phone = usePhone();
+  const read = useRead();
+  const {id} = seed.horse;
+  const allowedName = useRef(seed.horse.id && seed.horse.name);
+
+  const mayUseName = async name => {
+    const isFree =
+      name === allowedName.current ||
+      !(await read(sql => hasOtherHorseNamed(sql, name, id)));
+    const isAllowed =
+      isFree ||
+      (await confirm({
+        title: t('horse.namesakeTitle'),
+        message: t('horse.namesakeMessage', {name}),
+        action: t('horse.saveAnyway'),
+        look: 'primary',
+      }));
+    if (isAllowed) {
+      allowedName.current = name;
+    }
+    return isAllowed;
+  };
+
+  const save = async entered => {
+    const {values, problems} = readTyped(entered);
+    // "25.0" for 25 is no change, and must not put old shares through the rules.
+    const changes = id
+      ? pickFields(
+          values,
+          changedFields('horse', seed.horse, {...seed.horse, ...values}),
+        )
+      : values;
+    problems.push(...findEditableProblems('horse', changes, {isNew: !id}));
+    if (problems.length > 0) {
+      return {problems};
+    }
+    if (changes.name && !(await mayUseName(changes.name.trim()))) {
+      return undefined;
+    }
+    const newOwners = (entered.ownerships ?? [])
+      .filter(share => share.isNewOwner)
+      .map(({ownerId, name}) => ({id: ownerId, name}));
+    const saved = await saveHorse(phone, {id, changes, newOwners});
+    flash(t('horse.saved'));
+    return {saved};
+  };
+
+  const entry = useEntry({initial: asTyped(seed), isNew: !id, save, onSaved});
+  useLeaveGuard(entry);
+  const {value: foalYear = null} = readNumber(
+    'foalYear',
+    entry.values.foalYear,
+  );
+
+  return {
+    ...entry,
+    age: horseAge(foalYear, seed.horseBirthday, today()),
+    /** An owner without an id is created when the horse is saved. */
+    addShare: async ({id: ownerId, name}) => {
+      const share = {
+        ownerId: ownerId ?? (await read(newId)),
+        name,
+        isNewOwner: !ownerId,
+      };
+      const {ownerships} = entry.latest.current;
+      const isListed = ownerships.some(held =>
+        ownerId
+          ? held.ownerId === ownerId
+          : held.isNewOwner && held.name === name,
+      );
+      if (!isListed) {
+        const typed = ownerships.length === 0 ? '100' : '';
+        entry.set({ownerships: [...ownerships, {...share, typed}]});
+      }
+    },
+  };
+};

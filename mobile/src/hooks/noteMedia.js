@@ -1,0 +1,111 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect, useRef, useState} from 'react';
+import {AppState} from 'react-native';
+
+import * as audio from '../device/audio';
+import {fileUri} from '../device/mediaFiles';
+import {pickMedia} from '../device/mediaPicker';
+import {requestPermission} from '../device/permissions';
+import {Failure} from '../failure';
+import {keepMedia} from '../services/noteMedia';
+import {usePhone} from './phone';
+
+export {openPermissionSettings} from '../device/permissions';
+
+/** `attempt` runs a step; `trouble` is then `{denied}`, `{failure}` or null. */
+const useTrouble = () => {
+  const [trouble, setTrouble] = useState(null);
+  const attempt = async (code, step) => {
+    setTrouble(null);
+    try {
+      setTrouble((await step()) ?? null);
+    } catch (cause) {
+      setTrouble({
+        failure: cause instanceof Failure ? cause : new Failure(code, {cause}),
+      });
+    }
+  };
+  return [trouble, attempt];
+};
+
+export const useFileUri = name =>
+  useQuery({
+    queryKey: ['file', name],
+    queryFn: () => fileUri(name),
+    staleTime: Infinity,
+  }).data;
+
+export const useMediaPicker = attach => {
+  const phone = usePhone();
+  const [trouble, attempt] = useTrouble();
+  const pick = source =>
+    attempt('mediaUnreadable', async () => {
+      const picked = await pickMedia(source);
+      if (!picked || picked.denied) {
+        return picked;
+      }
+      await attach({
+        mediaFile: await keepMedia(phone, picked),
+        mediaType: picked.type,
+      });
+    });
+  return {trouble, pick};
+};
+
+/** `seconds` is null unless a recording is running. */
+export const useRecorder = attach => {
+  const phone = usePhone();
+  const [trouble, attempt] = useTrouble();
+  const [seconds, setSeconds] = useState(null);
+  const [isPlaying, setIsPlaying] = useState(false);
+
+  const stop = useRef(() =>
+    attempt('recordingFailed', async () => {
+      try {
+        await audio.stopPlaying();
+        const recording = await audio.stopRecording();
+        if (recording) {
+          await attach({
+            audioFile: await keepMedia(phone, {...recording, type: 'audio'}),
+          });
+        }
+      } finally {
+        setSeconds(null);
+        setIsPlaying(false);
+      }
+    }),
+  ).current;
+
+  // The app cannot record in the background, so leaving keeps what there is.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'background') {
+        stop();
+      }
+    });
+    return () => {
+      subscription.remove();
+      stop();
+    };
+  }, [stop]);
+
+  const record = () =>
+    attempt('recordingFailed', async () => {
+      if (!(await requestPermission('microphone'))) {
+        return {denied: 'microphone'};
+      }
+      await audio.startRecording({onProgress: setSeconds, onLimit: stop});
+      setIsPlaying(false);
+      setSeconds(0);
+    });
+
+  const play = name =>
+    attempt('playingFailed', async () => {
+      await audio.startPlaying(await fileUri(name), {
+        onEnd: () => setIsPlaying(false),
+      });
+      setIsPlaying(true);
+    });
+
+  return {trouble, seconds, isPlaying, record, play, stop};
+};

@@ -1,0 +1,38 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {createContext, useContext} from 'react';
+import {AppState} from 'react-native';
+import {useStore} from 'zustand';
+
+import {RELAY_URL} from '../config';
+import * as keychain from '../device/keychain';
+import * as files from '../device/mediaFiles';
+import {watchConnection} from '../device/network';
+import {connect} from '../device/sqlite';
+import {createPhone} from '../services/phone';
+
+/** The services' phone, on this device's real parts. */
+export const startPhone = () => {
+  onlineManager.setEventListener(watchConnection);
+  focusManager.setEventListener(setFocused => {
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+  return createPhone({
+    relayUrl: RELAY_URL,
+    connect,
+    keychain,
+    files,
+    isOnline: () => onlineManager.isOnline(),
+  });
+};
+
+export const PhoneContext = createContext(null);
+
+export const usePhone = () => useContext(PhoneContext);
+
+export const useSession = () =>
+  useStore(usePhone().account, account => account.session);
+
+export const useSeesPrices = () => useSession()?.role === 'admin';

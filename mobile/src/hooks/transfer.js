@@ -1,0 +1,46 @@
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useStore} from 'zustand';
+
+import {cancelTransfer} from '../services/transfer';
+import {usePhone} from './phone';
+
+const OUTCOME_KEPT_MS = 10 * 60 * 1000;
+
+/**
+ * An import or export that carries on when its screen is left. On return the
+ * screen shows it still running, or the failure that it met meanwhile.
+ */
+export const useTransfer = (kind, run) => {
+  const phone = usePhone();
+  const mutationKey = [kind];
+  const cache = useQueryClient().getMutationCache();
+  const [finishedEarlier] = useState(() =>
+    cache
+      .findAll({mutationKey, status: 'success'})
+      .map(({mutationId}) => mutationId),
+  );
+  const {mutate} = useMutation({
+    mutationKey,
+    mutationFn: options => run(phone, options),
+    gcTime: OUTCOME_KEPT_MS,
+  });
+  const last = useMutationState({
+    filters: {mutationKey},
+    select: ({mutationId, state}) => ({mutationId, ...state}),
+  }).slice(-1)[0];
+  const shown = finishedEarlier.includes(last?.mutationId) ? undefined : last;
+
+  return {
+    start: mutate,
+    cancel: () => cancelTransfer(phone),
+    isRunning: shown?.status === 'pending',
+    progress: useStore(phone.transfer, transfer => transfer.progress),
+    result: shown?.data,
+    failure: shown?.error?.code === 'cancelled' ? null : shown?.error,
+  };
+};

@@ -1,0 +1,97 @@
+import {findEntryProblems} from '../../../contract/entries.js';
+import {OLDEST_HORSE_YEARS} from '../../../contract/limits.js';
+import {changedFields} from '../../../contract/merge.js';
+import {editableValues, pickFields} from '../../../contract/records.js';
+import {
+  changeEditable,
+  findEditable,
+  insertEditable,
+  revertEditable,
+} from '../database/editables.js';
+import {isHorseReferredTo} from '../database/horses.js';
+import {newId} from '../database/rows.js';
+import {Failure} from '../failure.js';
+import {refuseProblems, trimValues} from './validation.js';
+
+// The relay leaves this rule to the phone: a package may wait over New Year.
+const findFoalYearProblems = ({foalYear}) => {
+  const last = new Date().getFullYear();
+  const first = last - OLDEST_HORSE_YEARS;
+  return foalYear && (foalYear < first || foalYear > last)
+    ? [{field: 'foalYear', code: 'yearOutOfRange', first, last}]
+    : [];
+};
+
+/** The problems of `changes`, or of the whole record if it is new. */
+export const findEditableProblems = (kind, changes, {isNew}) => {
+  const values = trimValues(changes);
+  return [
+    ...findEntryProblems(kind, values, isNew ? undefined : Object.keys(values)),
+    ...findFoalYearProblems(values),
+  ];
+};
+
+const add = async (sql, kind, id, values) => {
+  refuseProblems(findEditableProblems(kind, values, {isNew: true}));
+  await insertEditable(sql, kind, id, trimValues(values));
+  return id;
+};
+
+const requireEditable = async (sql, kind, id) => {
+  const record = await findEditable(sql, kind, id);
+  if (!record) {
+    throw new Failure('recordGone');
+  }
+  return record;
+};
+
+// Only the given fields are touched, so the rest stays as the office has it.
+const change = async (sql, kind, id, changes) => {
+  const record = await requireEditable(sql, kind, id);
+  const entered = trimValues(changes);
+  const next = {...record, ...entered};
+  const fields = changedFields(kind, record, next);
+  refuseProblems(
+    findEditableProblems(kind, pickFields(entered, fields), {isNew: false}),
+  );
+  if (fields.length > 0) {
+    await changeEditable(
+      sql,
+      kind,
+      record,
+      pickFields(editableValues(kind, next), fields),
+    );
+  }
+  return id;
+};
+
+const save = async (sql, kind, {id, changes}) =>
+  id
+    ? change(sql, kind, id, changes)
+    : add(sql, kind, await newId(sql), changes);
+
+/** Adds an owner, or with `id` changes one. Resolves to the id. */
+export const saveOwner = (phone, owner) =>
+  phone.db.write(sql => save(sql, 'owner', owner));
+
+/** Like `saveOwner`. `newOwners` are those created in the horse's form, as `{id, name}`. */
+export const saveHorse = (phone, {newOwners = [], ...horse}) =>
+  phone.db.write(async sql => {
+    for (const {id, name} of newOwners) {
+      await add(sql, 'owner', id, {name});
+    }
+    return save(sql, 'horse', horse);
+  });
+
+/** Undoes a horse's unexported edits, or removes a new one. */
+export const revertHorse = (phone, id) =>
+  phone.db.write(async sql => {
+    const horse = await requireEditable(sql, 'horse', id);
+    if (horse.isSealed) {
+      throw new Failure('sealed');
+    }
+    if (horse.changeState === 'new' && (await isHorseReferredTo(sql, id))) {
+      throw new Failure('horseInUse');
+    }
+    await revertEditable(sql, 'horse', horse);
+  });

@@ -1,0 +1,111 @@
+import {pickFields} from '../../../contract/records.js';
+import {postMedia, postNote} from '../api/notes.js';
+import {listUnsentNotes, updateNote} from '../database/notes.js';
+import {Failure} from '../failure.js';
+import {filesOf, removeFiles} from './noteMedia.js';
+import {runSessionTask} from './sessionTask.js';
+
+// The pause after each used attempt. With no pause left, the note has failed.
+const PAUSES_MS = [10 * 1000, 60 * 1000];
+// A phone can be "connected" to a network that leads nowhere, with no event when it mends.
+const UNREACHABLE_PAUSE_MS = 30 * 1000;
+
+const COSTS_NO_ATTEMPT = ['offline', 'notRelay', 'unauthorised', 'cancelled'];
+const COSTS_AN_ATTEMPT = ['stalled', 'cutShort', 'relayDown', 'throttled'];
+
+const uploadOnce = async (phone, task, note, fileColumn, idColumn) => {
+  if (!note[fileColumn] || note[idColumn]) {
+    return note[idColumn];
+  }
+  const file = await phone.files.uploadPart(note[fileColumn]).catch(cause => {
+    throw new Failure('mediaMissing', {cause});
+  });
+  const mediaId = await postMedia(task.request, file);
+  await task.write(sql => updateNote(sql, note.id, {[idColumn]: mediaId}));
+  return mediaId;
+};
+
+const send = async (phone, task, note) => {
+  await task.write(sql => updateNote(sql, note.id, {state: 'sending'}));
+  const mediaIds = [
+    await uploadOnce(phone, task, note, 'mediaFile', 'mediaId'),
+    await uploadOnce(phone, task, note, 'audioFile', 'audioId'),
+  ].filter(Boolean);
+  const {refused} = await postNote(task.request, {
+    noteId: note.id,
+    ...pickFields(note, [
+      'horseId',
+      'horseName',
+      'subject',
+      'body',
+      'recipients',
+    ]),
+    mediaIds,
+  });
+  const sentAt = new Date().toISOString();
+  await task.write(sql =>
+    updateNote(sql, note.id, {state: 'sent', sentAt, refused, failure: null}),
+  );
+};
+
+const afterFailure = (note, {code, reason, refusal}) => {
+  if (COSTS_NO_ATTEMPT.includes(code)) {
+    return {state: 'queued'};
+  }
+  const attempts = note.attempts + 1;
+  const willRetry =
+    COSTS_AN_ATTEMPT.includes(code) && attempts <= PAUSES_MS.length;
+  return {
+    state: willRetry ? 'queued' : 'failed',
+    attempts,
+    failure: {code, reason},
+    // The relay has lost the uploads, so Retry has to make them again.
+    ...(refusal?.error === 'unknown_media' && {mediaId: null, audioId: null}),
+  };
+};
+
+const drain = async (phone, task) => {
+  const {pausedUntil} = phone.noteQueue;
+  const pauseLeft = ({id}) => (pausedUntil.get(id) ?? 0) - Date.now();
+
+  while (phone.isOnline()) {
+    // Runs take turns, so a note that is still "sending" was left by a crash.
+    const waiting = (await task.read(listUnsentNotes)).filter(({state}) =>
+      ['queued', 'sending'].includes(state),
+    );
+    const note = waiting.find(candidate => pauseLeft(candidate) <= 0);
+    if (!note) {
+      return waiting.length > 0
+        ? Math.max(1, Math.min(...waiting.map(pauseLeft)))
+        : null;
+    }
+
+    try {
+      await send(phone, task, note);
+    } catch (failure) {
+      const outcome = afterFailure(note, failure);
+      await task.write(sql => updateNote(sql, note.id, outcome));
+      if (failure.code === 'unauthorised') {
+        throw failure;
+      }
+      if (!outcome.attempts) {
+        return UNREACHABLE_PAUSE_MS;
+      }
+      if (outcome.state === 'queued') {
+        pausedUntil.set(note.id, Date.now() + PAUSES_MS[note.attempts]);
+      }
+      continue;
+    }
+    await removeFiles(phone, filesOf(note));
+  }
+  return null;
+};
+
+/** Sends what is due. Resolves to the milliseconds until it should run again, if it should. */
+export const sendQueuedNotes = phone => {
+  const run = phone.noteQueue.lastRun.then(() =>
+    runSessionTask(phone, task => drain(phone, task)),
+  );
+  phone.noteQueue.lastRun = run.catch(() => {});
+  return run;
+};

@@ -1,0 +1,72 @@
+import {findEditable} from '../database/editables.js';
+import {
+  deleteNote,
+  findNote,
+  insertNote,
+  updateNote,
+} from '../database/notes.js';
+import {Failure} from '../failure.js';
+import {filesOf, removeFiles} from './noteMedia.js';
+import {requireValid, trimValues} from './validation.js';
+
+export const isNoteEditable = note => ['draft', 'failed'].includes(note.state);
+
+const findEditableNote = async (sql, id) => {
+  const note = await findNote(sql, id);
+  if (note && !isNoteEditable(note)) {
+    throw new Failure('noteOnItsWay');
+  }
+  return note;
+};
+
+const storeNote = async (phone, id, values) => {
+  const held = await phone.db.write(async sql => {
+    const note = await findEditableNote(sql, id);
+    const horse = await findEditable(sql, 'horse', values.horseId ?? null);
+    const row = {
+      ...values,
+      // The note keeps the name, since an import may take the horse away.
+      horseName: horse?.name ?? note?.horseName ?? '',
+      // An upload counts only for the file that it was made from.
+      ...(values.mediaFile !== note?.mediaFile && {mediaId: null}),
+      ...(values.audioFile !== note?.audioFile && {audioId: null}),
+    };
+    await (note ? updateNote(sql, id, row) : insertNote(sql, {...row, id}));
+    return note;
+  });
+  const needed = filesOf(values);
+  await removeFiles(
+    phone,
+    filesOf(held).filter(name => !needed.includes(name)),
+  );
+};
+
+/** `values` is the whole note as composed; a draft need not be valid. */
+export const saveDraft = storeNote;
+
+export const queueNote = async (phone, id, values) => {
+  const note = trimValues(values);
+  requireValid('note', note);
+  await storeNote(phone, id, {
+    ...note,
+    state: 'queued',
+    attempts: 0,
+    failure: null,
+  });
+};
+
+export const retryNote = (phone, id) =>
+  phone.db.write(async sql => {
+    if ((await findNote(sql, id))?.state === 'failed') {
+      await updateNote(sql, id, {state: 'queued', attempts: 0, failure: null});
+    }
+  });
+
+export const removeNote = async (phone, id) => {
+  const removed = await phone.db.write(async sql => {
+    const note = await findEditableNote(sql, id);
+    await deleteNote(sql, id);
+    return note;
+  });
+  await removeFiles(phone, filesOf(removed));
+};

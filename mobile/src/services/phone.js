@@ -1,0 +1,28 @@
+import {createStore} from 'zustand/vanilla';
+
+import {createRelayClient} from '../api/client.js';
+import {createDatabase} from '../database/database.js';
+
+/**
+ * Everything that the services work on, built from the device's parts. A
+ * restart of the app is a new one of these on the same parts.
+ */
+export const createPhone = ({
+  relayUrl,
+  connect,
+  keychain,
+  files,
+  isOnline,
+  stallMs,
+}) => ({
+  db: createDatabase(connect),
+  request: createRelayClient({url: relayUrl, isOnline, stallMs}),
+  keychain,
+  files,
+  isOnline,
+  account: createStore(() => ({session: null, hasExpired: false})),
+  transfer: createStore(() => ({running: null, progress: null})),
+  noteQueue: {lastRun: Promise.resolve(), pausedUntil: new Map()},
+});
+
+export const sessionOf = phone => phone.account.getState().session;

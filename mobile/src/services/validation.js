@@ -1,0 +1,23 @@
+import {findEntryProblems} from '../../../contract/entries.js';
+import {Failure} from '../failure.js';
+
+export const refuseProblems = problems => {
+  if (problems.length > 0) {
+    throw new Failure('invalid', {problems});
+  }
+};
+
+export const requireValid = (kind, values, fields) =>
+  refuseProblems(findEntryProblems(kind, values, fields));
+
+const trimValue = value => {
+  if (Array.isArray(value)) {
+    return value.map(trimValue);
+  }
+  return typeof value === 'string' ? value.trim() : value;
+};
+
+export const trimValues = values =>
+  Object.fromEntries(
+    Object.entries(values).map(([field, value]) => [field, trimValue(value)]),
+  );
