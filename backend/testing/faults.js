@@ -48,7 +48,10 @@ export const addFaultSwitches = app => {
       return answerWith(fault)(request, reply);
     }
     if (fault?.body) {
-      return reply.type('application/json').send(fault.body);
+      return reply
+        .type('application/json')
+        .header('ETag', '"fault"')
+        .send(fault.body);
     }
     return BEFORE_HANDLING[fault]?.(request, reply);
   });

@@ -14,7 +14,9 @@ const findChromium = () =>
 export const launchChromium = () => {
   const executablePath = findChromium();
   if (!executablePath) {
-    throw new Error('Chromium is not on the PATH. Install it, or set CHROMIUM.');
+    throw new Error(
+      'Chromium is not on the PATH. Install it, or set CHROMIUM.',
+    );
   }
   return chromium.launch({
     executablePath,

@@ -11,15 +11,21 @@ export const openApp = async (browser, url, options) => {
   const page = await context.newPage();
   const errors = [];
   const origins = new Set();
-  page.on('console', message => message.type() === 'error' && errors.push(message.text()));
+  page.on(
+    'console',
+    message => message.type() === 'error' && errors.push(message.text()),
+  );
   page.on('pageerror', error => errors.push(error.message));
   context.on('request', request => origins.add(new URL(request.url()).origin));
   await page.goto(url);
 
-  const control = (role, name) => page.getByRole(role, {name, exact: true}).last();
+  const control = (role, name) =>
+    page.getByRole(role, {name, exact: true}).last();
   // Covered screens stay in the page, hidden from assistive technology.
   const text = words =>
-    page.getByText(words).and(page.locator(':visible:not([aria-hidden="true"] *)'));
+    page
+      .getByText(words)
+      .and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
   const user = {
     page,
@@ -34,7 +40,10 @@ export const openApp = async (browser, url, options) => {
     choose: (name, label) => control('combobox', name).selectOption({label}),
     sees: words => text(words).first().waitFor(),
     paste: async clipboard => {
-      await page.evaluate(value => navigator.clipboard.writeText(value), clipboard);
+      await page.evaluate(
+        value => navigator.clipboard.writeText(value),
+        clipboard,
+      );
       await page.keyboard.press('ControlOrMeta+V');
     },
     goHome: async () => {
@@ -78,7 +87,11 @@ export const openApp = async (browser, url, options) => {
       await user.goHome();
       await user.tap(tile);
       await user.fill('Search by name', name);
-      await page.getByRole('button').filter({has: page.getByText(name, {exact: true})}).first().click();
+      await page
+        .getByRole('button')
+        .filter({has: page.getByText(name, {exact: true})})
+        .first()
+        .click();
     },
   };
   return user;

@@ -59,6 +59,7 @@ const useStyles = themed(colors => ({
   button: {borderRadius: radius.field, maxWidth: '100%'},
   outlined: {backgroundColor: colors.card, borderColor: colors.border},
   pill: {borderRadius: TOUCH_SIZE / 2},
+  compact: {minWidth: 96},
   large: {minHeight: FIELD_HEIGHT},
   small: {minHeight: TOUCH_SIZE, paddingHorizontal: space.xxs},
   glyph: {width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0},

@@ -24,7 +24,6 @@ const useStyles = themed(colors => ({
   chip: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
-    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.md,
     borderRadius: radius.field,

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
 import {hideToast, useFeedback} from '../../src/hooks/feedback';
-import {radius} from '../../src/theme';
+import {radius, space} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {Dialog} from '../layout/Dialog';
 import {Words} from '../Words';
@@ -58,5 +58,5 @@ export const FeedbackHost = () => {
 
 const styles = StyleSheet.create({
   aboveFooter: {bottom: 76},
-  toast: {borderRadius: radius.field},
+  toast: {borderRadius: radius.field, marginHorizontal: space.lg},
 });

@@ -25,6 +25,6 @@ export const FieldRow = ({children}) => {
 
 const styles = StyleSheet.create({
   pair: {flexDirection: 'row', gap: 10},
-  stack: {gap: space.xxs},
+  stack: {gap: space.xs},
   half: {flex: 1},
 });

@@ -26,6 +26,7 @@ export const InputBox = ({
   after,
   boxStyle,
   style,
+  selectsOnFocus,
   ...input
 }) => {
   const styles = useStyles();
@@ -81,7 +82,14 @@ export const InputBox = ({
         selection={placedCursor}
         onSelectionChange={handleSelection}
         maxLength={isFull ? value.length : undefined}
-        onFocus={() => handleFocus(true)}
+        // In a browser this prop selects late, which could swallow the first digit typed.
+        selectTextOnFocus={selectsOnFocus && !IS_WEB}
+        onFocus={event => {
+          if (selectsOnFocus && IS_WEB) {
+            event.target.select();
+          }
+          handleFocus(true);
+        }}
         onBlur={() => handleFocus(false)}
         // A browser's e-mail input hides its cursor position from the page.
         inputMode={IS_WEB && inputMode === 'email' ? 'text' : inputMode}

@@ -41,7 +41,7 @@ export const NumberField = ({
       limit={NUMBER_TEXT_LIMIT}
       hasProblem={Boolean(message.problem)}
       inputMode={NUMBER_LIMITS[name].decimals > 0 ? 'decimal' : 'numeric'}
-      selectTextOnFocus
+      selectsOnFocus
       onFocusChange={setIsFocused}
       onChange={(text, cut) => {
         setIsTouched(true);

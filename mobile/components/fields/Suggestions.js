@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import {space} from '../../src/theme';
 import {Chip} from '../Chip';
@@ -6,17 +6,21 @@ import {Chip} from '../Chip';
 /** Options of `{value, label}` that one tap picks. */
 export const Suggestions = ({options, onPick}) =>
   options.length > 0 && (
-    <View style={styles.chips}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+      contentContainerStyle={styles.chips}>
       {options.map(({value, label}) => (
         <Chip key={value} label={label} onPress={() => onPick(value)} />
       ))}
-    </View>
+    </ScrollView>
   );
 
 const styles = StyleSheet.create({
+  line: {flexGrow: 0},
   chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: 6,
     paddingBottom: space.sm,
   },

@@ -29,4 +29,4 @@ export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
   );
 };
 
-const styles = StyleSheet.create({fields: {gap: space.xxs}});
+const styles = StyleSheet.create({fields: {gap: space.xs}});

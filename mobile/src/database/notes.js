@@ -27,6 +27,9 @@ export const listNotesOfHorse = (sql, horseId) =>
 export const listUnsentNotes = sql =>
   selectNotes(sql, "WHERE state <> 'sent' ORDER BY revision");
 
+export const listNotesIn = (sql, state) =>
+  selectNotes(sql, 'WHERE state = ? ORDER BY revision', state);
+
 export const insertNote = async (sql, values) =>
   insertRow(sql, 'notes', {...values, revision: await nextRevision(sql)});
 

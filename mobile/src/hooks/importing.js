@@ -17,6 +17,8 @@ import {useLocalQuery, useRead} from './localQuery';
 import {usePhone} from './phone';
 import {useTransfer} from './transfer';
 
+const DOUBLE_TAP_MS = 350;
+
 export const useImportTimes = () => {
   const phone = usePhone();
   const {data: held} = useLocalQuery(['syncMeta'], readSyncMeta);
@@ -93,6 +95,8 @@ const chooseOptions = async (t, atStake) => {
   if (choice !== 'discard') {
     return choice && {exportFirst: true};
   }
+  // Otherwise the second half of a double tap could confirm the discard unread.
+  await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
   const isSure = await confirm({
     title: t('import.discardTitle'),
     message: describeDiscard(t, atStake),

@@ -3,7 +3,7 @@ import {
   useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {cancelTransfer} from '../services/transfer';
@@ -23,6 +23,14 @@ export const useTransfer = (kind, run) => {
     cache
       .findAll({mutationKey, status: 'success'})
       .map(({mutationId}) => mutationId),
+  );
+  // A failure that was on show when the screen closed is old news next time.
+  useEffect(
+    () => () =>
+      cache
+        .findAll({mutationKey: [kind], status: 'error'})
+        .forEach(seen => cache.remove(seen)),
+    [cache, kind],
   );
   const {mutate} = useMutation({
     mutationKey,

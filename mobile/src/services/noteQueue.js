@@ -1,6 +1,6 @@
 import {pickFields} from '../../../contract/records.js';
 import {postMedia, postNote} from '../api/notes.js';
-import {listUnsentNotes, updateNote} from '../database/notes.js';
+import {listNotesIn, updateNote} from '../database/notes.js';
 import {Failure} from '../failure.js';
 import {filesOf, removeFiles} from './noteMedia.js';
 import {runSessionTask} from './sessionTask.js';
@@ -68,11 +68,13 @@ const drain = async (phone, task) => {
   const {pausedUntil} = phone.noteQueue;
   const pauseLeft = ({id}) => (pausedUntil.get(id) ?? 0) - Date.now();
 
+  // Runs take turns, so a note that is still "sending" was left by a crash.
+  for (const {id} of await task.read(sql => listNotesIn(sql, 'sending'))) {
+    await task.write(sql => updateNote(sql, id, {state: 'queued'}));
+  }
+
   while (phone.isOnline()) {
-    // Runs take turns, so a note that is still "sending" was left by a crash.
-    const waiting = (await task.read(listUnsentNotes)).filter(({state}) =>
-      ['queued', 'sending'].includes(state),
-    );
+    const waiting = await task.read(sql => listNotesIn(sql, 'queued'));
     const note = waiting.find(candidate => pauseLeft(candidate) <= 0);
     if (!note) {
       return waiting.length > 0

@@ -17,14 +17,17 @@ const LONGEST_DELAY_MS = 15 * 60 * 1000;
 const PATIENCE_WITH_SAVED_LOGIN_MS = 8 * 1000;
 const NO_VERDICT = ['offline', 'stalled', 'cutShort', 'notRelay', 'relayDown'];
 
-const enter = async (phone, login) => {
+const enter = async (phone, login, {isResuming} = {}) => {
   const {serial} = login.session;
   if ((await phone.db.read(readSyncMeta)).serial !== serial) {
     await saved.forgetAllLogins(phone.keychain);
     await phone.db.write(sql => startStable(sql, serial));
   }
-  await removeUnusedFiles(phone);
-  await saved.saveLogin(phone.keychain, login, {isCurrent: true});
+  // Tidying must never keep a user from their data.
+  await removeUnusedFiles(phone).catch(() => {});
+  if (!isResuming) {
+    await saved.saveLogin(phone.keychain, login, {isCurrent: true});
+  }
   phone.account.setState({session: login.session, hasExpired: false});
 };
 
@@ -107,7 +110,7 @@ export const signIn = async (phone, typed, confirmWipe) => {
 export const resumeSession = async phone => {
   const login = await saved.findCurrentLogin(phone.keychain);
   if (login && !saved.hasExpired(login.session)) {
-    await enter(phone, login);
+    await enter(phone, login, {isResuming: true});
   }
 };
 

@@ -1,0 +1,77 @@
+import * as stableRecords from '../../../backend/services/stableRecords';
+import {shareStandIn} from '../../../backend/testing/standIn';
+import * as merge from '../../../contract/merge';
+import {simulate} from '../../testing/simulation/simulate';
+import * as editables from '../database/editables';
+import {updateRow} from '../database/rows';
+import * as sealing from '../database/sealedPackage';
+
+const relay = shareStandIn();
+const QUICK_RUN = {seed: 2027, numRuns: 60, endOnFailure: true};
+
+afterEach(() => jest.restoreAllMocks());
+
+test('random histories lose nothing and double nothing', async () => {
+  await expect(simulate(relay, QUICK_RUN)).resolves.toBeUndefined();
+});
+
+const breakFunction = (module, name, replace) => {
+  const original = module[name];
+  jest.spyOn(module, name).mockImplementation(replace(original));
+};
+
+test.each([
+  [
+    'sealing leaves charges editable',
+    /A charge was lost, doubled or altered/,
+    () =>
+      breakFunction(sealing, 'sealPackage', seal => async sql => {
+        const sealed = await seal(sql);
+        await sql.run(
+          "UPDATE charges SET exportState = 'pending' WHERE exportState = 'sealed'",
+        );
+        return sealed;
+      }),
+  ],
+  [
+    'settling forgets an edit made in flight',
+    /An edit was lost unreported/,
+    () =>
+      breakFunction(
+        editables,
+        'agreeEditable',
+        () =>
+          (sql, kind, {id}) =>
+            updateRow(sql, `${kind}s`, id, {
+              isNew: 0,
+              isSealed: 0,
+              previous: null,
+            }),
+      ),
+  ],
+  [
+    'merging takes the whole record',
+    /An edit was lost unreported/,
+    () =>
+      breakFunction(
+        merge,
+        'mergeExported',
+        mergeFields => (kind, held, exported) =>
+          mergeFields(kind, held, {...exported, previous: undefined}),
+      ),
+  ],
+  [
+    'the overlay leaves out charges',
+    /A copy differs from the office/,
+    () =>
+      breakFunction(stableRecords, 'stableRecords', open => (...args) => ({
+        ...open(...args),
+        layCharge: () => {},
+      })),
+  ],
+])('the simulation notices when %s', async (_, finding, sabotage) => {
+  sabotage();
+  await expect(simulate(relay, {...QUICK_RUN, numRuns: 200})).rejects.toThrow(
+    finding,
+  );
+});

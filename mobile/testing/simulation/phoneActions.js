@@ -1,0 +1,200 @@
+import assert from 'node:assert';
+
+import {listEnteredCharges} from '../../src/database/charges.js';
+import {findEditable} from '../../src/database/editables.js';
+import {listHorses} from '../../src/database/horses.js';
+import {listPending} from '../../src/database/pending.js';
+import {removeCharge} from '../../src/services/charges.js';
+import {revertHorse, saveOwner} from '../../src/services/editables.js';
+import {sendQueuedNotes} from '../../src/services/noteQueue.js';
+import {sessionOf} from '../../src/services/phone.js';
+import {checkCopy} from './checks.js';
+
+export const HORSE_FIELDS = ['location', 'colour', 'ownerships'];
+const TRANSFER_FAILURES = [
+  'offline',
+  'relayDown',
+  'notRelay',
+  'pendingChanges',
+];
+
+export const choose = (list, pick) => list[pick % list.length];
+
+export const freshValue = (ledger, field) => {
+  const number = ledger.nextNumber();
+  return field === 'ownerships'
+    ? [
+        {ownerId: 'lark', sharePercent: number / 4},
+        {ownerId: 'oak', sharePercent: 100 - number / 4},
+      ]
+    : `value ${number}`;
+};
+
+/** Resolves to whether `work` succeeded. Only the named failures are in order. */
+const succeeds = (work, ...allowed) =>
+  work.then(
+    () => true,
+    failure => assert.ok(allowed.includes(failure.code), failure) ?? false,
+  );
+
+const chooseHorse = async (device, pick) =>
+  device.horse(choose(await device.read(listHorses), pick).id);
+
+const giveUp = (ledger, record) => {
+  const fields =
+    record.changeState === 'new'
+      ? [...HORSE_FIELDS, 'name']
+      : Object.keys(record.previous ?? {});
+  fields.forEach(field => ledger.account(record.id, field, record[field]));
+};
+
+const changeCharge =
+  change =>
+  async (world, device, {pick}) => {
+    const charge = choose(
+      (await device.read(listEnteredCharges)).slice(0, 2),
+      pick,
+    );
+    if (charge) {
+      await succeeds(
+        change(world.ledger, device, charge.id),
+        'sealed',
+        'exported',
+      );
+    }
+  };
+
+const withTrouble = async (world, device, {route, trouble}, transfer) => {
+  const {fault, meanwhile, killAtStatement} = trouble;
+  const {phone} = device;
+  const act = () => phoneActions[meanwhile.action](world, device, meanwhile);
+  let acting;
+  if (fault || meanwhile) {
+    world.relay.failNext(route, fault ?? {hold: () => (acting = act())});
+  }
+  let statements = 0;
+  device.onStatement = () =>
+    statements++ === killAtStatement && device.restart();
+  const outcome = await transfer().then(
+    () => true,
+    failure =>
+      assert.ok(
+        device.phone !== phone || TRANSFER_FAILURES.includes(failure.code),
+        failure,
+      ) ?? false,
+  );
+  device.onStatement = null;
+  await acting;
+  world.packages.push(...world.relay.requestsTo('POST /export'));
+  world.relay.heal();
+  return outcome;
+};
+
+/** What a user does on a phone, through the app's real services. */
+export const phoneActions = {
+  editHorse: async ({ledger}, device, step) => {
+    const horse = await chooseHorse(device, step.pick);
+    const field = HORSE_FIELDS[step.field];
+    const value = freshValue(ledger, field);
+    await device.editHorse(horse.id, {[field]: value});
+    ledger.noteEdit(horse.id, field, {seen: horse[field], value});
+  },
+  typeBack: async ({ledger}, device, {pick}) => {
+    const horse = await chooseHorse(device, pick);
+    // The office's old value may be one that could not be typed.
+    if (
+      horse.previous &&
+      (await succeeds(device.editHorse(horse.id, horse.previous), 'invalid'))
+    ) {
+      giveUp(ledger, horse);
+    }
+  },
+  revertHorse: async ({ledger}, device, {pick}) => {
+    const horse = await chooseHorse(device, pick);
+    if (
+      await succeeds(
+        revertHorse(device.phone, horse.id),
+        'sealed',
+        'horseInUse',
+      )
+    ) {
+      giveUp(ledger, horse);
+    }
+  },
+  addHorse: async ({ledger}, device) => {
+    const name = freshValue(ledger, 'name');
+    ledger.noteEdit(await device.addHorse({name}), 'name', {value: name});
+  },
+  editOwner: async ({ledger}, device, step) => {
+    const owner = await device.read(
+      findEditable,
+      'owner',
+      choose(['lark', 'long'], step.pick),
+    );
+    const field = choose(['phone', 'address1'], step.field);
+    const value = freshValue(ledger, field);
+    await saveOwner(device.phone, {id: owner.id, changes: {[field]: value}});
+    ledger.noteEdit(owner.id, field, {seen: owner[field], value});
+  },
+  addCharge: async ({ledger}, device, {pick}) => {
+    const quantity = ledger.nextNumber();
+    const horseId = (await chooseHorse(device, pick)).id;
+    ledger.charges.set(await device.addCharge({horseId, quantity}), quantity);
+  },
+  editCharge: changeCharge(async (ledger, device, id) => {
+    const quantity = ledger.nextNumber();
+    await device.editCharge(id, {quantity});
+    ledger.charges.set(id, quantity);
+  }),
+  deleteCharge: changeCharge(async (ledger, device, id) => {
+    await removeCharge(device.phone, id);
+    ledger.charges.delete(id);
+  }),
+  sendNote: async ({ledger}, device, {pick}) => {
+    const id = `note ${ledger.nextNumber()}`;
+    await device.queueNote(id, {horseId: (await chooseHorse(device, pick)).id});
+    ledger.notes.push(id);
+    await sendQueuedNotes(device.phone);
+  },
+
+  export: (world, device, {trouble}) =>
+    withTrouble(world, device, {route: 'POST /export', trouble}, device.export),
+  import: async (world, device, {mode, trouble}) => {
+    const listed = await device.read(listPending);
+    const transfer = () =>
+      mode === 'discard'
+        ? device.discardAndImport()
+        : device.import({exportFirst: mode === 'exportFirst'});
+    if (
+      !(await withTrouble(
+        world,
+        device,
+        {route: 'GET /snapshot', trouble},
+        transfer,
+      ))
+    ) {
+      return;
+    }
+    if (mode === 'discard') {
+      [...listed.horses, ...listed.owners].forEach(record =>
+        giveUp(world.ledger, record),
+      );
+      listed.charges
+        .filter(charge => charge.exportState === 'pending')
+        .forEach(charge => world.ledger.charges.delete(charge.id));
+    }
+    // After a 304, what was entered meanwhile is still there.
+    if (!trouble.meanwhile) {
+      checkCopy(world, device);
+    }
+  },
+
+  restart: (world, device) => device.restart(),
+  toggleSignal: (world, device) => (device.isOnline = !device.isOnline),
+  switchUser: ({stable}, device) =>
+    device.become(
+      stable.session(
+        sessionOf(device.phone).role === 'admin' ? 'staff' : 'admin',
+      ),
+    ),
+};

@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+
+const device = fc.nat(2);
+const pick = fc.nat(11);
+const step = (action, details = {}) =>
+  fc.record({action: fc.constant(action), ...details});
+const weighted = entries =>
+  fc.oneof(...entries.map(([weight, arbitrary]) => ({weight, arbitrary})));
+
+const onRecord = {device, pick, field: fc.nat(2)};
+const entry = weighted([
+  [6, step('editHorse', onRecord)],
+  [1, step('typeBack', onRecord)],
+  [1, step('revertHorse', onRecord)],
+  [1, step('addHorse', onRecord)],
+  [2, step('editOwner', onRecord)],
+  [4, step('addCharge', onRecord)],
+  [3, step('editCharge', onRecord)],
+  [1, step('deleteCharge', onRecord)],
+]);
+
+const transfer = {
+  device,
+  trouble: weighted([
+    [4, fc.constant({})],
+    [2, fc.constant({fault: 'loseAnswer'})],
+    [2, fc.record({fault: fc.constantFrom('loseRequest', 500, 'portal')})],
+    [2, fc.record({meanwhile: entry})],
+    [2, fc.record({killAtStatement: fc.nat(90)})],
+  ]),
+};
+
+/** Random histories of three phones and their office. */
+export const histories = fc.array(
+  weighted([
+    [40, entry],
+    [16, step('export', transfer)],
+    [
+      12,
+      step('import', {
+        ...transfer,
+        mode: fc.constantFrom('plain', 'exportFirst', 'discard'),
+      }),
+    ],
+    [3, step('restart', {device})],
+    [3, step('switchUser', {device})],
+    [2, step('toggleSignal', {device})],
+    [1, step('sendNote', {device, pick})],
+    [3, step('replayPackage', {pick})],
+    [4, step('officeCollects', {pick})],
+    [4, step('officePublishes')],
+    [3, step('officeEdits', onRecord)],
+    [1, step('officeRemovesHorse', {pick})],
+  ]),
+  {minLength: 5, maxLength: 45, size: 'max'},
+);

@@ -1,0 +1,132 @@
+import {findEditable} from '../src/database/editables.js';
+import {listExportRemarks} from '../src/database/exportRemarks.js';
+import {countPending} from '../src/database/pending.js';
+import {readSyncMeta} from '../src/database/syncMeta.js';
+import {saveCharge} from '../src/services/charges.js';
+import {saveHorse} from '../src/services/editables.js';
+import {exportChanges} from '../src/services/exportChanges.js';
+import {importSnapshot} from '../src/services/importSnapshot.js';
+import {queueNote} from '../src/services/notes.js';
+import {createPhone, sessionOf} from '../src/services/phone.js';
+import {openNodeSqlite} from './nodeSqlite.js';
+
+const memoryKeychain = () => {
+  let item = null;
+  return {read: async () => item, write: async value => (item = value)};
+};
+
+/** Media storage in memory, where a source is a Blob. */
+const memoryFiles = () => {
+  const blobs = new Map();
+  return {
+    keepFile: async (source, name) => blobs.set(name, source),
+    discardSource: async () => {},
+    removeFile: async name => blobs.delete(name),
+    listFiles: async () => [...blobs.keys()],
+    uploadPart: async name =>
+      blobs.get(name) ?? Promise.reject(new Error('No such file')),
+  };
+};
+
+export const CHARGE = {
+  horseId: 'amber',
+  itemCode: 'WORM',
+  date: '2027-01-01',
+  quantity: 2,
+  description: 'Wormer',
+};
+
+export const NOTE = {
+  horseId: 'amber',
+  subject: 'Worked well',
+  body: 'Five furlongs.',
+  mediaType: null,
+  mediaFile: null,
+  audioFile: null,
+  recipients: ['ann@example.com'],
+};
+
+/**
+ * The app's real services on real SQLite, with switches for the signal and for
+ * a restart. `phone` is the running app; the rest are shorthands on it.
+ */
+export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
+  const {sqlite, execute} = openNodeSqlite(file);
+  const parts = {
+    relayUrl,
+    stallMs,
+    keychain: memoryKeychain(),
+    files: memoryFiles(),
+  };
+
+  const launch = () => {
+    const connect = async () => async (statement, params) => {
+      device.onStatement?.(statement);
+      if (device.phone !== phone) {
+        throw new Error('This run of the app has ended');
+      }
+      return execute(statement, params);
+    };
+    const phone = createPhone({
+      ...parts,
+      connect,
+      isOnline: () => device.isOnline,
+    });
+    return phone;
+  };
+
+  const device = {
+    sqlite,
+    isOnline: true,
+    become: session => device.phone.account.setState({session}),
+    /** As if killed: an open transaction is lost, and the old run can do no more. */
+    restart: ({keepsSession = true} = {}) => {
+      const session = sessionOf(device.phone);
+      if (sqlite.inTransaction) {
+        sqlite.exec('ROLLBACK');
+      }
+      device.phone = launch();
+      device.become(keepsSession ? session : null);
+    },
+    read: (query, ...args) => device.phone.db.read(sql => query(sql, ...args)),
+    horse: id => device.read(findEditable, 'horse', id),
+    pending: async () => (await device.read(countPending)).total,
+    remarks: () => device.read(listExportRemarks),
+    editHorse: (id, changes) => saveHorse(device.phone, {id, changes}),
+    addHorse: changes =>
+      saveHorse(device.phone, {changes: {status: 'active', ...changes}}),
+    addCharge: changes =>
+      saveCharge(device.phone, {changes: {...CHARGE, ...changes}}),
+    editCharge: (id, changes) => saveCharge(device.phone, {id, changes}),
+    queueNote: (id, values) =>
+      queueNote(device.phone, id, {...NOTE, ...values}),
+    export: () => exportChanges(device.phone),
+    import: options => importSnapshot(device.phone, options),
+    discardAndImport: async () =>
+      device.import({
+        discardThrough: (await device.read(readSyncMeta)).revision,
+      }),
+    /** Every stored row, to show that something left the copy as it was. */
+    dump: () =>
+      ['horses', 'owners', 'chargeItems', 'charges', 'notes', 'syncMeta'].map(
+        table => sqlite.prepare(`SELECT * FROM ${table}`).all(),
+      ),
+  };
+  device.phone = launch();
+  return device;
+};
+
+/** A phone of `stable`, signed in and with its first import done. */
+export const importedPhone = async (relay, stable, role = 'admin', options) => {
+  const device = createTestPhone(relay.url, options);
+  device.become(stable.session(role));
+  await device.import();
+  return device;
+};
+
+/** Resolves to the code of the Failure that `work` ends in. */
+export const failureOf = work =>
+  work.then(
+    () => 'no failure',
+    failure => failure.code ?? failure,
+  );
