@@ -27,7 +27,7 @@ import {useLibraryThemes} from '../src/theme';
 
 const Stack = createStackNavigator();
 
-const SIGNED_IN_SCREENS = {
+export const SIGNED_IN_SCREENS = {
   Home,
   Import,
   Export,

@@ -9,8 +9,9 @@ import {
 } from '../database/charges';
 import {today} from '../locales/format';
 import {removeCharge, saveCharge} from '../services/charges';
-import {readNumbers, useEntry, useLeaveGuard} from './entry';
+import {readNumbers, useEntry} from './entry';
 import {confirmAndRun, flash} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useLocalQuery} from './localQuery';
 import {usePhone, useSeesPrices} from './phone';
 

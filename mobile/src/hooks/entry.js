@@ -1,10 +1,7 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useRef, useState} from 'react';
 
 import {readNumber} from '../../../contract/entries.js';
 import {pickFields} from '../../../contract/records.js';
-import {confirm} from './feedback';
 
 const keyOf = ({field, index}) =>
   index === undefined ? field : `${field}.${index}`;
@@ -69,6 +66,7 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
   const [status, setStatus] = useState({problems: []});
   const latest = useRef(start);
   const isBusy = useRef(false);
+  const isFinished = useRef(false);
   const fields = Object.keys(start);
   const places = useFieldPlaces(fields);
 
@@ -86,8 +84,14 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
     }));
   };
 
+  // Refs, since a second tap or the leave guard can ask before the next render.
+  const finish = saved => {
+    isFinished.current = true;
+    onSaved?.(saved);
+  };
+
   const submit = async () => {
-    if (isBusy.current) {
+    if (isBusy.current || isFinished.current) {
       return;
     }
     isBusy.current = true;
@@ -98,20 +102,14 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
     ).catch(failure =>
       failure.code === 'invalid' ? {problems: failure.problems} : {failure},
     );
-    // It stays busy once saved, so that a second tap cannot save again.
-    isBusy.current = Boolean(outcome?.saved);
+    isBusy.current = false;
     setStatus({problems: [], ...outcome});
     if (outcome?.problems) {
       places.revealFirst(outcome.problems);
+    } else if (outcome?.saved) {
+      finish(outcome.saved);
     }
   };
-
-  const finish = useRef(onSaved);
-  useEffect(() => {
-    if (status.saved) {
-      finish.current?.(status.saved);
-    }
-  }, [status.saved]);
 
   const place = key => ({
     ...places.propsOf(key),
@@ -130,26 +128,11 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
       onChange: value => set({[field]: value}),
     }),
     /** Ends the form without saving it, as when its record has been deleted. */
-    close: () => setStatus({problems: [], saved: true}),
+    close: () => finish(),
+    isFinished,
     scroller: places.scroller,
     failure: status.failure,
     isSaving: Boolean(status.isSaving || status.saved),
-    hasUnsavedEdits: !status.saved && changedIn(values).length > 0,
+    hasEdits: changedIn(values).length > 0,
   };
-};
-
-export const useLeaveGuard = entry => {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  usePreventRemove(entry.hasUnsavedEdits, async ({data}) => {
-    const isSure = await confirm({
-      title: t('entry.leaveTitle'),
-      message: t('entry.leaveMessage'),
-      action: t('entry.leave'),
-      cancelLabel: t('entry.keepEditing'),
-    });
-    if (isSure) {
-      navigation.dispatch(data.action);
-    }
-  });
 };

@@ -11,8 +11,9 @@ import {newId} from '../database/rows';
 import {readSyncMeta} from '../database/syncMeta';
 import {today} from '../locales/format';
 import {findEditableProblems, saveHorse} from '../services/editables';
-import {readNumbers, useEntry, useLeaveGuard} from './entry';
+import {readNumbers, useEntry} from './entry';
 import {confirm, flash} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useRead} from './localQuery';
 import {usePhone} from './phone';
 

@@ -7,8 +7,9 @@ import {findEditable} from '../database/editables';
 import {listHorsesOfOwner, listOwners} from '../database/owners';
 import {readSyncMeta} from '../database/syncMeta';
 import {findEditableProblems, saveOwner} from '../services/editables';
-import {useEntry, useLeaveGuard} from './entry';
+import {useEntry} from './entry';
 import {flash} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useLocalQuery} from './localQuery';
 import {usePhone} from './phone';
 

@@ -31,6 +31,9 @@ export const moveFile = async (from, into) => {
   fs.renameSync(bare(from), bare(into));
 };
 
+export const writeFile = async (file, text) =>
+  fs.writeFileSync(bare(file), text);
+
 export const readdir = async folder => fs.readdirSync(bare(folder));
 
 export const stat = async file => {

@@ -1,0 +1,94 @@
+import {screen} from '@testing-library/react-native';
+import {QueryClientProvider} from '@tanstack/react-query';
+
+import {TELL_TALE, smallStable} from '../backend/testing/smallStable';
+import {SIGNED_IN_SCREENS} from './navigation/AppNavigator';
+import {
+  choose,
+  control,
+  everyWord,
+  fill,
+  sees,
+  shareApp,
+  signOut,
+  tap,
+  visit,
+} from './testing/appUser';
+
+const app = shareApp();
+
+const cachedData = () =>
+  screen
+    .UNSAFE_getByType(QueryClientProvider)
+    .props.client.getQueryCache()
+    .getAll()
+    .map(({state}) => state.data);
+
+const openScreens = () =>
+  Object.keys(SIGNED_IN_SCREENS).filter(name =>
+    screen.UNSAFE_queryByType(SIGNED_IN_SCREENS[name]),
+  );
+
+// Each stop is the taps from Home, and words that show once it has loaded.
+const EVERY_SCREEN = [
+  [[], /unexported changes/],
+  [['Horses'], 'Amber Meridian'],
+  [['Horses', /Amber Meridian/], 'Recent charges'],
+  [['Horses', /Amber Meridian/, 'See all charges'], /31 Dec 2026/],
+  [['Horses', /Amber Meridian/, 'Edit'], 'Total 100%'],
+  [['Horses', /Amber Meridian/, 'Add charge'], 'Amber Meridian'],
+  [['Horses', /Amber Meridian/, 'New note'], 'oak@example.com'],
+  [['Owners'], 'Larkfield Racing'],
+  [['Owners', /Larkfield Racing/], '62.5%'],
+  [['Owners', /Larkfield Racing/, 'Edit'], 'Add e-mail for notes'],
+  [['Charges'], 'Unexported'],
+  [['Charges', /Unexported/], 'Delete charge'],
+  [['Charges', /^Exported$/], /has been exported/],
+  [['Notes'], 'Sent'],
+  [['Notes', /Worked well/], 'Recipients'],
+  [['Export'], 'Training day'],
+  [['Import'], 'Your last import'],
+];
+
+const walkEveryScreen = async () => {
+  const words = [];
+  const visited = new Set();
+  for (const [taps, loaded] of EVERY_SCREEN) {
+    await visit(...taps);
+    await sees(loaded);
+    // The serial is random, and may hold the tell-tale digits.
+    words.push(everyWord().replaceAll(app.stable.serial, ''));
+    openScreens().forEach(name => visited.add(name));
+  }
+  expect([...visited].sort()).toEqual(Object.keys(SIGNED_IN_SCREENS).sort());
+  return words.join('\n');
+};
+
+test('Staff find no price on any screen, straight after an Admin has used the phone', async () => {
+  const [charge] = smallStable().charges;
+  const charges = [1, 2, 3, 4, 5, 6].map(id => ({...charge, id: `${id}`}));
+  await app.start('admin', smallStable({charges}));
+  for (const nextStop of [['Export', 'Send', 'Done'], []]) {
+    await visit('Horses', /Amber Meridian/, 'Add charge');
+    await choose('Charge item', 'Training day');
+    await fill({Rate: '177.77'});
+    await tap('Save');
+    await control('New note');
+    await visit(...nextStop);
+  }
+  await visit('Horses', /Amber Meridian/, 'New note');
+  await fill({Subject: 'Worked well'});
+  await tap('Send');
+  await sees('Sent');
+  expect(await walkEveryScreen()).toMatch(/2,477\.50[^]*1,277\.25[^]*177\.77/);
+
+  await signOut();
+  await app.signIn('staff');
+  const words = await walkEveryScreen();
+  expect(words).not.toMatch(TELL_TALE);
+  expect(words).not.toMatch(/Balance|Rate|×/);
+  expect(cachedData().length).toBeGreaterThan(10);
+  expect(JSON.stringify(cachedData())).not.toMatch(
+    /"(rate|defaultRate|amount|balance)"|77\.(25|77)|772\.5/,
+  );
+}, 240000);

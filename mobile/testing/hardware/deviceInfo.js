@@ -1,0 +1,1 @@
+export const getVersion = () => '1.0.0';
