@@ -10,7 +10,7 @@ import {
   uploadOf,
 } from '../testing/http.js';
 import {smallStable} from '../testing/smallStable.js';
-import {makeTempFolder} from '../testing/standIn.js';
+import {makeTempFolder} from '../testing/tempFolder.js';
 
 const folder = makeTempFolder();
 const inFolder = name => join(folder, name);

@@ -1,7 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
+import {rmSync} from 'node:fs';
 
 import {simpleParser} from 'mailparser';
 
@@ -17,11 +15,9 @@ import {openRelay} from '../services/relay.js';
 import {hashPassword} from '../services/secrets.js';
 import {startSession} from '../services/sessions.js';
 import {addFaultSwitches} from './faults.js';
+import {makeTempFolder} from './tempFolder.js';
 
 export const PASSWORD = 'correct horse ';
-
-export const makeTempFolder = () =>
-  mkdtempSync(join(tmpdir(), 'horse-trainer-'));
 
 /** Adds stables with users `admin` and `staff`, sparing each the slow hash. */
 export const createStableMaker = async db => {

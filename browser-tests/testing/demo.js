@@ -2,7 +2,7 @@ import {rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {runCli, startCli} from '../../backend/testing/cli.js';
-import {makeTempFolder} from '../../backend/testing/standIn.js';
+import {makeTempFolder} from '../../backend/testing/tempFolder.js';
 
 /** The real `horse-trainer demo`, on the sample stable unless given a snapshot. */
 export const startDemo = async ({snapshot, bin} = {}) => {

@@ -66,32 +66,38 @@ export const openApp = async (browser, url, options) => {
       await user.submitLogin(username);
       await user.sees(`Hello, ${username}`);
     },
-    signOut: async () => {
+    /** Goes to Home and taps each name in turn. */
+    visit: async (...names) => {
       await user.goHome();
-      await user.tap('Menu');
-      await user.tap('Sign out');
+      for (const name of names) {
+        await user.tap(name);
+      }
     },
+    signOut: () => user.visit('Menu', 'Sign out'),
     runImport: async () => {
-      await user.goHome();
-      await user.tap('Import');
-      await user.tap('Import now');
+      await user.visit('Import', 'Import now');
       await user.sees('Import complete');
     },
     runExport: async () => {
-      await user.goHome();
-      await user.tap('Export');
-      await user.tap('Send');
+      await user.visit('Export', 'Send');
       await user.sees('Export complete');
     },
-    open: async (tile, name) => {
-      await user.goHome();
-      await user.tap(tile);
-      await user.fill('Search by name', name);
-      await page
+    tapRow: title =>
+      page
         .getByRole('button')
-        .filter({has: page.getByText(name, {exact: true})})
+        .filter({has: page.getByText(title, {exact: true})})
         .first()
-        .click();
+        .click(),
+    open: async (tile, name) => {
+      await user.visit(tile);
+      await user.fill('Search by name', name);
+      await user.tapRow(name);
+    },
+    addShare: async (owner, share) => {
+      await user.tap('Add owner');
+      await user.fill('Find or name an owner', owner);
+      await page.getByRole('dialog').getByText(owner, {exact: true}).click();
+      await user.fill(`Share of ${owner}`, share);
     },
   };
   return user;

@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {Platform} from 'react-native';
 
 import {Login} from '../screens/account/Login';
 import {ChargeEdit} from '../screens/charges/ChargeEdit';
@@ -48,11 +49,16 @@ export const SIGNED_IN_SCREENS = {
 // Without the flex, a browser lets a screen grow instead of scroll.
 const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 
+// In a browser a detached list has no size, and forgets its scroll position.
+const DETACHES = Platform.OS !== 'web';
+
 const Screens = ({screens}) => (
   <NavigationContainer
     theme={useLibraryThemes().navigation}
     documentTitle={{enabled: false}}>
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      detachInactiveScreens={DETACHES}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

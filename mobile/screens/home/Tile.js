@@ -1,6 +1,6 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
-import {Card} from '../../components/Card';
+import {Card, Tappable} from '../../components/Card';
 import {Glyph} from '../../components/Glyph';
 import {Pill} from '../../components/StatePill';
 import {Words} from '../../components/Words';
@@ -16,12 +16,8 @@ export const Tile = ({
 }) => {
   const styles = useStyles();
   return (
-    <Card
-      accessibilityLabel={title}
-      accessibilityHint={status}
-      onPress={onPress}
-      style={styles.tile}>
-      <View style={styles.content}>
+    <Card style={styles.tile}>
+      <View aria-hidden style={styles.content}>
         <View style={styles.top}>
           <View style={styles.icon}>
             <Glyph name={icon} size={26} color="primary" />
@@ -33,6 +29,14 @@ export const Tile = ({
           {status}
         </Words>
       </View>
+      {/* The button lies over the words, so that its name is the title alone. */}
+      <Tappable
+        accessibilityLabel={title}
+        accessibilityHint={status}
+        onPress={onPress}
+        style={StyleSheet.absoluteFill}>
+        <View />
+      </Tappable>
     </Card>
   );
 };

@@ -17,6 +17,8 @@ export const HorseCharges = ({route, navigation}) => {
           <ListPage
             heading={name || t('horse.title')}
             records={charges}
+            // Its rows are not buttons, so a keyboard needs this to scroll.
+            tabIndex={0}
             renderRow={charge => (
               <CardRow {...horseChargeRow(charge, navigation)} />
             )}

@@ -1,4 +1,4 @@
-import {fireEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {call, packageOf} from '../../../backend/testing/http';
 import {smallStable} from '../../../backend/testing/smallStable';
@@ -6,7 +6,6 @@ import {
   control,
   fill,
   goHome,
-  isShown,
   runExport,
   runImport,
   sees,
@@ -139,11 +138,10 @@ test('what was overwritten shows after “Export first” too, until it has been
   await sees(/someone else had changed it to “Box 9”\. Yours, “Paddock”/);
 
   app.restart();
-  await sees('A result to check');
+  await screen.findByHintText('A result to check');
   await visit('Export', 'Got it');
   await goHome();
-  await sees('Send your changes');
-  expect(isShown('A result to check')).toBe(false);
+  expect(await screen.findByHintText('Send your changes')).toBeVisible();
 });
 
 test('a refused record is named and can be opened', async () => {

@@ -9,9 +9,9 @@ import {startCli} from '../../../backend/testing/cli';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {
   createStableMaker,
-  makeTempFolder,
   shareStandIn,
 } from '../../../backend/testing/standIn';
+import {makeTempFolder} from '../../../backend/testing/tempFolder';
 import {
   createTestPhone,
   failureOf,

@@ -1,0 +1,72 @@
+/** Visits every screen and dialog of the sample stable, and calls `look` at each. */
+export const tourApp = async (user, role, look) => {
+  const stop = async (name, loaded) => {
+    await user.sees(loaded);
+    await look(name);
+  };
+
+  await stop('login', 'Serial number');
+  await user.signIn(role);
+  await user.tap('Horses');
+  await stop('no-horses', 'No horses yet');
+  await user.runImport();
+  await stop('imported', 'Import complete');
+
+  await user.open('Horses', 'Amber Meridian');
+  await stop('horse', 'Recent charges');
+  await user.tap('See all charges');
+  await stop('horse-charges', 'Training day');
+  await user.tap('Back');
+  await user.tap('Edit');
+  await user.fill('Stable location', 'Barn B, box 11');
+  await user.tap('Add owner');
+  await stop('owner-picker', 'Blackthorn Stud');
+  await user.tapRow('Blackthorn Stud');
+  await user.fill('Share of Blackthorn Stud', '10');
+  await user.tap('Save');
+  await stop('horse-edit', 'Shares must total 100');
+  await user.tap('Split evenly');
+  await user.tap('Save');
+  await stop('horse-edited', 'Unexported edits');
+
+  await user.tap('Add charge');
+  await user.choose('Charge item', 'Farrier, race plates');
+  await user.fill('Quantity', '3');
+  await stop('charge', 'Description');
+  await user.tap('Save');
+  await user.tap('New note');
+  await user.fill('Subject', 'Worked well this morning');
+  await stop('note', 'Recipients');
+  await user.tap('Send');
+  await stop('notes', /^Sent$/);
+  await user.tapRow('Worked well this morning');
+  await stop('note-sent', 'Recipients');
+
+  await user.visit('Charges');
+  await stop('charges', 'Unexported');
+  await user.visit('Horses');
+  await stop('horses', 'Edited');
+  await user.visit('Owners');
+  await stop('owners', 'Blackthorn Stud');
+  await user.tapRow('Blackthorn Racing');
+  await stop('owner', 'Address');
+  await user.tap('Edit');
+  await stop('owner-edit', 'Address line 1');
+  await user.goHome();
+  await stop('home', '3 unexported changes');
+  await user.tap('Menu');
+  await stop('menu', 'Version 1.');
+  await user.tap('Cancel');
+
+  await user.visit('Import', 'Import now');
+  await stop('import-warning', 'Export first');
+  await user.tap('Cancel');
+  await user.visit('Export');
+  await stop('export', 'Stable location');
+  await user.context.setOffline(true);
+  await user.tap('Send');
+  await stop('export-failed', 'No connection');
+  await user.context.setOffline(false);
+  await user.tap('Retry');
+  await stop('exported', 'Export complete');
+};
