@@ -93,7 +93,7 @@ module.exports = {
     },
     {
       files: ['mobile/{screens,components,navigation}/**'],
-      excludedFiles: ['mobile/components/fields/InputBox.js'],
+      excludedFiles: ['mobile/components/fields/InputBox.js', '*.test.js'],
       rules: {'no-restricted-imports': ['error', {paths: rawInputs}]},
     },
     {

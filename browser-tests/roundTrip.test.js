@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
 import {SAMPLE_STABLE, makeRoundTrip} from './testing/roundTrip.js';
@@ -16,3 +17,23 @@ test('a second tab waits for the first, and harms nothing', async () => {
   await user.page.close();
   await second.getByText('Last import').waitFor();
 });
+
+for (const [timezoneId, time] of [
+  ['America/Los_Angeles', '2027-01-01T23:30:00-08:00'],
+  ['Pacific/Auckland', '2027-01-01T00:30:00+13:00'],
+]) {
+  test(`a charge entered on New Year’s Day in ${timezoneId} keeps its date`, async () => {
+    const user = await suite.openApp({timezoneId});
+    await user.page.clock.setSystemTime(time);
+    await user.signIn('staff');
+    await user.runImport();
+    await user.visit('Charges', 'Add charge');
+    await user.fill('Find a horse', 'desert');
+    await user.tap('Désert Vif (FR)');
+    await user.choose('Charge item', 'Wormer');
+    await user.tap('Save');
+    await user.sees('1 Jan 2027');
+    await user.runExport();
+    assert.equal((await suite.demo.collect('charges'))[0].date, '2027-01-01');
+  });
+}

@@ -81,7 +81,8 @@ const NUMBER_SCHEMAS = {
   sharePercent: decimal(NUMBER_LIMITS.sharePercent),
 };
 
-export const recordId = requiredText(200);
+// Ids and item codes are the office's, and opaque.
+export const recordId = v.pipe(string, v.nonEmpty(problem('required')));
 
 const totalOf = shares => totalShares(shares.map(share => share.sharePercent));
 const ownerships = v.pipe(

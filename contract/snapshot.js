@@ -56,6 +56,7 @@ export const snapshotHead = shape({
   createdAt: v.pipe(
     v.string(TIMESTAMP_MESSAGE),
     v.isoTimestamp(TIMESTAMP_MESSAGE),
+    v.check(time => Date.parse(time) > 0, TIMESTAMP_MESSAGE),
   ),
   horseBirthday: v.nullish(
     v.picklist(HORSE_BIRTHDAYS, `must be ${HORSE_BIRTHDAYS.join(' or ')}`),

@@ -1,6 +1,6 @@
 import {hasRelayData, openRelay} from '../services/relay.js';
 
-export const RELAY_FOLDER = 'horse-trainer-data';
+const RELAY_FOLDER = 'horse-trainer-data';
 export const DEMO_FOLDER = 'horse-trainer-demo';
 
 /** Adds a subcommand with the `--data` option that they all share. */

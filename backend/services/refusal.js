@@ -26,7 +26,7 @@ const describeIssue = issue => {
   const fault =
     issue.input === undefined
       ? 'is missing'
-      : `is not valid (expected ${issue.expected ?? 'a short, filled text'})`;
+      : `is not valid (expected ${issue.expected ?? 'another value'})`;
   return {field, message: `${field ?? 'The body'} ${fault}.`};
 };
 

@@ -8,6 +8,7 @@ import {listMediaFileNames} from '../database/mail.js';
 
 const DATABASE_FILE = 'relay.sqlite';
 const MEDIA_FOLDER = 'media';
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 export const DEFAULT_DAILY_MAIL_CAP = 2000;
 
 export const hasRelayData = dataDir => existsSync(join(dataDir, DATABASE_FILE));
@@ -18,12 +19,19 @@ const makeDataFolder = dataDir => {
   return mediaDir;
 };
 
+// Without this, anyone on the way could hide STARTTLS and read the password.
+const needsTls = smtpUrl => {
+  const {password, hostname} = new URL(smtpUrl);
+  return password !== '' && !LOOPBACK_HOSTS.includes(hostname);
+};
+
 const openMail = ({smtpUrl, dailyCap = DEFAULT_DAILY_MAIL_CAP, ...sender}) => ({
   ...sender,
   dailyCap,
   transport: nodemailer.createTransport({
     url: smtpUrl,
     pool: true,
+    requireTLS: needsTls(smtpUrl),
     // The pool would otherwise resend a message whose answer it never got.
     maxRequeues: 0,
     connectionTimeout: 20000,

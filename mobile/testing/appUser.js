@@ -4,7 +4,6 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {smallStable} from '../../backend/testing/smallStable';
 import {shareStandIn} from '../../backend/testing/standIn';
 import App from '../App';
-import * as config from '../src/config';
 import {eraseKeychain} from './hardware/keychain';
 import {setConnected} from './hardware/netInfo';
 import {resetPermissions} from './hardware/permissions';
@@ -108,7 +107,7 @@ export const shareApp = () => {
   const app = {
     relay,
     install: (snapshot = smallStable()) => {
-      config.RELAY_URL = relay.url;
+      jest.requireMock('../src/config').RELAY_URL = relay.url;
       app.stable = relay.addStable(snapshot);
       render(<App />);
     },

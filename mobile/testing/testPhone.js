@@ -28,7 +28,7 @@ const memoryFiles = () => {
   };
 };
 
-export const CHARGE = {
+const CHARGE = {
   horseId: 'amber',
   itemCode: 'WORM',
   date: '2027-01-01',

@@ -6,19 +6,27 @@ import {space, useIsCramped} from '../../src/theme';
 /** 'start' or 'end' for a field that shares its line, otherwise null. */
 export const FieldSide = createContext(null);
 
-/** Two fields side by side, or stacked where there is no room. */
-export const FieldRow = ({children}) => {
-  const fields = Children.toArray(children);
-  const isPaired = !useIsCramped() && fields.length === 2;
+/**
+ * Two fields side by side, or stacked where there is no room. Each of `below`
+ * goes under its field, at the full width.
+ */
+export const FieldRow = ({below = [], children}) => {
+  const [first, second] = Children.toArray(children);
+  const isPaired = !useIsCramped() && second !== undefined;
+  const place = (field, side) => (
+    <View style={isPaired && styles.half}>
+      <FieldSide value={isPaired ? side : null}>{field}</FieldSide>
+    </View>
+  );
   return (
-    <View style={isPaired ? styles.pair : styles.stack}>
-      {fields.map((field, index) => (
-        <View key={field.key} style={isPaired && styles.half}>
-          <FieldSide value={isPaired ? ['start', 'end'][index] : null}>
-            {field}
-          </FieldSide>
-        </View>
-      ))}
+    <View>
+      <View style={isPaired ? styles.pair : styles.stack}>
+        {place(first, 'start')}
+        {!isPaired && below[0]}
+        {second && place(second, 'end')}
+      </View>
+      {isPaired && below[0]}
+      {below[1]}
     </View>
   );
 };

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {space} from '../../src/theme';
+import {space, useIsCramped} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {Words} from '../Words';
 
@@ -22,6 +22,7 @@ export const ListPage = ({
   filterKey,
   ...list
 }) => {
+  const isCramped = useIsCramped();
   const flashList = useRef(null);
   useEffect(() => {
     flashList.current?.scrollToOffset({offset: 0, animated: false});
@@ -33,7 +34,7 @@ export const ListPage = ({
         {heading && (
           <View style={styles.headingLine}>
             <Words
-              variant="display"
+              variant={isCramped ? 'title' : 'display'}
               role="heading"
               maxFontSizeMultiplier={1.3}
               style={styles.heading}>

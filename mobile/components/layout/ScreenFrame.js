@@ -60,9 +60,15 @@ export const Page = ({ref, style, children}) => {
 };
 
 /** The bar that keeps a screen's main button at the bottom and above the keyboard. */
-export const Footer = ({children}) => (
-  <View style={useStyles().footer}>{children}</View>
-);
+export const Footer = ({children}) => {
+  const {bottom} = useSafeAreaInsets();
+  // Its colour runs on under the home bar, into the frame's margin.
+  const underHomeBar = {
+    marginBottom: -bottom,
+    paddingBottom: space.md + bottom,
+  };
+  return <View style={[useStyles().footer, underHomeBar]}>{children}</View>;
+};
 
 /** The frame around every screen. `isRoot` leaves out the back button. */
 export const ScreenFrame = ({title, isRoot, onBack, action, children}) => {
@@ -110,7 +116,7 @@ const useStyles = themed(colors => ({
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingTop: space.md,
     backgroundColor: colors.card,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TEXT_LIMITS} from '../../../contract/limits.js';
@@ -32,6 +32,10 @@ const HorseForm = ({seed, onSaved}) => {
   // Suggestions outlast the focus, or a tap on one would find it gone.
   const [lastFocused, setLastFocused] = useState(null);
 
+  // They would otherwise open out of sight, under the keyboard.
+  const [reveal] = useState(() => entry.reveal);
+  useEffect(() => reveal(lastFocused), [reveal, lastFocused]);
+
   const text = field => (
     <TextField
       label={t(`field.${field}`)}
@@ -42,13 +46,13 @@ const HorseForm = ({seed, onSaved}) => {
       {...entry.bind(field)}
     />
   );
-  const suggestionsFor = (...fields) =>
-    fields.includes(lastFocused) && (
+  const suggestionsFor = field =>
+    field === lastFocused && (
       <UsedValues
-        field={lastFocused}
-        typed={entry.values[lastFocused]}
+        field={field}
+        typed={entry.values[field]}
         onPick={value => {
-          entry.set({[lastFocused]: value});
+          entry.set({[field]: value});
           setLastFocused(null);
         }}
       />
@@ -77,16 +81,15 @@ const HorseForm = ({seed, onSaved}) => {
         />
         {choice('sex', ['', ...SEXES])}
       </FieldRow>
-      <FieldRow>
+      <FieldRow below={[suggestionsFor('colour')]}>
         {text('colour')}
         {choice('status', STATUSES)}
       </FieldRow>
-      {suggestionsFor('colour')}
-      <FieldRow>
+      <FieldRow below={['sire', 'dam'].map(suggestionsFor)}>
         {text('sire')}
         {text('dam')}
       </FieldRow>
-      {suggestionsFor('sire', 'dam')}
+
       {text('location')}
       {suggestionsFor('location')}
       <SharesEditor entry={entry} />

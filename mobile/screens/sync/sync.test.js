@@ -37,7 +37,7 @@ test('Import shows the snapshot’s time first, and afterwards what changed', as
   await visit('Import');
   await sees('This phone has the latest');
   await tap('Import now');
-  await sees('Nothing has changed');
+  await sees('No record has changed');
 
   const next = smallStable({createdAt: '2020-03-04T12:00:00Z'});
   next.horses.push({id: 'foal', name: 'Foal'});

@@ -31,12 +31,14 @@ const useFieldPlaces = fields => {
   };
   const inOrder = keys => [...keys].sort((a, b) => rank(a) - rank(b));
 
+  const reveal = key => {
+    scroller.current?.reveal(anchors.current[key]);
+  };
+
   return {
     scroller,
-    revealFirst: problems =>
-      scroller.current?.reveal(
-        anchors.current[inOrder(problems.map(keyOf))[0]],
-      ),
+    reveal,
+    revealFirst: problems => reveal(inOrder(problems.map(keyOf))[0]),
     propsOf: key => ({
       anchorRef: view => {
         anchors.current[key] = view;
@@ -131,6 +133,7 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
     close: () => finish(),
     isFinished,
     scroller: places.scroller,
+    reveal: places.reveal,
     failure: status.failure,
     isSaving: Boolean(status.isSaving || status.saved),
     hasEdits: changedIn(values).length > 0,

@@ -49,6 +49,8 @@ export const useLocalQuery = (key, read) => {
     gcTime: Infinity,
     staleTime: Infinity,
     structuralSharing: false,
+    // Ages and "today" go stale while the app is in a pocket.
+    refetchOnWindowFocus: 'always',
   });
 };
 

@@ -59,6 +59,8 @@ export const useRecorder = attach => {
   const [seconds, setSeconds] = useState(null);
   const [isPlaying, setIsPlaying] = useState(false);
 
+  const screen = useRef({isStarting: false, isClosed: false}).current;
+
   const stop = useRef(() =>
     attempt('recordingFailed', async () => {
       try {
@@ -85,19 +87,29 @@ export const useRecorder = attach => {
     });
     return () => {
       subscription.remove();
+      screen.isClosed = true;
       stop();
     };
-  }, [stop]);
+  }, [screen, stop]);
 
-  const record = () =>
-    attempt('recordingFailed', async () => {
-      if (!(await requestPermission('microphone'))) {
-        return {denied: 'microphone'};
-      }
+  const startRecording = async () => {
+    if (!(await requestPermission('microphone'))) {
+      return {denied: 'microphone'};
+    }
+    // The user may have left while the phone was asking.
+    if (!screen.isClosed) {
       await audio.startRecording({onProgress: setSeconds, onLimit: stop});
       setIsPlaying(false);
       setSeconds(0);
-    });
+    }
+  };
+  const record = async () => {
+    if (!screen.isStarting) {
+      screen.isStarting = true;
+      await attempt('recordingFailed', startRecording);
+      screen.isStarting = false;
+    }
+  };
 
   const play = name =>
     attempt('playingFailed', async () => {

@@ -3,9 +3,11 @@ import {
   WARNING_MESSAGES,
 } from '../../../contract/problems.js';
 import {enFailures} from './enFailures';
+import {enNotes} from './enNotes';
 import {enSync} from './enSync';
 
 export const en = {
+  ...enNotes,
   ...enSync,
   failure: enFailures,
   warning: WARNING_MESSAGES,
@@ -248,55 +250,5 @@ export const en = {
     deleteTitle: 'Delete this charge?',
     deleteMessage: 'It has not been exported, so it will never be billed.',
     deleted: 'Charge deleted',
-  },
-  note: {
-    title: 'Note',
-    heading: 'Your notes',
-    add: 'New note',
-    empty: 'No notes yet',
-    emptyHint: 'Tell owners how their horse is doing.',
-    noSubject: '(no subject)',
-    noHorse: 'No horse chosen',
-    send: 'Send',
-    queued: 'Note queued',
-    queuedHint: 'Goes out by itself when there is a connection',
-    delete: 'Delete note',
-    deleteTitle: 'Delete this note?',
-    deleteMessage:
-      'Its text, photo, video and recording will be gone for good.',
-    deleted: 'Note deleted',
-    refused: 'Not delivered to {{address}}: {{reason}}',
-    attached: 'Attached',
-    chooseHorse: 'Choose a horse to see its owners.',
-    noOwners: 'This horse has no owners to write to.',
-    noAddress: 'No e-mail address',
-    separately: 'One e-mail each',
-  },
-  media: {
-    section: 'Photo or video',
-    photo: 'Photo',
-    video: 'Video',
-    audio: 'Recording',
-    videoAttached: 'Video attached',
-    takePhoto: 'Take photo',
-    takeVideo: 'Film video',
-    library: 'From library',
-    remove_photo: 'Remove photo',
-    remove_video: 'Remove video',
-    record: 'Record',
-    stop: 'Stop',
-    play: 'Play',
-    rerecord: 'Re-record',
-    removeRecording: 'Remove recording',
-    recording: 'Recording {{elapsed}} of {{limit}}',
-    denied_camera:
-      'Horse Trainer needs the camera to take photos and videos for a note.',
-    denied_microphone:
-      'Horse Trainer needs the microphone to record sound for a note.',
-    denied_library:
-      'Horse Trainer needs your photo library to attach a photo or video.',
-    deniedHint: 'You can still send the rest of the note.',
-    openSettings: 'Open settings',
-    browserSettings: 'Allow it in the browser’s settings for this site.',
   },
 };

@@ -24,7 +24,7 @@ export const enSync = {
     snapshotOf: 'Office snapshot of {{time}}',
     viewHorses: 'View horses',
     since: 'Since your last import',
-    nothingChanged: 'Nothing has changed',
+    nothingChanged: 'No record has changed',
     added: '{{number}} new',
     changed: '{{number}} changed',
     removed: '{{number}} removed',

@@ -1,0 +1,67 @@
+import {rmSync} from 'node:fs';
+import {join} from 'node:path';
+
+import {collectAll} from '../services/collect.js';
+import {receiveExport} from '../services/receiveExport.js';
+import {openRelay} from '../services/relay.js';
+import {authenticateUser, logIn} from '../services/sessions.js';
+import {buildSnapshot} from '../services/snapshot.js';
+import {packageOf} from '../testing/http.js';
+import {smallStable} from '../testing/smallStable.js';
+import {PASSWORD} from '../testing/standIn.js';
+import {unpackFixture} from '../testing/storedFixture.js';
+import {makeTempFolder} from '../testing/tempFolder.js';
+import {listDeliveredAddresses, listMediaFileNames} from './mail.js';
+import {findLastRate} from './records.js';
+
+let dataDir;
+beforeEach(() => {
+  dataDir = makeTempFolder();
+  unpackFixture(
+    'backend/testing/fixtures/relay-1.0.0.sqlite.gz',
+    join(dataDir, 'relay.sqlite'),
+  );
+});
+afterEach(() => rmSync(dataDir, {recursive: true}));
+
+test('a 1.0.0 database opens whole', async () => {
+  const {db, close} = openRelay({dataDir});
+  const {token} = await logIn(db, {
+    serial: 'OAK1',
+    username: 'admin',
+    password: PASSWORD,
+  });
+  const user = authenticateUser(db, token);
+
+  const [exported] = collectAll(db, user.stableId);
+  expect(exported).toMatchObject({
+    horses: [{id: 'amber', previous: {location: 'Barn A'}}],
+    charges: [{amount: 5}],
+    notes: [{id: 'sent'}],
+  });
+  const expected = smallStable({horseBirthday: '01-01'});
+  expected.horses[0].location = 'Paddock';
+  expected.charges.push(...exported.charges);
+  expect(JSON.parse(buildSnapshot(db, user))).toEqual(expected);
+
+  expect(
+    receiveExport(db, user, {packageId: exported.packageId}).accepted.charges,
+  ).toBe(1);
+  expect(
+    receiveExport(db, user, packageOf({charges: exported.charges})).accepted
+      .charges,
+  ).toBe(0);
+  expect(findLastRate(db, user.stableId, 'DAY')).toBe(77.25);
+  expect(listDeliveredAddresses(db, user.stableId, 'sent')).toEqual([
+    'ann@example.com',
+  ]);
+  expect(listMediaFileNames(db)).toHaveLength(1);
+  close();
+});
+
+test('a database from a later release is refused', () => {
+  const {db, close} = openRelay({dataDir});
+  db.run('PRAGMA user_version = 999');
+  close();
+  expect(() => openRelay({dataDir})).toThrow('newer relay');
+});

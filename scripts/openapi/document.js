@@ -1,0 +1,110 @@
+import {SCHEMAS} from './schemas.js';
+
+const json = name => ({
+  'application/json': {schema: {$ref: `#/components/schemas/${name}`}},
+});
+const UPLOAD = {
+  'multipart/form-data': {
+    schema: {
+      type: 'object',
+      required: ['file'],
+      properties: {
+        file: {type: 'string', contentMediaType: 'application/octet-stream'},
+      },
+    },
+  },
+};
+
+const operation = (summary, {auth, body, answer, parameters, responses}) => ({
+  summary,
+  security: auth ? [{[auth]: []}] : [],
+  parameters,
+  requestBody: body && {required: true, content: body},
+  responses: {
+    200: {description: 'Done', content: answer && json(answer)},
+    ...responses,
+    default: {description: 'Refused', content: json('Error')},
+  },
+});
+
+const parameter = (place, name, type) => ({
+  in: place,
+  name,
+  required: place === 'path',
+  schema: {type},
+});
+
+export const OPENAPI = {
+  openapi: '3.1.0',
+  info: {title: 'Horse Trainer relay', version: '1.0.0'},
+  paths: {
+    '/office/snapshot': {
+      put: operation('Publish the stable’s data', {
+        auth: 'officeKey',
+        body: json('Publish'),
+        answer: 'Published',
+      }),
+    },
+    '/office/exports': {
+      get: operation('Collect exports, oldest first', {
+        auth: 'officeKey',
+        parameters: [parameter('query', 'after', 'integer')],
+        answer: 'Exports',
+      }),
+    },
+    '/auth/login': {
+      post: operation('Sign in', {body: json('Login'), answer: 'Session'}),
+    },
+    '/snapshot': {
+      get: operation('Download the snapshot; for Staff without prices', {
+        auth: 'token',
+        parameters: [parameter('header', 'If-None-Match', 'string')],
+        answer: 'Snapshot',
+        responses: {304: {description: 'Unchanged'}},
+      }),
+      head: operation('Read the snapshot’s Last-Modified and ETag', {
+        auth: 'token',
+      }),
+    },
+    '/export': {
+      post: operation(
+        'Send a package; a known packageId gets its first result',
+        {
+          auth: 'token',
+          body: json('Package'),
+          answer: 'PackageResult',
+        },
+      ),
+    },
+    '/media': {
+      post: operation('Upload a photo, video or recording', {
+        auth: 'token',
+        body: UPLOAD,
+        answer: 'Media',
+      }),
+    },
+    '/media/{fileName}': {
+      get: operation('Play media from a link in a mail', {
+        parameters: [parameter('path', 'fileName', 'string')],
+        responses: {206: {description: 'The range asked for'}},
+      }),
+    },
+    '/notes/send': {
+      post: operation('Mail a note to each recipient who lacks it', {
+        auth: 'token',
+        body: json('Note'),
+        answer: 'NoteResult',
+      }),
+    },
+    '/health': {
+      get: operation('Check that the relay and its database answer', {}),
+    },
+  },
+  components: {
+    schemas: SCHEMAS,
+    securitySchemes: {
+      token: {type: 'http', scheme: 'bearer'},
+      officeKey: {type: 'http', scheme: 'bearer'},
+    },
+  },
+};
