@@ -36,7 +36,7 @@ const RowContent = ({
         {details.filter(Boolean).map((detail, line) => (
           <Words
             key={line}
-            variant={line === 0 ? 'detail' : 'caption'}
+            variant={line === 0 && disc === undefined ? 'detail' : 'caption'}
             color={line === 0 ? 'secondary' : 'muted'}>
             {detail}
           </Words>
