@@ -1,6 +1,7 @@
 import {create} from 'zustand';
 
 import {showFailure} from '../locales/format';
+import {i18n} from '../locales/i18n';
 
 export const useFeedback = create(() => ({toast: null, question: null}));
 
@@ -41,6 +42,7 @@ export const confirmAndRun = async ({done, ...question}, run) => {
       title: question.action,
       message: showFailure(failure),
       choices: [],
+      cancelLabel: i18n.t('common.done'),
     });
     return false;
   }

@@ -26,7 +26,7 @@ let stable;
 let device;
 beforeEach(async () => {
   stable = relay.addStable(smallStable());
-  device = await importedPhone(relay, stable, 'admin', {stallMs: 1500});
+  device = await importedPhone(relay, stable, 'admin', {stallMs: 4000});
 });
 
 const SNAPSHOT = 'GET /snapshot';

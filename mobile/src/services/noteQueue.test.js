@@ -12,7 +12,7 @@ let stable;
 let device;
 beforeEach(async () => {
   stable = relay.addStable(smallStable());
-  device = await importedPhone(relay, stable, 'staff', {stallMs: 1500});
+  device = await importedPhone(relay, stable, 'staff', {stallMs: 4000});
 });
 afterEach(() => jest.restoreAllMocks());
 

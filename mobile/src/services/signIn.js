@@ -114,10 +114,10 @@ export const resumeSession = async phone => {
   }
 };
 
-export const signOut = async phone => {
-  await saved.forgetCurrent(phone.keychain);
-  phone.account.setState({session: null});
-};
+export const signOut = phone =>
+  saved
+    .forgetCurrent(phone.keychain)
+    .finally(() => phone.account.setState({session: null}));
 
 /** Back to Login. The local copy and its pending changes stay. */
 export const endSession = async (phone, session) => {
