@@ -25,10 +25,11 @@ const rows = user =>
   user.page
     .getByRole('button')
     .filter({hasText: /owner yet|Racing|Stud|Syndicate|Bloodstock/});
-const isOnScreen = async locator => {
-  const {y, height} = await locator.boundingBox();
-  return y > 50 && y + height < 780;
-};
+const scrollsIntoView = async (user, words) =>
+  user.page.waitForFunction(element => {
+    const {top, bottom} = element.getBoundingClientRect();
+    return top > 50 && bottom < 780;
+  }, await user.text(words).elementHandle());
 
 for (const role of ['admin', 'staff']) {
   test(`${role}: search, filter and scroll position, with only nearby rows mounted`, async () => {
@@ -90,8 +91,7 @@ for (const role of ['admin', 'staff']) {
     await user.field('Name').click();
     await user.tap('Save');
     await user.sees('Shares must total 100. They total 99.81.');
-    await user.page.waitForTimeout(1000);
-    assert.ok(await isOnScreen(user.text('Shares must total 100')));
+    await scrollsIntoView(user, 'Shares must total 100');
 
     await user.tap('Back');
     await user.tap('Keep editing');

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TEXT_LIMITS} from '../../../contract/limits.js';
@@ -32,9 +32,11 @@ const HorseForm = ({seed, onSaved}) => {
   // Suggestions outlast the focus, or a tap on one would find it gone.
   const [lastFocused, setLastFocused] = useState(null);
 
-  // They would otherwise open out of sight, under the keyboard.
-  const [reveal] = useState(() => entry.reveal);
-  useEffect(() => reveal(lastFocused), [reveal, lastFocused]);
+  const suggestFor = field => {
+    setLastFocused(field);
+    // They would otherwise open out of sight, under the keyboard.
+    entry.reveal(field);
+  };
 
   const text = field => (
     <TextField
@@ -42,7 +44,7 @@ const HorseForm = ({seed, onSaved}) => {
       limit={TEXT_LIMITS.horse[field]}
       autoCapitalize="words"
       autoCorrect={false}
-      onFocusChange={hasFocus => hasFocus && setLastFocused(field)}
+      onFocusChange={hasFocus => hasFocus && suggestFor(field)}
       {...entry.bind(field)}
     />
   );

@@ -5,12 +5,11 @@ export const describeRefusals = (t, note) =>
   note.refused.map(refusal => t('note.refused', refusal)).join('\n');
 
 export const describeSending = (t, note) =>
-  note.failure
-    ? showFailure(note.failure)
-    : {
-        queued: t('note.queuedHint'),
-        sent: note.sentAt && capitalise(showTime(note.sentAt)),
-      }[note.state];
+  ({
+    queued: () => t('note.queuedHint'),
+    failed: () => showFailure(note.failure),
+    sent: () => capitalise(showTime(note.sentAt)),
+  }[note.state]?.());
 
 /** A Row's content for a note. */
 export const noteRow = (t, note, navigation) => ({

@@ -2,9 +2,7 @@ import {useRef, useState} from 'react';
 
 import {readNumber} from '../../../contract/entries.js';
 import {pickFields} from '../../../contract/records.js';
-
-const keyOf = ({field, index}) =>
-  index === undefined ? field : `${field}.${index}`;
+import {keyOf, useFieldPlaces} from './fieldPlaces';
 
 /** Reads the typed numbers among `values`, and collects what is wrong with them. */
 export const readNumbers = (values, fields) => {
@@ -18,43 +16,6 @@ export const readNumbers = (values, fields) => {
     }
   }
   return {values: read, problems};
-};
-
-/** Knows where a form's fields are, to scroll to one and to move on to the next. */
-const useFieldPlaces = fields => {
-  const anchors = useRef({});
-  const inputs = useRef({});
-  const scroller = useRef(null);
-  const rank = key => {
-    const [field, index = 1000] = key.split('.');
-    return fields.indexOf(field) * 10000 + Number(index);
-  };
-  const inOrder = keys => [...keys].sort((a, b) => rank(a) - rank(b));
-
-  const reveal = key => {
-    scroller.current?.reveal(anchors.current[key]);
-  };
-
-  return {
-    scroller,
-    reveal,
-    revealFirst: problems => reveal(inOrder(problems.map(keyOf))[0]),
-    propsOf: key => ({
-      anchorRef: view => {
-        anchors.current[key] = view;
-      },
-      inputRef: input => {
-        inputs.current[key] = input;
-      },
-      onNext: () => {
-        const mounted = inOrder(
-          Object.keys(inputs.current).filter(k => inputs.current[k]),
-        );
-        const next = inputs.current[mounted[mounted.indexOf(key) + 1]];
-        return next ? next.focus() : inputs.current[key].blur();
-      },
-    }),
-  };
 };
 
 /**

@@ -10,7 +10,7 @@ export const enNotes = {
     noHorse: 'No horse chosen',
     send: 'Send',
     queued: 'Note queued',
-    queuedHint: 'Goes out by itself when there is a connection',
+    queuedHint: 'Goes out by itself as soon as it can',
     delete: 'Delete note',
     deleteTitle: 'Delete this note?',
     deleteMessage:

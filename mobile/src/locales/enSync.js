@@ -53,7 +53,7 @@ export const enSync = {
       'New and changed horses, owners, charges and sent notes will wait here.',
     lastExport: 'Last export {{time}}.',
     unsettled:
-      'An earlier export got no answer, so it may already be at the office. Its charges are locked until Send finishes it. Nothing will be doubled.',
+      'An earlier export got no answer, so it may already be at the office. Its charges are locked until it has been sent again. Nothing will be doubled.',
     failed: 'Export did not finish',
     safe: 'Your changes are safe on this phone.',
     complete: 'Export complete',
