@@ -54,7 +54,10 @@ export const ChoiceField = ({
       accessibilityLabel={label}
       prompt={label}
       selectedValue={value}
-      onValueChange={chosen => chosen !== value && onChange(chosen)}
+      // Android reports "nothing selected" as null, which is no choice of the user's.
+      onValueChange={chosen =>
+        chosen !== null && chosen !== value && onChange(chosen)
+      }
       dropdownIconColor={colors.secondary}
       itemStyle={{color: colors.text}}
       style={
