@@ -1,5 +1,6 @@
 import {findRecordProblems, noteRequest} from '../../contract/api.js';
 import {isEmailAddress} from '../../contract/entries.js';
+import {createTurns} from '../../contract/turns.js';
 import * as mailRecords from '../database/mail.js';
 import {composeMessage} from './noteMessage.js';
 import {Refusal, parseRequest, refuseProblems} from './refusal.js';
@@ -113,10 +114,9 @@ export const createNoteMailer = relay => {
     const note = parseRequest(noteRequest, body);
     refuseProblems(findRecordProblems('note', {...note, id: note.noteId}));
 
-    const sending = Promise.resolve(turns.get(stableId)).then(() =>
-      deliver(relay, stableId, note),
-    );
-    turns.set(stableId, Promise.allSettled([sending]));
-    return sending;
+    if (!turns.has(stableId)) {
+      turns.set(stableId, createTurns());
+    }
+    return turns.get(stableId)(() => deliver(relay, stableId, note));
   };
 };

@@ -1,3 +1,4 @@
+import {createTurns} from '../../../contract/turns.js';
 import {Failure} from '../failure.js';
 import {MIGRATIONS} from './migrations.js';
 
@@ -68,22 +69,19 @@ export const createDatabase = connect => {
   const listeners = new Set();
   let execute;
   let sql;
-  let lastTurn = Promise.resolve();
+  const takeTurn = createTurns();
 
-  const takeTurn = work => {
-    const turn = lastTurn.then(async () => {
+  const withConnection = work =>
+    takeTurn(async () => {
       execute ??= await connect();
       sql ??= await prepare(execute);
       return work(sql);
     });
-    lastTurn = turn.catch(() => {});
-    return turn;
-  };
 
   return {
-    read: takeTurn,
+    read: withConnection,
     write: async work => {
-      const result = await takeTurn(() => inTransaction(sql, work));
+      const result = await withConnection(() => inTransaction(sql, work));
       listeners.forEach(listener => listener());
       return result;
     },

@@ -1,10 +1,9 @@
-let previous = Promise.resolve();
+import {createTurns} from '../../../contract/turns.js';
+
+const takeTurn = createTurns();
 
 /** Starting takes a moment, and a Stop pressed meanwhile must wait for it. */
 export const inTurn =
   task =>
-  (...args) => {
-    const result = previous.then(() => task(...args));
-    previous = Promise.allSettled([result]);
-    return result;
-  };
+  (...args) =>
+    takeTurn(() => task(...args));

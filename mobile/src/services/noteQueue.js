@@ -104,10 +104,7 @@ const drain = async (phone, task) => {
 };
 
 /** Sends what is due. Resolves to the milliseconds until it should run again, if it should. */
-export const sendQueuedNotes = phone => {
-  const run = phone.noteQueue.lastRun.then(() =>
+export const sendQueuedNotes = phone =>
+  phone.noteQueue.takeTurn(() =>
     runSessionTask(phone, task => drain(phone, task)),
   );
-  phone.noteQueue.lastRun = run.catch(() => {});
-  return run;
-};

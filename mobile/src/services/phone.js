@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 
+import {createTurns} from '../../../contract/turns.js';
 import {createRelayClient} from '../api/client.js';
 import {createDatabase} from '../database/database.js';
 
@@ -22,7 +23,7 @@ export const createPhone = ({
   isOnline,
   account: createStore(() => ({session: null, hasExpired: false})),
   transfer: createStore(() => ({running: null, progress: null})),
-  noteQueue: {lastRun: Promise.resolve(), pausedUntil: new Map()},
+  noteQueue: {takeTurn: createTurns(), pausedUntil: new Map()},
 });
 
 export const sessionOf = phone => phone.account.getState().session;
