@@ -127,6 +127,9 @@ test('7. a note with a photo and a recording reaches each recipient separately',
   mails.forEach(mail =>
     assert.match(mail, /(?=[^]*Photo\.jpg)(?=[^]*Recording\.)/),
   );
+  const link = await user.control('link', 'Photo.jpg').getAttribute('href');
+  const photo = await fetch(suite.demo.url + link);
+  assert.equal(photo.headers.get('content-type'), 'image/jpeg');
 });
 
 test('8. a note queued in airplane mode goes out on reconnection', async () => {

@@ -2,7 +2,6 @@ import {readFileSync, statSync} from 'node:fs';
 import {getSystemErrorMap} from 'node:util';
 
 import {BYTE_LIMITS, inMegabytes} from '../../contract/limits.js';
-import {checkSnapshot} from '../services/publish.js';
 import {parseJson} from '../services/refusal.js';
 
 const readWithinLimit = file => {
@@ -21,7 +20,5 @@ export const readSnapshotFile = file => {
     const cause = getSystemErrorMap().get(error.errno)?.[1] ?? error.message;
     throw new Error(`Cannot read the snapshot file ${file}: ${cause}.`);
   }
-  const snapshot = parseJson(bytes, file);
-  checkSnapshot(snapshot);
-  return snapshot;
+  return parseJson(bytes, file);
 };

@@ -1,6 +1,7 @@
 import {resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
+import {checkSnapshot} from '../../services/publish.js';
 import {openRelay} from '../../services/relay.js';
 import {DEMO_FOLDER, dataCommand} from '../dataFolder.js';
 import {closeOnSignal, findFreePort, parsePort} from '../listening.js';
@@ -30,7 +31,12 @@ const serve = async ({data, port, host, trustProxy}) => {
 };
 
 const demo = async ({data, port, snapshot: file}) => {
-  const snapshot = file && readSnapshotFile(file);
+  let snapshot;
+  if (file) {
+    snapshot = readSnapshotFile(file);
+    // Publishing checks it too, but only after the data folder has been made.
+    checkSnapshot(snapshot);
+  }
   const freePort = await findFreePort(port, LOOPBACK);
   const {DEMO_LOGIN, startDemo} = await import('../../demo/demo.js');
 

@@ -8,7 +8,7 @@ const SELECT_CHARGES = `
   SELECT charges.id, horseId, horses.name AS horseName, itemCode,
     chargeItems.description AS itemName, date, quantity, charges.description,
     coalesce(rate, iif(usesDefaultRate, defaultRate, NULL)) AS rate, amount,
-    usesDefaultRate, exportState, charges.revision
+    exportState, charges.revision
   FROM charges
   LEFT JOIN horses ON horses.id = horseId
   LEFT JOIN chargeItems ON code = itemCode`;

@@ -1,5 +1,5 @@
 import {withOwnerNames} from './owners.js';
-import {insertRow} from './rows.js';
+import {countRows, insertRow} from './rows.js';
 
 // What an export overwrote or was warned of stays here until a user has read
 // it, since the app may be closed before the result shows.
@@ -24,6 +24,8 @@ export const listExportRemarks = async sql => {
   }
   return remarks;
 };
+
+export const countExportRemarks = sql => countRows(sql, 'exportRemarks');
 
 export const deleteExportRemarks = (sql, throughNumber) =>
   sql.run('DELETE FROM exportRemarks WHERE rowid <= ?', throughNumber);

@@ -27,7 +27,7 @@ export const listHorses = async sql => {
 };
 
 export const listHorseNames = sql =>
-  sql.all(`SELECT id, name, ${SEARCH_KEY}, foalYear, dam, location,
+  sql.all(`SELECT id, name, ${SEARCH_KEY}, dam, location,
       ${IS_ACTIVE} AS isActive,
       count(*) OVER (PARTITION BY sortKey) > 1 AS hasNamesake
     FROM horses ORDER BY isActive DESC, sortKey`);

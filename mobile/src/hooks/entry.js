@@ -28,6 +28,7 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
   const [values, setValues] = useState(start);
   const [status, setStatus] = useState({problems: []});
   const latest = useRef(start);
+  // Refs, since a second tap or the leave guard can ask before the next render.
   const isBusy = useRef(false);
   const isFinished = useRef(false);
   const fields = Object.keys(start);
@@ -47,7 +48,6 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
     }));
   };
 
-  // Refs, since a second tap or the leave guard can ask before the next render.
   const finish = saved => {
     isFinished.current = true;
     onSaved?.(saved);

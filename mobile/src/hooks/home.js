@@ -1,4 +1,4 @@
-import {listExportRemarks} from '../database/exportRemarks';
+import {countExportRemarks} from '../database/exportRemarks';
 import {countActiveHorses} from '../database/horses';
 import {listUnsentNotes} from '../database/notes';
 import {countOwners} from '../database/owners';
@@ -14,7 +14,7 @@ export const useHome = () =>
       pending: await countPending(sql),
       activeHorses: await countActiveHorses(sql),
       owners: await countOwners(sql),
-      hasRemarks: (await listExportRemarks(sql)).length > 0,
+      hasRemarks: (await countExportRemarks(sql)) > 0,
       unsentNotes: unsent.length,
       failedNotes: unsent.filter(({state}) => state === 'failed').length,
     };

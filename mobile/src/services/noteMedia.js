@@ -14,11 +14,10 @@ const findExcess = ({type, bytes, seconds}) => {
       size: Math.ceil(inMegabytes(bytes)),
     });
   }
-  // A camera that stops itself at the limit overruns it by a few frames.
-  if (Math.round(seconds) > SECONDS_LIMITS[type]) {
+  if (seconds > SECONDS_LIMITS[type]) {
     return new Failure(`${type}TooLong`, {
       limit: SECONDS_LIMITS[type],
-      seconds: Math.round(seconds),
+      seconds,
     });
   }
   return null;

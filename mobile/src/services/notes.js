@@ -9,6 +9,8 @@ import {Failure} from '../failure.js';
 import {filesOf, removeFiles} from './noteMedia.js';
 import {requireValid, trimValues} from './validation.js';
 
+const FRESHLY_QUEUED = {state: 'queued', attempts: 0, failure: null};
+
 export const isNoteEditable = note => ['draft', 'failed'].includes(note.state);
 
 const findEditableNote = async (sql, id) => {
@@ -19,7 +21,8 @@ const findEditableNote = async (sql, id) => {
   return note;
 };
 
-const storeNote = async (phone, id, values) => {
+/** `values` is the whole note as composed; a draft need not be valid. */
+export const saveDraft = async (phone, id, values) => {
   const held = await phone.db.write(async sql => {
     const note = await findEditableNote(sql, id);
     const horse = await findEditable(sql, 'horse', values.horseId ?? null);
@@ -41,24 +44,16 @@ const storeNote = async (phone, id, values) => {
   );
 };
 
-/** `values` is the whole note as composed; a draft need not be valid. */
-export const saveDraft = storeNote;
-
 export const queueNote = async (phone, id, values) => {
   const note = trimValues(values);
   requireValid('note', note);
-  await storeNote(phone, id, {
-    ...note,
-    state: 'queued',
-    attempts: 0,
-    failure: null,
-  });
+  await saveDraft(phone, id, {...note, ...FRESHLY_QUEUED});
 };
 
 export const retryNote = (phone, id) =>
   phone.db.write(async sql => {
     if ((await findNote(sql, id))?.state === 'failed') {
-      await updateNote(sql, id, {state: 'queued', attempts: 0, failure: null});
+      await updateNote(sql, id, FRESHLY_QUEUED);
     }
   });
 

@@ -5,7 +5,7 @@ import {bytesToHex} from '@noble/hashes/utils.js';
 // The keychain holds one item: who is signed in, and for each user of this
 // phone their session and a hash of their password.
 
-// About half a second on a phone, which has no JIT.
+// Each sign-in pays for these, on an engine without a JIT.
 const HASH_ROUNDS = 10000;
 
 // The relay's token is random and new at each login, which makes it a salt.
