@@ -28,6 +28,7 @@ const zones = [
     'src/device',
     'src/theme',
     'src/locales',
+    'src/rules',
   ]),
   {
     target: ['./mobile/screens', './mobile/components'],
@@ -69,6 +70,14 @@ module.exports = {
   rules: {
     'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
     'import/named': 'error',
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+        alphabetize: {order: 'asc', caseInsensitive: true},
+        'newlines-between': 'always',
+      },
+    ],
     'react/react-in-jsx-scope': 'off',
   },
   settings: {'import/ignore': ['node_modules']},

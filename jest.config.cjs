@@ -8,6 +8,8 @@ const COMPILED_PACKAGES = [
   '@shopify/flash-list',
   '@noble',
   'standard-navigation',
+  'p-limit',
+  'yocto-queue',
   'file-type',
   'strtok3',
   'token-types',
@@ -43,7 +45,7 @@ module.exports = {
       displayName: 'node',
       testMatch: [
         '<rootDir>/{contract,backend,scripts}/**/*.test.js',
-        '<rootDir>/mobile/src/{api,database,services}/**/*.test.js',
+        '<rootDir>/mobile/src/{api,database,rules,services}/**/*.test.js',
       ],
       transform: {
         '\\.m?js$': [

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {TELL_TALE, smallStable} from '../backend/testing/smallStable.js';
 import {shareBrowser} from './testing/suite.js';
+import {TELL_TALE, smallStable} from '../backend/testing/smallStable.js';
 
 const suite = shareBrowser(smallStable());
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {sampleStable} from '../backend/demo/sampleStable.js';
 import {shareBrowser} from './testing/suite.js';
+import {sampleStable} from '../backend/demo/sampleStable.js';
 
 const snapshot = sampleStable();
 const active = name => ({id: name, name, status: 'active'});

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
-import {LONG_OWNER_NAME, smallStable} from '../backend/testing/smallStable.js';
 import {shareBrowser} from './testing/suite.js';
+import {LONG_OWNER_NAME, smallStable} from '../backend/testing/smallStable.js';
 
 const suite = shareBrowser(smallStable());
 const letters = count => 'a'.repeat(count);

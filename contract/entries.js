@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
 import {asSerial, countCharacters} from './characters.js';
+import {decimalPlaces} from './decimals.js';
 import {
   NOTE_EMAILS_PER_OWNER,
   NUMBER_LIMITS,
   RECIPIENTS_PER_NOTE,
   TEXT_LIMITS,
 } from './limits.js';
-import {decimalPlaces, parseNumber} from './numbers.js';
 import {SEXES, STATUSES} from './records.js';
 import {WHOLE_HORSE, totalShares} from './shares.js';
 
@@ -185,15 +185,6 @@ export const findEntryProblems = (
     })),
   );
 
-/** Reads what was typed for one of NUMBER_LIMITS, as `{value}` or `{problem}`. */
-export const readNumber = (name, typed) => {
-  if (
-    name === 'foalYear' &&
-    !/^(\d{4})?$/.test(typed.normalize('NFKC').trim())
-  ) {
-    return {problem: {code: 'notYear'}};
-  }
-  const parsed = parseNumber(typed, NUMBER_LIMITS[name]);
-  const [found] = problemsOf(v.nullish(NUMBER_SCHEMAS[name]), parsed.value);
-  return found ? {problem: found} : parsed;
-};
+/** What is wrong with a value for one of NUMBER_LIMITS, if anything. A blank is fine. */
+export const findNumberProblem = (name, value) =>
+  problemsOf(v.nullish(NUMBER_SCHEMAS[name]), value)[0];

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import {decimalPlaces} from './numbers.js';
+import {decimalPlaces} from './decimals.js';
 
 /** Quantity × rate in cents, half away from zero. Null when either is unknown. */
 export const chargeAmount = (quantity, rate) =>

@@ -6,18 +6,18 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {FeedbackHost} from './components/feedback/FeedbackHost';
-import {Glyph} from './components/Glyph';
+import {Icon} from './components/Icon';
 import {AppNavigator} from './navigation/AppNavigator';
 import {useHasResumed} from './src/hooks/account';
-import {PhoneContext, startPhone} from './src/hooks/phone';
+import {RuntimeContext, startRuntime} from './src/hooks/runtime';
 import {i18n} from './src/locales/i18n';
 import {themed, useLibraryThemes, useScheme} from './src/theme';
 
-const PAPER_SETTINGS = {icon: props => <Glyph {...props} />};
+const PAPER_SETTINGS = {icon: props => <Icon {...props} />};
 
 const App = () => {
-  const [phone] = useState(startPhone);
-  const hasResumed = useHasResumed(phone);
+  const [runtime] = useState(startRuntime);
+  const hasResumed = useHasResumed(runtime);
   return (
     <GestureHandlerRootView style={useStyles().root}>
       <StatusBar
@@ -28,10 +28,10 @@ const App = () => {
           <PaperProvider
             theme={useLibraryThemes().paper}
             settings={PAPER_SETTINGS}>
-            <PhoneContext value={phone}>
+            <RuntimeContext value={runtime}>
               {hasResumed && <AppNavigator />}
               <FeedbackHost />
-            </PhoneContext>
+            </RuntimeContext>
           </PaperProvider>
         </I18nextProvider>
       </SafeAreaProvider>

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {TELL_TALE} from '../backend/testing/smallStable';
 import {
   choose,
   everyWord,
@@ -18,6 +17,7 @@ import {
   tap,
   visit,
 } from './testing/appUser';
+import {TELL_TALE} from '../backend/testing/smallStable';
 import {advanceRecording} from './testing/hardware/nitroSound';
 import {setPermission} from './testing/hardware/permissions';
 import {openedDatabase} from './testing/hardware/sqlite';

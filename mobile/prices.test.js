@@ -1,7 +1,6 @@
-import {screen} from '@testing-library/react-native';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {screen} from '@testing-library/react-native';
 
-import {TELL_TALE, smallStable} from '../backend/testing/smallStable';
 import {SIGNED_IN_SCREENS} from './navigation/AppNavigator';
 import {
   choose,
@@ -14,6 +13,7 @@ import {
   tap,
   visit,
 } from './testing/appUser';
+import {TELL_TALE, smallStable} from '../backend/testing/smallStable';
 
 const app = shareApp();
 

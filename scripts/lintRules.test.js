@@ -23,7 +23,7 @@ test.each([
   ],
   [
     'mobile/src/services/a.js',
-    "export * from '../hooks/phone';",
+    "export * from '../hooks/runtime';",
     'import/no-restricted-paths',
   ],
   [

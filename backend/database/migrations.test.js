@@ -1,6 +1,8 @@
 import {rmSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {listDeliveredAddresses, listMediaFileNames} from './mail.js';
+import {findLastRate} from './records.js';
 import {collectAll} from '../services/collect.js';
 import {receiveExport} from '../services/receiveExport.js';
 import {openRelay} from '../services/relay.js';
@@ -11,8 +13,6 @@ import {smallStable} from '../testing/smallStable.js';
 import {PASSWORD} from '../testing/standIn.js';
 import {unpackFixture} from '../testing/storedFixture.js';
 import {makeTempFolder} from '../testing/tempFolder.js';
-import {listDeliveredAddresses, listMediaFileNames} from './mail.js';
-import {findLastRate} from './records.js';
 
 let dataDir;
 beforeEach(() => {

@@ -16,7 +16,7 @@ export const replacePublish = (db, publish) => {
 // A row holds its records without the list's brackets, ready to be joined.
 const asFragment = records => JSON.stringify(records).slice(1, -1);
 
-export const fileRecords = (db, {stableId, list, key}, {admin, staff}) =>
+export const storeRecords = (db, {stableId, list, key}, {admin, staff}) =>
   db.run(
     `INSERT INTO records VALUES (?, ?, ?, ?, ?) ON CONFLICT DO UPDATE
      SET adminJson = excluded.adminJson, staffJson = excluded.staffJson`,

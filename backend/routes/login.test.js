@@ -1,4 +1,4 @@
-import {changePassword, removeUser} from '../services/accounts.js';
+import {changePassword, removeStableUser} from '../services/accounts.js';
 import {call} from '../testing/http.js';
 import {smallStable} from '../testing/smallStable.js';
 import {shareStandIn} from '../testing/standIn.js';
@@ -50,7 +50,7 @@ test('a new password and a removal each revoke tokens', async () => {
   });
   expect(await snapshotStatus(admin.token)).toBe(401);
   expect(await snapshotStatus(staff.token)).toBe(200);
-  removeUser(relay.relay.db, stable.serial, 'staff');
+  removeStableUser(relay.relay.db, stable.serial, 'staff');
   expect(await snapshotStatus(staff.token)).toBe(401);
 });
 

@@ -1,10 +1,10 @@
 import compress from '@fastify/compress';
 
+import {bearerOf} from './bearer.js';
 import {BYTE_LIMITS} from '../../contract/limits.js';
 import {collectPage, parseSequence} from '../services/collect.js';
 import {publishSnapshot} from '../services/publish.js';
 import {authenticateOffice} from '../services/sessions.js';
-import {bearerOf} from './bearer.js';
 
 export const officeRoutes = async (app, {relay: {db}}) => {
   await app.register(compress, {

@@ -1,11 +1,11 @@
 import Fastify from 'fastify';
 
-import {parseJson} from '../services/refusal.js';
 import {answerErrors} from './errors.js';
 import {loginRoutes} from './login.js';
 import {mediaLinkRoutes} from './mediaLinks.js';
 import {officeRoutes} from './office.js';
-import {phoneRoutes} from './phone.js';
+import {signedInRoutes} from './signedIn.js';
+import {parseJson} from '../services/refusal.js';
 
 const IDLE_CONNECTION_MS = 120 * 1000;
 
@@ -43,7 +43,7 @@ export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
     return {status: 'ok'};
   });
   app.register(loginRoutes, {relay});
-  app.register(phoneRoutes, {relay});
+  app.register(signedInRoutes, {relay});
   app.register(officeRoutes, {relay});
   app.register(mediaLinkRoutes, {relay});
   return app;

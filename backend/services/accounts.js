@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 
+import {Refusal, refuseProblems} from './refusal.js';
+import {hashPassword, hashSecret, newSecret} from './secrets.js';
 import {findEntryProblems} from '../../contract/entries.js';
 import {problemMessage} from '../../contract/problems.js';
 import {canonicalSerial, canonicalUsername} from '../../contract/records.js';
 import * as accounts from '../database/accounts.js';
-import {Refusal, refuseProblems} from './refusal.js';
-import {hashPassword, hashSecret, newSecret} from './secrets.js';
 
 export const checkLoginFields = values =>
   refuseProblems(
@@ -76,5 +76,5 @@ export const changePassword = async (db, {serial, username, password}) => {
   accounts.updatePasswordHash(db, id, await hashPassword(password));
 };
 
-export const removeUser = (db, serial, username) =>
+export const removeStableUser = (db, serial, username) =>
   accounts.deleteUser(db, requireUser(db, serial, username).id);

@@ -1,5 +1,5 @@
-import {readExportPage} from '../database/exports.js';
 import {refuseProblems} from './refusal.js';
+import {readExportPage} from '../database/exports.js';
 
 const PAGE = {count: 200, characters: 5_000_000};
 

@@ -1,3 +1,4 @@
+import {stableRecords} from './stableRecords.js';
 import {nameOfRecord} from '../../contract/api.js';
 import {exportedFields} from '../../contract/merge.js';
 import {chargeAmount} from '../../contract/money.js';
@@ -10,7 +11,6 @@ import {
 } from '../../contract/records.js';
 import {findEntrySequence, readExportPage} from '../database/exports.js';
 import {findLastRate} from '../database/records.js';
-import {stableRecords} from './stableRecords.js';
 
 const CHARGE_FIELDS = ['horseId', 'itemCode', 'date', 'quantity'];
 const NOTE_FIELDS = ['horseId', 'horseName', 'subject', 'body', 'recipients'];
@@ -56,7 +56,7 @@ export const createIntake = (db, user) => {
         previous: pickFields(editableValues(kind, sent.previous), changed),
       }),
     };
-    for (const loss of records.layEdit(kind, record)) {
+    for (const loss of records.applyEdit(kind, record)) {
       overwritten.push({...naming(kind, record), ...loss});
     }
     warnIf(wasKnown && !held, 'recordRemoved', kind, record);
@@ -102,7 +102,7 @@ export const createIntake = (db, user) => {
       amount: chargeAmount(sent.quantity, rate),
       createdBy: sent.createdBy ?? user.id,
     };
-    records.layCharge(charge);
+    records.addCharge(charge);
     const hasHorse = records.find('horses', charge.horseId);
     warnIf(!hasHorse, 'horseRemoved', 'charge', charge);
     warnIf(!item, 'itemRemoved', 'charge', charge);

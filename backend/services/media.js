@@ -6,10 +6,10 @@ import {pipeline} from 'node:stream/promises';
 
 import {fileTypeFromFile} from 'file-type';
 
-import {BYTE_LIMITS, inMegabytes} from '../../contract/limits.js';
-import {insertMedia} from '../database/mail.js';
 import {Refusal} from './refusal.js';
 import {newSecret} from './secrets.js';
+import {BYTE_LIMITS, inMegabytes} from '../../contract/limits.js';
+import {insertMedia} from '../database/mail.js';
 
 const PLAYABLE =
   /^(image\/(jpeg|png|gif|webp|heic|heif|avif)$|video\/|audio\/)/;

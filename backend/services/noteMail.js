@@ -1,10 +1,11 @@
-import {findRecordProblems, noteRequest} from '../../contract/api.js';
-import {isEmailAddress} from '../../contract/entries.js';
-import {createTurns} from '../../contract/turns.js';
-import * as mailRecords from '../database/mail.js';
+import pLimit from 'p-limit';
+
 import {composeMessage} from './noteMessage.js';
 import {Refusal, parseRequest, refuseProblems} from './refusal.js';
 import {stableRecords} from './stableRecords.js';
+import {findRecordProblems, noteRequest} from '../../contract/api.js';
+import {isEmailAddress} from '../../contract/entries.js';
+import * as mailRecords from '../database/mail.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -102,8 +103,8 @@ const deliver = async (relay, stableId, note) => {
 /** Mails a note to those of its recipients who do not have it yet. */
 export const createNoteMailer = relay => {
   // A retry can arrive while the first try is still mailing, so a stable's
-  // notes take turns. That also keeps the daily cap exact.
-  const turns = new Map();
+  // notes take queues. That also keeps the daily cap exact.
+  const queues = new Map();
 
   return (stableId, body) => {
     if (!relay.mail) {
@@ -114,9 +115,9 @@ export const createNoteMailer = relay => {
     const note = parseRequest(noteRequest, body);
     refuseProblems(findRecordProblems('note', {...note, id: note.noteId}));
 
-    if (!turns.has(stableId)) {
-      turns.set(stableId, createTurns());
+    if (!queues.has(stableId)) {
+      queues.set(stableId, pLimit(1));
     }
-    return turns.get(stableId)(() => deliver(relay, stableId, note));
+    return queues.get(stableId)(() => deliver(relay, stableId, note));
   };
 };

@@ -2,14 +2,14 @@ import {randomUUID} from 'node:crypto';
 
 import * as v from 'valibot';
 
+import {collectAll} from './collect.js';
+import {refuseProblems} from './refusal.js';
+import {stableRecords} from './stableRecords.js';
 import {appliedThrough as sequenceSchema} from '../../contract/api.js';
 import {HORSE_BIRTHDAYS} from '../../contract/records.js';
 import {SNAPSHOT_LISTS, findSnapshotProblems} from '../../contract/snapshot.js';
 import {lastSequence} from '../database/exports.js';
 import {rememberRate, replacePublish} from '../database/records.js';
-import {collectAll} from './collect.js';
-import {refuseProblems} from './refusal.js';
-import {stableRecords} from './stableRecords.js';
 
 const refuseAppliedThrough = message =>
   refuseProblems([{kind: 'snapshot', field: 'appliedThrough', message}]);
@@ -56,7 +56,7 @@ export const publishSnapshot = (db, stableId, snapshot) => {
     const counts = {};
     for (const [list, {key = 'horseId'}] of Object.entries(SNAPSHOT_LISTS)) {
       groupBy(snapshot[list], key).forEach((group, groupKey) =>
-        records.file(list, groupKey, group),
+        records.store(list, groupKey, group),
       );
       counts[list] = snapshot[list].length;
     }
@@ -67,9 +67,9 @@ export const publishSnapshot = (db, stableId, snapshot) => {
     }
 
     for (const exported of collectAll(db, stableId, appliedThrough ?? 0)) {
-      exported.owners.forEach(owner => records.layEdit('owner', owner));
-      exported.horses.forEach(horse => records.layEdit('horse', horse));
-      exported.charges.forEach(records.layCharge);
+      exported.owners.forEach(owner => records.applyEdit('owner', owner));
+      exported.horses.forEach(horse => records.applyEdit('horse', horse));
+      exported.charges.forEach(records.addCharge);
     }
     return {snapshotId, counts};
   });

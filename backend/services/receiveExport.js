@@ -1,8 +1,8 @@
+import {createIntake} from './intake.js';
+import {parseRequest, refuseProblems} from './refusal.js';
 import {exportRequest, findPackageProblems} from '../../contract/api.js';
 import {findResult, insertExport, lastSequence} from '../database/exports.js';
 import {findPublish} from '../database/records.js';
-import {createIntake} from './intake.js';
-import {parseRequest, refuseProblems} from './refusal.js';
 
 // Following the clock keeps sequences from repeating after a backup is restored.
 const nextSequence = (db, stableId) =>

@@ -1,7 +1,7 @@
 import {rmSync} from 'node:fs';
 
-import {makeTempFolder} from '../testing/tempFolder.js';
 import {openRelay} from './relay.js';
+import {makeTempFolder} from '../testing/tempFolder.js';
 
 // Nothing is sent: a transport connects only for its first message.
 test.each([

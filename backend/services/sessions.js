@@ -1,6 +1,3 @@
-import {SESSION_DAYS} from '../../contract/limits.js';
-import {canonicalSerial, canonicalUsername} from '../../contract/records.js';
-import * as accounts from '../database/accounts.js';
 import {checkLoginFields} from './accounts.js';
 import {Refusal} from './refusal.js';
 import {
@@ -9,6 +6,9 @@ import {
   matchesPassword,
   newSecret,
 } from './secrets.js';
+import {SESSION_DAYS} from '../../contract/limits.js';
+import {canonicalSerial, canonicalUsername} from '../../contract/records.js';
+import * as accounts from '../database/accounts.js';
 
 const SESSION_MS = SESSION_DAYS * 24 * 60 * 60 * 1000;
 

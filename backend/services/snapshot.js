@@ -3,11 +3,11 @@ import {gzip} from 'node:zlib';
 
 import {LRUCache} from 'lru-cache';
 
+import {Refusal} from './refusal.js';
 import {pickFields} from '../../contract/records.js';
 import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
 import {lastSequence} from '../database/exports.js';
 import {findPublish, listBytes} from '../database/records.js';
-import {Refusal} from './refusal.js';
 
 const CACHE_BYTES = 128 * 1024 * 1024;
 

@@ -1,6 +1,6 @@
 import {mergeExported} from '../../contract/merge.js';
 import {EDITABLE_FIELDS, EXPORT_LISTS} from '../../contract/records.js';
-import {fileRecords, findRecords} from '../database/records.js';
+import {storeRecords, findRecords} from '../database/records.js';
 
 const HORSE_PROFILE = EDITABLE_FIELDS.horse.filter(f => f !== 'ownerships');
 
@@ -48,18 +48,18 @@ export const stableRecords = (db, stableId) => {
   const findAll = (list, key) => findRecords(db, {stableId, list, key});
   const find = (list, key) => findAll(list, key)[0];
 
-  const file = (list, key, records) => {
+  const store = (list, key, records) => {
     const [open, prices] = SERVED_FIELDS[list];
     const staff = records.map(record => plainFields(record, open));
     const admin = records.map((record, index) => ({
       ...staff[index],
       ...plainFields(record, prices),
     }));
-    fileRecords(db, {stableId, list, key}, {admin, staff});
+    storeRecords(db, {stableId, list, key}, {admin, staff});
   };
 
   /** Gives what the edit overwrote. It never revives a removed record. */
-  const layEdit = (kind, exported) => {
+  const applyEdit = (kind, exported) => {
     const {id} = exported;
     const held = find(EXPORT_LISTS[kind], id);
     if (!held && exported.changeState !== 'new') {
@@ -71,19 +71,19 @@ export const stableRecords = (db, stableId) => {
       {...held, id, ownerships},
       exported,
     );
-    file(EXPORT_LISTS[kind], id, [merged]);
+    store(EXPORT_LISTS[kind], id, [merged]);
     if (merged.ownerships !== ownerships) {
       const shares = merged.ownerships.map(share => ({horseId: id, ...share}));
-      file('ownerships', id, shares);
+      store('ownerships', id, shares);
     }
     return overwritten;
   };
 
-  const layCharge = charge => {
+  const addCharge = charge => {
     if (!find('charges', charge.id)) {
-      file('charges', charge.id, [charge]);
+      store('charges', charge.id, [charge]);
     }
   };
 
-  return {find, file, layEdit, layCharge};
+  return {find, store, applyEdit, addCharge};
 };

@@ -3,6 +3,8 @@ import {rmSync} from 'node:fs';
 
 import {simpleParser} from 'mailparser';
 
+import {addFaultSwitches} from './faults.js';
+import {makeTempFolder} from './tempFolder.js';
 import {ROLES} from '../../contract/records.js';
 import {insertUser} from '../database/accounts.js';
 import {startInbox} from '../demo/inbox.js';
@@ -14,8 +16,6 @@ import {publishSnapshot} from '../services/publish.js';
 import {openRelay} from '../services/relay.js';
 import {hashPassword} from '../services/secrets.js';
 import {startSession} from '../services/sessions.js';
-import {addFaultSwitches} from './faults.js';
-import {makeTempFolder} from './tempFolder.js';
 
 export const PASSWORD = 'correct horse ';
 

@@ -45,13 +45,13 @@ export const ActionButton = ({
   );
 };
 
-export const GlyphButton = ({icon, label, color = 'secondary', onPress}) => (
+export const IconOnlyButton = ({icon, label, color = 'secondary', onPress}) => (
   <IconButton
     icon={icon}
     iconColor={useColors()[color]}
     accessibilityLabel={label}
     onPress={onPress}
-    style={useStyles().glyph}
+    style={useStyles().iconOnly}
   />
 );
 
@@ -62,5 +62,5 @@ const useStyles = themed(colors => ({
   compact: {minWidth: 96},
   large: {minHeight: FIELD_HEIGHT},
   small: {minHeight: TOUCH_SIZE, paddingHorizontal: space.xxs},
-  glyph: {width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0},
+  iconOnly: {width: TOUCH_SIZE, height: TOUCH_SIZE, margin: 0},
 }));

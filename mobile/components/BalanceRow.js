@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {showAmount, showTime} from '../src/locales/format';
 import {Row} from './Row';
+import {showAmount, showTime} from '../src/locales/format';
 
 export const BalanceRow = ({record: {balance, pricesAt}}) => {
   const {t} = useTranslation();

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
-import {space} from '../src/theme';
 import {ActionButton} from './ActionButton';
+import {space} from '../src/theme';
 
 /** Small buttons that share a line, and wrap when it is too narrow. */
 export const ButtonRow = ({buttons}) => (

@@ -1,7 +1,7 @@
 import {TouchableRipple} from 'react-native-paper';
 
+import {AppText} from './AppText';
 import {TOUCH_SIZE, radius, space, themed} from '../src/theme';
-import {Words} from './Words';
 
 /** A suggestion to tap or, given `isSelected`, one choice of a filter. */
 export const Chip = ({label, isSelected, onPress}) => {
@@ -13,9 +13,9 @@ export const Chip = ({label, isSelected, onPress}) => {
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}>
-      <Words variant="action" color={isSelected ? 'primary' : 'secondary'}>
+      <AppText variant="action" color={isSelected ? 'primary' : 'secondary'}>
         {label}
-      </Words>
+      </AppText>
     </TouchableRipple>
   );
 };

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 
+import {AppText} from './AppText';
+import {Card} from './Card';
 import {showCount} from '../src/locales/format';
 import {space, themed, useIsCramped} from '../src/theme';
-import {Card} from './Card';
-import {Words} from './Words';
 
 /** Four counts side by side, each `{label, count, details}`. */
 export const CountStrip = ({counts}) => {
@@ -21,17 +21,17 @@ export const CountStrip = ({counts}) => {
             index % perLine > 0 && styles.afterCell,
             index >= perLine && styles.belowCell,
           ]}>
-          <Words variant="bigFigure" color="primary">
+          <AppText variant="bigFigure" color="primary">
             {showCount(count)}
-          </Words>
+          </AppText>
           {[label, ...details].map(line => (
-            <Words
+            <AppText
               key={line}
               variant="caption"
               color="secondary"
               style={styles.label}>
               {line}
-            </Words>
+            </AppText>
           ))}
         </View>
       ))}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
+import {AppText} from './AppText';
 import {DISC_COLORS} from '../src/theme';
-import {Words} from './Words';
 
 const FIRST_LETTER = /[\p{L}\p{N}]/u;
 
@@ -34,13 +34,13 @@ export const InitialsDisc = ({name, size = 46}) => (
         backgroundColor: colorOf(name),
       },
     ]}>
-    <Words
+    <AppText
       variant="display"
       color="onDisc"
       allowFontScaling={false}
       style={{fontSize: size * 0.36, lineHeight: size * 0.5}}>
       {initialsOf(name)}
-    </Words>
+    </AppText>
   </View>
 );
 

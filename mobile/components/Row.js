@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
-import {FIELD_HEIGHT, space, useIsCramped} from '../src/theme';
+import {AppText} from './AppText';
 import {Card, Tappable} from './Card';
-import {Glyph} from './Glyph';
+import {Icon} from './Icon';
 import {InitialsDisc} from './InitialsDisc';
 import {StatePill} from './StatePill';
-import {Words} from './Words';
+import {FIELD_HEIGHT, space, useIsCramped} from '../src/theme';
 
 const RowContent = ({
   disc,
@@ -18,9 +18,9 @@ const RowContent = ({
 }) => {
   const isValueBelow = useIsCramped() && disc !== undefined;
   const figure = value ? (
-    <Words variant="figure" style={isValueBelow ? null : styles.value}>
+    <AppText variant="figure" style={isValueBelow ? null : styles.value}>
       {value}
-    </Words>
+    </AppText>
   ) : null;
 
   return (
@@ -28,25 +28,25 @@ const RowContent = ({
       {disc !== undefined && <InitialsDisc name={disc} />}
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <Words variant={titleVariant} style={styles.title}>
+          <AppText variant={titleVariant} style={styles.title}>
             {title}
-          </Words>
+          </AppText>
           <StatePill state={state} />
         </View>
         {details.filter(Boolean).map((detail, line) => (
-          <Words
+          <AppText
             key={line}
             variant={line === 0 && disc === undefined ? 'detail' : 'caption'}
             color={line === 0 ? 'secondary' : 'muted'}>
             {detail}
-          </Words>
+          </AppText>
         ))}
         {isValueBelow && figure}
       </View>
       {!isValueBelow && figure}
       {hasChevron && (
         <View style={styles.chevron}>
-          <Glyph name="chevron-right" color="muted" />
+          <Icon name="chevron-right" color="muted" />
         </View>
       )}
     </View>

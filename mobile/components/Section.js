@@ -2,14 +2,14 @@ import {Children, Fragment} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 
-import {space} from '../src/theme';
+import {AppText} from './AppText';
 import {Card} from './Card';
-import {Words} from './Words';
+import {space} from '../src/theme';
 
-export const SectionLabel = ({children}) => (
-  <Words variant="label" color="muted" role="heading" style={styles.label}>
+export const SectionHeading = ({children}) => (
+  <AppText variant="label" color="muted" role="heading" style={styles.label}>
     {children}
-  </Words>
+  </AppText>
 );
 
 /** Rows grouped in one card under a small label. Without rows it shows `emptyText`, if any. */
@@ -20,7 +20,7 @@ export const Section = ({label, emptyText, children}) => {
   }
   return (
     <View>
-      {label && <SectionLabel>{label}</SectionLabel>}
+      {label && <SectionHeading>{label}</SectionHeading>}
       <Card>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
@@ -29,9 +29,9 @@ export const Section = ({label, emptyText, children}) => {
           </Fragment>
         ))}
         {rows.length === 0 && (
-          <Words color="muted" style={styles.empty}>
+          <AppText color="muted" style={styles.empty}>
             {emptyText}
-          </Words>
+          </AppText>
         )}
       </Card>
     </View>

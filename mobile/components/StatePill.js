@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {AppText} from './AppText';
 import {radius, space, useColors} from '../src/theme';
-import {Words} from './Words';
 
 const STATE_TONES = {
   sent: 'success',
@@ -13,9 +13,9 @@ const STATE_TONES = {
 
 export const Pill = ({text, tone = 'pending'}) => (
   <View style={[styles.pill, {backgroundColor: useColors()[`${tone}Tint`]}]}>
-    <Words variant="badge" color={tone}>
+    <AppText variant="badge" color={tone}>
       {text}
-    </Words>
+    </AppText>
   </View>
 );
 

@@ -23,7 +23,7 @@ import {Import} from '../screens/sync/Import';
 import {useBackgroundChores} from '../src/hooks/background';
 import {clearFeedback} from '../src/hooks/feedback';
 import {useSessionQueryClient} from '../src/hooks/localQuery';
-import {useSession} from '../src/hooks/phone';
+import {useSession} from '../src/hooks/runtime';
 import {useLibraryThemes} from '../src/theme';
 
 const Stack = createStackNavigator();

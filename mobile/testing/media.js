@@ -1,8 +1,8 @@
 import {writeFileSync} from 'node:fs';
 
-import {jpegBytes, mp4Bytes} from '../../backend/testing/http';
 import {CachesDirectoryPath} from './hardware/fs';
 import {setNextPick} from './hardware/imagePicker';
+import {jpegBytes, mp4Bytes} from '../../backend/testing/http';
 
 const offer = (name, bytes, details) => {
   const path = `${CachesDirectoryPath}/${name}`;

@@ -1,3 +1,4 @@
+import {openNodeSqlite} from './nodeSqlite.js';
 import {findEditable} from '../src/database/editables.js';
 import {listExportRemarks} from '../src/database/exportRemarks.js';
 import {countPending} from '../src/database/pending.js';
@@ -7,8 +8,7 @@ import {saveHorse} from '../src/services/editables.js';
 import {exportChanges} from '../src/services/exportChanges.js';
 import {importSnapshot} from '../src/services/importSnapshot.js';
 import {queueNote} from '../src/services/notes.js';
-import {createPhone, sessionOf} from '../src/services/phone.js';
-import {openNodeSqlite} from './nodeSqlite.js';
+import {createRuntime, sessionOf} from '../src/services/runtime.js';
 
 const memoryKeychain = () => {
   let item = null;
@@ -48,7 +48,7 @@ export const NOTE = {
 
 /**
  * The app's real services on real SQLite, with switches for the signal and for
- * a restart. `phone` is the running app; the rest are shorthands on it.
+ * a restart. `runtime` is the running app; the rest are shorthands on it.
  */
 export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
   const {sqlite, execute} = openNodeSqlite(file);
@@ -62,46 +62,47 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
   const launch = () => {
     const connect = async () => async (statement, params) => {
       device.onStatement?.(statement);
-      if (device.phone !== phone) {
+      if (device.runtime !== runtime) {
         throw new Error('This run of the app has ended');
       }
       return execute(statement, params);
     };
-    const phone = createPhone({
+    const runtime = createRuntime({
       ...parts,
       connect,
       isOnline: () => device.isOnline,
     });
-    return phone;
+    return runtime;
   };
 
   const device = {
     sqlite,
     isOnline: true,
-    become: session => device.phone.account.setState({session}),
+    become: session => device.runtime.account.setState({session}),
     /** As if killed: an open transaction is lost, and the old run can do no more. */
     restart: ({keepsSession = true} = {}) => {
-      const session = sessionOf(device.phone);
+      const session = sessionOf(device.runtime);
       if (sqlite.inTransaction) {
         sqlite.exec('ROLLBACK');
       }
-      device.phone = launch();
+      device.runtime = launch();
       device.become(keepsSession ? session : null);
     },
-    read: (query, ...args) => device.phone.db.read(sql => query(sql, ...args)),
+    read: (query, ...args) =>
+      device.runtime.db.read(sql => query(sql, ...args)),
     horse: id => device.read(findEditable, 'horse', id),
     pending: async () => (await device.read(countPending)).total,
     remarks: () => device.read(listExportRemarks),
-    editHorse: (id, changes) => saveHorse(device.phone, {id, changes}),
+    editHorse: (id, changes) => saveHorse(device.runtime, {id, changes}),
     addHorse: changes =>
-      saveHorse(device.phone, {changes: {status: 'active', ...changes}}),
+      saveHorse(device.runtime, {changes: {status: 'active', ...changes}}),
     addCharge: changes =>
-      saveCharge(device.phone, {changes: {...CHARGE, ...changes}}),
-    editCharge: (id, changes) => saveCharge(device.phone, {id, changes}),
+      saveCharge(device.runtime, {changes: {...CHARGE, ...changes}}),
+    editCharge: (id, changes) => saveCharge(device.runtime, {id, changes}),
     queueNote: (id, values) =>
-      queueNote(device.phone, id, {...NOTE, ...values}),
-    export: () => exportChanges(device.phone),
-    import: options => importSnapshot(device.phone, options),
+      queueNote(device.runtime, id, {...NOTE, ...values}),
+    export: () => exportChanges(device.runtime),
+    import: options => importSnapshot(device.runtime, options),
     discardAndImport: async () =>
       device.import({
         discardThrough: (await device.read(readSyncMeta)).revision,
@@ -112,7 +113,7 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
         table => sqlite.prepare(`SELECT * FROM ${table}`).all(),
       ),
   };
-  device.phone = launch();
+  device.runtime = launch();
   return device;
 };
 

@@ -1,8 +1,8 @@
 import {readFileSync} from 'node:fs';
 
+import {OPENAPI} from './document.js';
 import {call} from '../../backend/testing/http.js';
 import {shareStandIn} from '../../backend/testing/standIn.js';
-import {OPENAPI} from './document.js';
 
 const relay = shareStandIn();
 

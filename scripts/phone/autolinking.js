@@ -1,5 +1,6 @@
 import {existsSync, readdirSync} from 'node:fs';
 import path from 'node:path';
+
 import {ROOT, fromRoot, readJson, runReactNativeScript} from './workspace.js';
 
 // react-native-nitro-sound depends on this but never imports it.

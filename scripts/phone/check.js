@@ -2,6 +2,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+
 import {checkAutolinking} from './autolinking.js';
 import {checkBundle} from './bundle.js';
 import {checkCodegen} from './codegen.js';

@@ -1,5 +1,6 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+
 import {MOBILE, ROOT, readJson, runReactNativeScript} from './workspace.js';
 
 const GENERATED = {

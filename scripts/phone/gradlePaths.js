@@ -1,5 +1,6 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+
 import {MOBILE, captures, fromRoot, readText} from './workspace.js';
 
 const GRADLE_FILES = ['settings.gradle', 'build.gradle', 'app/build.gradle'];

@@ -1,5 +1,6 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
+
 import {MOBILE, ROOT, captures, readText} from './workspace.js';
 
 const IOS = path.join(MOBILE, 'ios');

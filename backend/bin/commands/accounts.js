@@ -82,7 +82,7 @@ const defineUserCommands = user => {
     'remove a user and end their sessions',
   ).action((serial, username, {data}) =>
     withExistingRelay(data, ({db}) => {
-      accounts.removeUser(db, serial, username);
+      accounts.removeStableUser(db, serial, username);
       console.log(`Removed ${username} from ${serial}.`);
     }),
   );

@@ -2,11 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 
-import {hideToast, useFeedback} from '../../src/hooks/feedback';
+import {dismissToast, useFeedback} from '../../src/hooks/feedback';
 import {radius, space} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
+import {AppText} from '../AppText';
 import {Dialog} from '../layout/Dialog';
-import {Words} from '../Words';
 
 const TOAST_MS = 2500;
 
@@ -29,7 +29,7 @@ const Question = ({title, message, choices, cancelLabel, answer}) => {
           onPress={() => answer(key)}
         />
       ))}>
-      <Words color="secondary">{message}</Words>
+      <AppText color="secondary">{message}</AppText>
     </Dialog>
   );
 };
@@ -45,7 +45,7 @@ export const FeedbackHost = () => {
           key={toast.number}
           visible
           duration={TOAST_MS}
-          onDismiss={hideToast}
+          onDismiss={dismissToast}
           wrapperStyle={styles.aboveFooter}
           pointerEvents="none"
           style={styles.toast}>

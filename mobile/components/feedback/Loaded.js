@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {showFailure} from '../../src/locales/format';
+import {showFailure} from '../../src/locales/phrases';
 import {useColors} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
-import {Page} from '../layout/ScreenFrame';
 import {Notice} from './Notice';
 import {Outcome} from './Outcome';
+import {Page} from '../layout/ScreenFrame';
 
 /** Calls `children` with a query's data, or shows why there is none. */
 export const Loaded = ({query: {data, error, refetch}, children}) => {

@@ -3,7 +3,7 @@ import {ProgressBar} from 'react-native-paper';
 
 import {themed, useColors} from '../../src/theme';
 
-/** A bar that is `fraction` full, or keeps moving without one. Words beside it say the same. */
+/** A bar that is `fraction` full, or keeps moving without one. Text beside it say the same. */
 export const Meter = ({fraction, tone = 'primary'}) => {
   const styles = useStyles();
   return (

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
 import {radius, space, useColors} from '../../src/theme';
-import {Glyph} from '../Glyph';
-import {Words} from '../Words';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
 import {useAnnouncement} from './useAnnouncement';
 
 const ICONS = {error: 'alert-circle-outline', pending: 'information-outline'};
@@ -13,15 +13,15 @@ export const Notice = ({tone = 'pending', title, text, children}) => {
   return (
     <View
       style={[styles.notice, {backgroundColor: useColors()[`${tone}Tint`]}]}>
-      <Glyph name={ICONS[tone]} color={tone} size={20} />
+      <Icon name={ICONS[tone]} color={tone} size={20} />
       <View style={styles.content}>
         <View role="alert" aria-live="polite" accessible style={styles.words}>
           {title && (
-            <Words variant="strong" color={tone}>
+            <AppText variant="strong" color={tone}>
               {title}
-            </Words>
+            </AppText>
           )}
-          <Words variant="detail">{text}</Words>
+          <AppText variant="detail">{text}</AppText>
         </View>
         {children}
       </View>

@@ -1,26 +1,26 @@
 import {StyleSheet, View} from 'react-native';
 
 import {radius, space, useColors} from '../../src/theme';
-import {Glyph} from '../Glyph';
-import {Words} from '../Words';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
 
 /** A large icon over a message: an empty list, or a job that is done. */
 export const Outcome = ({icon, tone = 'primary', title, hint, children}) => (
   <View style={styles.outcome}>
     <View style={[styles.disc, {backgroundColor: useColors()[`${tone}Tint`]}]}>
-      <Glyph name={icon} size={36} color={tone} />
+      <Icon name={icon} size={36} color={tone} />
     </View>
-    <Words
+    <AppText
       variant="title"
       role="heading"
       aria-live="polite"
       style={styles.centred}>
       {title}
-    </Words>
+    </AppText>
     {hint ? (
-      <Words variant="detail" color="secondary" style={styles.centred}>
+      <AppText variant="detail" color="secondary" style={styles.centred}>
         {hint}
-      </Words>
+      </AppText>
     ) : null}
     {children}
   </View>

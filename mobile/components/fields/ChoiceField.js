@@ -5,9 +5,9 @@ import {Keyboard, Platform} from 'react-native';
 
 import {FIELD_HEIGHT, radius, themed, type, useColors} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
-import {Dialog} from '../layout/Dialog';
 import {FieldButton} from './FieldButton';
 import {FieldBox, FieldFrame} from './FieldFrame';
+import {Dialog} from '../layout/Dialog';
 
 // On iOS the picker is a tall wheel, so it opens in a dialog.
 const WheelButton = ({label, text, children}) => {

@@ -2,8 +2,9 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
-import {fromDateText, showDate, toDateText} from '../../src/locales/format';
 import {FieldButton} from './FieldButton';
+import {showCalendarDate} from '../../src/locales/format';
+import {fromDateText, toDateText} from '../../src/rules/dates';
 
 /** The inside of a date field. Its value is "YYYY-MM-DD". */
 export const DateInput = ({label, value, onChange}) => {
@@ -13,7 +14,7 @@ export const DateInput = ({label, value, onChange}) => {
     <>
       <FieldButton
         label={label}
-        text={showDate(value)}
+        text={showCalendarDate(value)}
         icon="calendar"
         onPress={() => {
           Keyboard.dismiss();

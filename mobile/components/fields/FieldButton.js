@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
 import {radius, space} from '../../src/theme';
+import {AppText} from '../AppText';
 import {Tappable} from '../Card';
-import {Glyph} from '../Glyph';
-import {Words} from '../Words';
+import {Icon} from '../Icon';
 
 /** The inside of a field whose value is chosen in a dialog. */
 export const FieldButton = ({label, text, icon, onPress}) => (
@@ -13,8 +13,8 @@ export const FieldButton = ({label, text, icon, onPress}) => (
     onPress={onPress}
     style={styles.button}>
     <View style={styles.line}>
-      <Words style={styles.text}>{text}</Words>
-      <Glyph name={icon} />
+      <AppText style={styles.text}>{text}</AppText>
+      <Icon name={icon} />
     </View>
   </Tappable>
 );

@@ -1,11 +1,11 @@
 import {useContext} from 'react';
 import {View} from 'react-native';
 
-import {showProblem} from '../../src/locales/format';
+import {showProblem} from '../../src/locales/phrases';
 import {FIELD_HEIGHT, radius, space, themed} from '../../src/theme';
+import {AppText} from '../AppText';
+import {FieldSide} from './FieldPair';
 import {useAnnouncement} from '../feedback/useAnnouncement';
-import {Words} from '../Words';
-import {FieldSide} from './FieldRow';
 
 /** The bordered box that every kind of field sits in. */
 export const FieldBox = ({isFocused, hasProblem, style, children}) => {
@@ -31,12 +31,12 @@ export const FieldMessage = ({problem, notice}) => {
   useAnnouncement(message);
   return (
     <View aria-live="polite" style={[styles.message, !problem && styles[side]]}>
-      <Words
+      <AppText
         variant="caption"
         color={problem ? 'error' : 'pending'}
         style={!problem && side === 'end' && styles.endText}>
         {message || '\u00a0'}
-      </Words>
+      </AppText>
     </View>
   );
 };
@@ -55,13 +55,13 @@ export const FieldFrame = ({
   return (
     <View ref={anchorRef} collapsable={false}>
       <View style={styles.labelLine}>
-        <Words variant="label" color="muted" aria-hidden style={styles.label}>
+        <AppText variant="label" color="muted" aria-hidden style={styles.label}>
           {label}
-        </Words>
+        </AppText>
         {aside ? (
-          <Words variant="badge" color={asideTone}>
+          <AppText variant="badge" color={asideTone}>
             {aside}
-          </Words>
+          </AppText>
         ) : null}
       </View>
       {children}

@@ -1,9 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useHorseNames} from '../../src/hooks/horses';
-import {joinDetails, showName} from '../../src/locales/format';
 import {SearchChoiceField} from './SearchChoiceField';
+import {useHorseNames} from '../../src/hooks/horses';
+import {joinDetails} from '../../src/locales/format';
+import {showName} from '../../src/locales/phrases';
 
 export const HorseField = ({missingName, ...field}) => {
   const {t} = useTranslation();

@@ -1,10 +1,10 @@
 import {useRef, useState} from 'react';
 import {Platform, TextInput} from 'react-native';
 
-import {countCharacters} from '../../../contract/characters.js';
-import {fitEdit} from '../../../contract/textEdit.js';
-import {FIELD_HEIGHT, space, themed, type, useColors} from '../../src/theme';
 import {FieldBox} from './FieldFrame';
+import {countCharacters} from '../../../contract/characters.js';
+import {fitEdit} from '../../src/rules/textEdit';
+import {FIELD_HEIGHT, space, themed, type, useColors} from '../../src/theme';
 
 const IS_WEB = Platform.OS === 'web';
 

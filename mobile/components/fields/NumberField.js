@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {readNumber} from '../../../contract/entries.js';
-import {NUMBER_LIMITS, NUMBER_TEXT_LIMIT} from '../../../contract/limits.js';
 import {FieldFrame, FieldMessage} from './FieldFrame';
 import {InputBox} from './InputBox';
+import {NUMBER_LIMITS, NUMBER_TEXT_LIMIT} from '../../../contract/limits.js';
+import {readNumber} from '../../src/rules/typedNumbers';
 
 /**
  * A field for one of NUMBER_LIMITS. It keeps the text as typed and explains a

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {TEXT_LIMITS} from '../../../contract/limits.js';
-import {useNameSearch} from '../../src/hooks/search';
-import {space} from '../../src/theme';
 import {ChoiceField} from './ChoiceField';
 import {SearchField} from './SearchField';
 import {Suggestions} from './Suggestions';
+import {TEXT_LIMITS} from '../../../contract/limits.js';
+import {useNameSearch} from '../../src/hooks/search';
+import {space} from '../../src/theme';
 
 const SEARCH_FROM = 15;
 const MOST_SUGGESTIONS = 4;

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {space} from '../../src/theme';
-import {GlyphButton} from '../ActionButton';
-import {Glyph} from '../Glyph';
+import {IconOnlyButton} from '../ActionButton';
+import {Icon} from '../Icon';
 import {FieldMessage} from './FieldFrame';
 import {InputBox} from './InputBox';
 
@@ -30,12 +30,12 @@ export const SearchField = ({label, value, onChange, limit, ...input}) => {
         style={styles.input}
         before={
           <View style={styles.lens}>
-            <Glyph name="magnify" size={20} color="muted" />
+            <Icon name="magnify" size={20} color="muted" />
           </View>
         }
         after={
           value !== '' && (
-            <GlyphButton
+            <IconOnlyButton
               icon="close"
               label={t('common.clearSearch')}
               onPress={() => change('')}

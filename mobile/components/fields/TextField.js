@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {asMultiline, countCharacters} from '../../../contract/characters.js';
 import {FieldFrame} from './FieldFrame';
 import {InputBox} from './InputBox';
+import {asMultiline, countCharacters} from '../../../contract/characters.js';
 
 const COUNTER_FROM = 0.8;
 const CHARACTERS_PER_LINE = 24;

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 
-import {showName} from '../../src/locales/format';
+import {showName} from '../../src/locales/phrases';
 import {radius, space, themed} from '../../src/theme';
+import {AppText} from '../AppText';
 import {InitialsDisc} from '../InitialsDisc';
 import {StatePill} from '../StatePill';
-import {Words} from '../Words';
 
 const DISC_SIZE = 84;
 
@@ -17,13 +17,17 @@ export const DetailHead = ({record: {name, changeState}, summary}) => {
       <View style={styles.ring}>
         <InitialsDisc name={name} size={DISC_SIZE} />
       </View>
-      <Words variant="display" role="heading" selectable style={styles.centred}>
+      <AppText
+        variant="display"
+        role="heading"
+        selectable
+        style={styles.centred}>
         {showName(name)}
-      </Words>
+      </AppText>
       {summary ? (
-        <Words variant="detail" color="secondary" style={styles.centred}>
+        <AppText variant="detail" color="secondary" style={styles.centred}>
           {summary}
-        </Words>
+        </AppText>
       ) : null}
       <StatePill state={changeState} />
     </View>

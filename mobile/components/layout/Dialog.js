@@ -2,7 +2,7 @@ import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {radius, space, themed} from '../../src/theme';
-import {Words} from '../Words';
+import {AppText} from '../AppText';
 
 /** A card over the screen. Its content scrolls, and its buttons stay in view. */
 export const Dialog = ({title, onClose, buttons, children}) => {
@@ -21,9 +21,9 @@ export const Dialog = ({title, onClose, buttons, children}) => {
             {marginTop: top + space.xl, marginBottom: bottom + space.xl},
           ]}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Words variant="title" role="heading">
+            <AppText variant="title" role="heading">
               {title}
-            </Words>
+            </AppText>
             {children}
           </ScrollView>
           {buttons}

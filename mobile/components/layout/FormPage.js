@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {showFailure} from '../../src/locales/format';
+import {showFailure} from '../../src/locales/phrases';
 import {space} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
-import {Notice} from '../feedback/Notice';
 import {Footer, Page} from './ScreenFrame';
+import {Notice} from '../feedback/Notice';
 
 /** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
 export const FormPage = ({entry, submitLabel, isBlocked, children}) => {

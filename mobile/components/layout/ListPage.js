@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {space, useIsCramped} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
-import {Words} from '../Words';
+import {AppText} from '../AppText';
 
 const keyOf = ({id}) => id;
 
@@ -33,13 +33,13 @@ export const ListPage = ({
       <View style={styles.head}>
         {heading && (
           <View style={styles.headingLine}>
-            <Words
+            <AppText
               variant={isCramped ? 'title' : 'display'}
               role="heading"
               maxFontSizeMultiplier={1.3}
               style={styles.heading}>
               {heading}
-            </Words>
+            </AppText>
             {add && <ActionButton look="pill" icon="plus" {...add} />}
           </View>
         )}

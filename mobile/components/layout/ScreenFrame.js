@@ -5,8 +5,8 @@ import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {TOUCH_SIZE, space, themed} from '../../src/theme';
-import {GlyphButton} from '../ActionButton';
-import {Words} from '../Words';
+import {IconOnlyButton} from '../ActionButton';
+import {AppText} from '../AppText';
 
 const TopBar = ({title, onBack, action}) => {
   const {t} = useTranslation();
@@ -16,7 +16,7 @@ const TopBar = ({title, onBack, action}) => {
       style={[styles.bar, {paddingTop: useSafeAreaInsets().top + space.xs}]}>
       <View style={styles.barEnd}>
         {onBack && (
-          <GlyphButton
+          <IconOnlyButton
             icon="chevron-left"
             color="text"
             label={t('common.back')}
@@ -24,13 +24,13 @@ const TopBar = ({title, onBack, action}) => {
           />
         )}
       </View>
-      <Words
+      <AppText
         variant="heading"
         role="heading"
         numberOfLines={1}
         style={styles.title}>
         {title}
-      </Words>
+      </AppText>
       <View style={styles.barEnd}>{action}</View>
     </View>
   );

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {asSerial} from '../../../contract/characters.js';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
-import {GlyphButton} from '../../components/ActionButton';
+import {IconOnlyButton} from '../../components/ActionButton';
 import {Notice} from '../../components/feedback/Notice';
 import {Outcome} from '../../components/feedback/Outcome';
 import {TextField} from '../../components/fields/TextField';
@@ -54,7 +54,7 @@ export const Login = () => {
           enterKeyHint="go"
           onNext={entry.submit}
           after={
-            <GlyphButton
+            <IconOnlyButton
               icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
               label={t(
                 showsPassword ? 'login.hidePassword' : 'login.showPassword',

@@ -2,13 +2,14 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {enteredChargeRow} from './chargeRows';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Notice} from '../../components/feedback/Notice';
 import {DateInput} from '../../components/fields/DateInput';
 import {FieldBox, FieldFrame} from '../../components/fields/FieldFrame';
-import {FieldRow} from '../../components/fields/FieldRow';
+import {FieldPair} from '../../components/fields/FieldPair';
 import {HorseField} from '../../components/fields/HorseField';
 import {NumberField} from '../../components/fields/NumberField';
 import {SearchChoiceField} from '../../components/fields/SearchChoiceField';
@@ -20,7 +21,6 @@ import {Section} from '../../components/Section';
 import {useChargeEntry, useChargeSeed} from '../../src/hooks/charges';
 import {showAmount} from '../../src/locales/format';
 import {space} from '../../src/theme';
-import {enteredChargeRow} from './chargeRows';
 
 const ChargeForm = ({charge, onDone}) => {
   const {t} = useTranslation();
@@ -54,7 +54,7 @@ const ChargeForm = ({charge, onDone}) => {
         {...entry.bind('itemCode')}
         onChange={entry.chooseItem}
       />
-      <FieldRow>
+      <FieldPair>
         <NumberField
           name="quantity"
           label={t('field.quantity')}
@@ -68,7 +68,7 @@ const ChargeForm = ({charge, onDone}) => {
             {...entry.bind('rate')}
           />
         )}
-      </FieldRow>
+      </FieldPair>
       <TextField
         label={t('field.description')}
         limit={TEXT_LIMITS.charge.description}

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
+import {enteredChargeRow} from './chargeRows';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Outcome} from '../../components/feedback/Outcome';
 import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
 import {useChargeList} from '../../src/hooks/charges';
-import {enteredChargeRow} from './chargeRows';
 
 export const ChargeList = ({navigation}) => {
   const {t} = useTranslation();

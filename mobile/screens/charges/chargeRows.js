@@ -1,14 +1,13 @@
+import {joinDetails, showCalendarDate} from '../../src/locales/format';
 import {
-  joinDetails,
   showChargeName,
-  showDate,
   showHorseOf,
   showPriceOf,
   showQuantity,
-} from '../../src/locales/format';
+} from '../../src/locales/phrases';
 
 const dateAndQuantity = charge =>
-  joinDetails(showDate(charge.date), showQuantity(charge));
+  joinDetails(showCalendarDate(charge.date), showQuantity(charge));
 
 /** A Row's content for a charge among those of many horses. */
 export const enteredChargeRow = charge => ({

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {ActionButton, GlyphButton} from '../../components/ActionButton';
+import {ActionButton, IconOnlyButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
 import {Dialog} from '../../components/layout/Dialog';
-import {Words} from '../../components/Words';
 import {useAccountMenu} from '../../src/hooks/account';
-import {useSession} from '../../src/hooks/phone';
+import {useSession} from '../../src/hooks/runtime';
 import {joinDetails} from '../../src/locales/format';
 
 export const AccountMenu = () => {
@@ -17,7 +17,7 @@ export const AccountMenu = () => {
 
   return (
     <>
-      <GlyphButton
+      <IconOnlyButton
         icon="dots-vertical"
         color="text"
         label={t('home.menu')}
@@ -41,12 +41,12 @@ export const AccountMenu = () => {
               />
             </>
           }>
-          <Words color="secondary">
+          <AppText color="secondary">
             {joinDetails(t(`role.${role}`), serial)}
-          </Words>
-          <Words variant="caption" color="muted">
+          </AppText>
+          <AppText variant="caption" color="muted">
             {t('home.version', {version})}
-          </Words>
+          </AppText>
         </Dialog>
       )}
     </>

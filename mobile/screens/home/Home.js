@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Loaded} from '../../components/feedback/Loaded';
-import {Glyph} from '../../components/Glyph';
-import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
-import {Words} from '../../components/Words';
-import {useHome} from '../../src/hooks/home';
-import {useSession} from '../../src/hooks/phone';
-import {showCount, showTime} from '../../src/locales/format';
-import {radius, space, themed} from '../../src/theme';
 import {AccountMenu} from './AccountMenu';
 import {Tile} from './Tile';
+import {AppText} from '../../components/AppText';
+import {Loaded} from '../../components/feedback/Loaded';
+import {Icon} from '../../components/Icon';
+import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {useHome} from '../../src/hooks/home';
+import {useSession} from '../../src/hooks/runtime';
+import {showCount, showTime} from '../../src/locales/format';
+import {radius, space, themed} from '../../src/theme';
 
 const Banner = ({lastImportAt, pending}) => {
   const {t} = useTranslation();
@@ -23,15 +23,15 @@ const Banner = ({lastImportAt, pending}) => {
   };
   return (
     <View style={styles.banner}>
-      <Words variant="title" color="onPrimary" role="heading">
+      <AppText variant="title" color="onPrimary" role="heading">
         {t('home.hello', {name: useSession().username})}
-      </Words>
+      </AppText>
       {Object.entries(lines).map(([icon, text]) => (
         <View key={icon} style={styles.bannerLine}>
-          <Glyph name={icon} size={18} color="onPrimary" />
-          <Words color="onPrimary" style={styles.bannerText}>
+          <Icon name={icon} size={18} color="onPrimary" />
+          <AppText color="onPrimary" style={styles.bannerText}>
             {text}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

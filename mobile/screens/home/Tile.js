@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 
+import {AppText} from '../../components/AppText';
 import {Card, Tappable} from '../../components/Card';
-import {Glyph} from '../../components/Glyph';
+import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/StatePill';
-import {Words} from '../../components/Words';
 import {radius, space, themed} from '../../src/theme';
 
 export const Tile = ({
@@ -20,14 +20,14 @@ export const Tile = ({
       <View aria-hidden style={styles.content}>
         <View style={styles.top}>
           <View style={styles.icon}>
-            <Glyph name={icon} size={26} color="primary" />
+            <Icon name={icon} size={26} color="primary" />
           </View>
           {badge > 0 && <Pill text={String(badge)} />}
         </View>
-        <Words variant="strong">{title}</Words>
-        <Words variant="caption" color={statusTone}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption" color={statusTone}>
           {status}
-        </Words>
+        </AppText>
       </View>
       {/* The button lies over the words, so that its name is the title alone. */}
       <Tappable

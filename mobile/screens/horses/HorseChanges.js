@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {ActionButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
 import {Notice} from '../../components/feedback/Notice';
-import {Words} from '../../components/Words';
 import {useRevertHorse} from '../../src/hooks/horses';
-import {showEdit} from '../../src/locales/format';
+import {showEdit} from '../../src/locales/phrases';
 
 /** What of this horse is unexported, and the way to take it back. */
 export const HorseChanges = ({horse}) => {
@@ -31,9 +31,9 @@ export const HorseChanges = ({horse}) => {
     );
   }
   return horse.isReferredTo ? (
-    <Words variant="caption" color="muted">
+    <AppText variant="caption" color="muted">
       {t('failure.horseInUse')}
-    </Words>
+    </AppText>
   ) : (
     <ActionButton
       look="danger"

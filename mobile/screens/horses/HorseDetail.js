@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {HorseChanges} from './HorseChanges';
 import {ActionButton} from '../../components/ActionButton';
 import {BalanceRow} from '../../components/BalanceRow';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -9,16 +10,10 @@ import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useHorseDetail} from '../../src/hooks/horses';
-import {
-  joinDetails,
-  showAge,
-  showFieldValue,
-  showPercent,
-  showWord,
-} from '../../src/locales/format';
+import {joinDetails, showPercent} from '../../src/locales/format';
+import {showAge, showFieldValue, showWord} from '../../src/locales/phrases';
 import {horseChargeRow} from '../charges/chargeRows';
 import {noteRow} from '../notes/noteRow';
-import {HorseChanges} from './HorseChanges';
 
 const PROFILE_FIELDS = ['status', 'foalYear', 'sire', 'dam'];
 

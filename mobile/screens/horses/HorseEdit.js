@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {SharesEditor} from './SharesEditor';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {SEXES, STATUSES} from '../../../contract/records.js';
 import {Loaded} from '../../components/feedback/Loaded';
 import {ChoiceField} from '../../components/fields/ChoiceField';
-import {FieldRow} from '../../components/fields/FieldRow';
+import {FieldPair} from '../../components/fields/FieldPair';
 import {NumberField} from '../../components/fields/NumberField';
 import {Suggestions} from '../../components/fields/Suggestions';
 import {TextField} from '../../components/fields/TextField';
@@ -13,8 +14,7 @@ import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useHorseEntry, useHorseSeed} from '../../src/hooks/horseEntry';
 import {useSuggestions} from '../../src/hooks/horses';
-import {showAge, showWord} from '../../src/locales/format';
-import {SharesEditor} from './SharesEditor';
+import {showAge, showWord} from '../../src/locales/phrases';
 
 const UsedValues = ({field, typed, onPick}) => (
   <Suggestions
@@ -74,7 +74,7 @@ const HorseForm = ({seed, onSaved}) => {
   return (
     <FormPage entry={entry}>
       {text('name')}
-      <FieldRow>
+      <FieldPair>
         <NumberField
           name="foalYear"
           label={t('field.foalYear')}
@@ -82,15 +82,15 @@ const HorseForm = ({seed, onSaved}) => {
           {...entry.bind('foalYear')}
         />
         {choice('sex', ['', ...SEXES])}
-      </FieldRow>
-      <FieldRow below={[suggestionsFor('colour')]}>
+      </FieldPair>
+      <FieldPair below={[suggestionsFor('colour')]}>
         {text('colour')}
         {choice('status', STATUSES)}
-      </FieldRow>
-      <FieldRow below={['sire', 'dam'].map(suggestionsFor)}>
+      </FieldPair>
+      <FieldPair below={['sire', 'dam'].map(suggestionsFor)}>
         {text('sire')}
         {text('dam')}
-      </FieldRow>
+      </FieldPair>
 
       {text('location')}
       {suggestionsFor('location')}

@@ -2,19 +2,19 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {HorseRow} from './HorseRow';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
 import {Chip} from '../../components/Chip';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Outcome} from '../../components/feedback/Outcome';
 import {SearchField} from '../../components/fields/SearchField';
 import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
-import {Words} from '../../components/Words';
 import {useHorseList} from '../../src/hooks/horses';
 import {useNameSearch} from '../../src/hooks/search';
 import {showCount} from '../../src/locales/format';
-import {HorseRow} from './HorseRow';
 
 const NoHorses = ({total, typed, inactiveMatches, onShowAll, navigation}) => {
   const {t} = useTranslation();
@@ -91,7 +91,7 @@ const Horses = ({horses, navigation}) => {
               isSelected={showsAll}
               onPress={() => setShowsAll(true)}
             />
-            <Words
+            <AppText
               variant="caption"
               color="muted"
               aria-live="polite"
@@ -100,7 +100,7 @@ const Horses = ({horses, navigation}) => {
                 shown: showCount(shown.length),
                 total: t('count.horses', {count: horses.length}),
               })}
-            </Words>
+            </AppText>
           </View>
         </>
       }

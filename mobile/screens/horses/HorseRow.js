@@ -2,13 +2,13 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {CardRow} from '../../components/Row';
+import {joinDetails} from '../../src/locales/format';
 import {
-  joinDetails,
   showAge,
   showName,
   showPriceOf,
   showWord,
-} from '../../src/locales/format';
+} from '../../src/locales/phrases';
 
 export const HorseRow = memo(({horse, navigation}) => {
   const {t} = useTranslation();

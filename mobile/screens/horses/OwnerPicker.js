@@ -12,7 +12,7 @@ import {Footer, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
 import {useOwnerList} from '../../src/hooks/owners';
 import {useNameSearch} from '../../src/hooks/search';
-import {showName} from '../../src/locales/format';
+import {showName} from '../../src/locales/phrases';
 
 /** Picks an owner who is not in `takenIds`, or names a new one, over the horse's form. */
 export const OwnerPicker = ({takenIds, onPick, onClose}) => {

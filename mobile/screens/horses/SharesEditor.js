@@ -2,21 +2,21 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {readNumber} from '../../../contract/entries.js';
+import {OwnerPicker} from './OwnerPicker';
 import {
   WHOLE_HORSE,
   splitEvenly,
   totalShares,
 } from '../../../contract/shares.js';
-import {ActionButton, GlyphButton} from '../../components/ActionButton';
+import {ActionButton, IconOnlyButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
 import {Meter} from '../../components/feedback/Meter';
 import {FieldMessage} from '../../components/fields/FieldFrame';
 import {NumberField} from '../../components/fields/NumberField';
 import {Section} from '../../components/Section';
 import {StatePill} from '../../components/StatePill';
-import {Words} from '../../components/Words';
+import {readNumber} from '../../src/rules/typedNumbers';
 import {TOUCH_SIZE, space} from '../../src/theme';
-import {OwnerPicker} from './OwnerPicker';
 
 const ShareRow = ({share, onChange, onRemove, ...place}) => {
   const {t} = useTranslation();
@@ -29,17 +29,17 @@ const ShareRow = ({share, onChange, onRemove, ...place}) => {
       onChange={onChange}
       boxStyle={styles.box}
       style={styles.digits}
-      after={<Words color="secondary">%</Words>}
+      after={<AppText color="secondary">%</AppText>}
       {...place}
       renderRow={(input, message) => (
         <View style={styles.share}>
           <View style={styles.line}>
             <View style={styles.owner}>
-              <Words style={styles.name}>{name}</Words>
+              <AppText style={styles.name}>{name}</AppText>
               {share.isNewOwner && <StatePill state="new" />}
             </View>
             {input}
-            <GlyphButton
+            <IconOnlyButton
               icon="close"
               label={t('shares.remove', {name})}
               onPress={onRemove}
@@ -65,9 +65,9 @@ const RunningTotal = ({shares, anchorRef, problem}) => {
       {problem ? (
         <FieldMessage problem={problem} />
       ) : (
-        <Words variant="action" color={tone} aria-live="polite">
+        <AppText variant="action" color={tone} aria-live="polite">
           {t('shares.total', {total})}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -88,9 +88,9 @@ export const SharesEditor = ({entry}) => {
   return (
     <View>
       <View style={styles.heading}>
-        <Words variant="label" color="muted" role="heading">
+        <AppText variant="label" color="muted" role="heading">
           {t('field.ownerships')}
-        </Words>
+        </AppText>
         {shares.length > 0 && (
           <ActionButton
             look="link"

@@ -13,7 +13,8 @@ import {
   useFileUri,
   useMediaPicker,
 } from '../../src/hooks/noteMedia';
-import {showFailure, showSeconds} from '../../src/locales/format';
+import {showSeconds} from '../../src/locales/format';
+import {showFailure} from '../../src/locales/phrases';
 import {radius, space} from '../../src/theme';
 
 const Trouble = ({denied, failure}) => {

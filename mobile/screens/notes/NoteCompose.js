@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {AudioAttachment, PictureAttachment} from './Attachments';
+import {Recipients} from './Recipients';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
@@ -11,10 +13,8 @@ import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useRecorder} from '../../src/hooks/noteMedia';
 import {useNoteEntry, useNoteSeed} from '../../src/hooks/notes';
-import {showFailure} from '../../src/locales/format';
+import {showFailure} from '../../src/locales/phrases';
 import {space} from '../../src/theme';
-import {AudioAttachment, PictureAttachment} from './Attachments';
-import {Recipients} from './Recipients';
 
 const NoteForm = ({note, onDone}) => {
   const {t} = useTranslation();

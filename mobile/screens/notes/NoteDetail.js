@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {describeRefusals, describeSending} from './noteRow';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Notice} from '../../components/feedback/Notice';
@@ -7,7 +8,6 @@ import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useNote, useRetryNote} from '../../src/hooks/notes';
-import {describeRefusals, describeSending} from './noteRow';
 
 export const NoteDetail = ({route}) => {
   const {t} = useTranslation();

@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {noteRow} from './noteRow';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Outcome} from '../../components/feedback/Outcome';
 import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
-import {SectionLabel} from '../../components/Section';
+import {SectionHeading} from '../../components/Section';
 import {useNoteList, useRetryNote} from '../../src/hooks/notes';
 import {space} from '../../src/theme';
-import {noteRow} from './noteRow';
 
 const markFirstOfHorse = notes =>
   notes.map((note, index) => ({
@@ -26,7 +26,7 @@ export const NoteList = ({navigation}) => {
     <>
       {note.isFirst && (
         <View style={styles.horse}>
-          <SectionLabel>{note.horseName || t('note.noHorse')}</SectionLabel>
+          <SectionHeading>{note.horseName || t('note.noHorse')}</SectionHeading>
         </View>
       )}
       <CardRow {...noteRow(t, note, navigation)} />

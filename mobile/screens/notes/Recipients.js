@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {AppText} from '../../components/AppText';
 import {Tappable} from '../../components/Card';
 import {FieldFrame} from '../../components/fields/FieldFrame';
-import {Glyph} from '../../components/Glyph';
+import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useAddressees} from '../../src/hooks/notes';
-import {Words} from '../../components/Words';
 import {space} from '../../src/theme';
 
 const Recipient = ({name, address, isChosen, onToggle}) => (
@@ -16,16 +16,16 @@ const Recipient = ({name, address, isChosen, onToggle}) => (
     aria-checked={isChosen}
     onPress={onToggle}>
     <View style={styles.line}>
-      <Glyph
+      <Icon
         name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
         size={24}
         color={isChosen ? 'primary' : 'muted'}
       />
       <View style={styles.words}>
-        {name ? <Words>{name}</Words> : null}
-        <Words variant="detail" color="secondary">
+        {name ? <AppText>{name}</AppText> : null}
+        <AppText variant="detail" color="secondary">
           {address}
-        </Words>
+        </AppText>
       </View>
     </View>
   </Tappable>

@@ -1,5 +1,6 @@
 import {isNoteEditable} from '../../src/hooks/notes';
-import {capitalise, showFailure, showTime} from '../../src/locales/format';
+import {capitalise, showTime} from '../../src/locales/format';
+import {showFailure} from '../../src/locales/phrases';
 
 export const describeRefusals = (t, note) =>
   note.refused.map(refusal => t('note.refused', refusal)).join('\n');

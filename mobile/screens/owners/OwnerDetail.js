@@ -8,7 +8,8 @@ import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useOwnerDetail} from '../../src/hooks/owners';
-import {showName, showPercent} from '../../src/locales/format';
+import {showPercent} from '../../src/locales/format';
+import {showName} from '../../src/locales/phrases';
 
 const contactLines = ({phone, email, noteEmails, address1, address2}) =>
   Object.entries({

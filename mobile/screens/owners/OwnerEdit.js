@@ -3,12 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {NOTE_EMAILS_PER_OWNER, TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
 import {FieldMessage} from '../../components/fields/FieldFrame';
 import {EMAIL_INPUT, TextField} from '../../components/fields/TextField';
 import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
-import {Words} from '../../components/Words';
 import {useOwnerEntry, useOwnerSeed} from '../../src/hooks/owners';
 import {space} from '../../src/theme';
 
@@ -70,9 +70,9 @@ const OwnerForm = ({owner, onSaved}) => {
             onPress={() => entry.set({noteEmails: [...noteEmails, '']})}
           />
         )}
-        <Words variant="caption" color="muted">
+        <AppText variant="caption" color="muted">
           {t('owner.noteEmailsHint')}
-        </Words>
+        </AppText>
       </View>
     </FormPage>
   );

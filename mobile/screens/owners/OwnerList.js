@@ -2,16 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TEXT_LIMITS} from '../../../contract/limits.js';
+import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Outcome} from '../../components/feedback/Outcome';
 import {SearchField} from '../../components/fields/SearchField';
 import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
-import {Words} from '../../components/Words';
 import {useOwnerList} from '../../src/hooks/owners';
 import {useNameSearch} from '../../src/hooks/search';
-import {showCount, showName, showPriceOf} from '../../src/locales/format';
+import {showCount} from '../../src/locales/format';
+import {showName, showPriceOf} from '../../src/locales/phrases';
 
 export const OwnerList = ({navigation}) => {
   const {t} = useTranslation();
@@ -49,12 +50,12 @@ export const OwnerList = ({navigation}) => {
                   onChange={setTyped}
                   limit={TEXT_LIMITS.owner.name}
                 />
-                <Words variant="caption" color="muted" aria-live="polite">
+                <AppText variant="caption" color="muted" aria-live="polite">
                   {t('common.shownOf', {
                     shown: showCount(matches.length),
                     total: t('count.owners', {count: owners.length}),
                   })}
-                </Words>
+                </AppText>
               </>
             }
             records={matches}

@@ -1,16 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
+import {ExportRemarks} from './ExportRemarks';
+import {PendingRecords} from './PendingRecords';
+import {TransferFailure} from './TransferFailure';
+import {TransferFooter} from './TransferFooter';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Notice} from '../../components/feedback/Notice';
 import {Outcome} from '../../components/feedback/Outcome';
 import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useExport, usePendingChanges} from '../../src/hooks/exporting';
-import {capitalise, showCounts, showTime} from '../../src/locales/format';
-import {ExportRemarks} from './ExportRemarks';
-import {PendingRecords} from './PendingRecords';
-import {TransferFailure} from './TransferFailure';
-import {TransferFooter} from './TransferFooter';
+import {capitalise, showTime} from '../../src/locales/format';
+import {showCounts} from '../../src/locales/phrases';
 
 const NothingPending = ({sent, lastExportAt}) => {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {ActionButton} from '../../components/ActionButton';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useExportRemarks} from '../../src/hooks/exporting';
-import {showFieldValue} from '../../src/locales/format';
+import {showFieldValue} from '../../src/locales/phrases';
 
 /** What exports overwrote or were warned of, until a user has read it. */
 export const ExportRemarks = () => {

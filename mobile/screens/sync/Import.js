@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 
-import {ActionButton} from '../../components/ActionButton';
-import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {Words} from '../../components/Words';
-import {useImport, useImportTimes} from '../../src/hooks/importing';
-import {capitalise, showTime} from '../../src/locales/format';
 import {ExportRemarks} from './ExportRemarks';
 import {ImportResult} from './ImportResult';
 import {TransferFailure} from './TransferFailure';
 import {TransferFooter} from './TransferFooter';
+import {ActionButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
+import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {useImport, useImportTimes} from '../../src/hooks/importing';
+import {capitalise, showTime} from '../../src/locales/format';
 
 const ImportTimes = () => {
   const {t} = useTranslation();
@@ -39,9 +39,9 @@ const ImportTimes = () => {
           }
         />
       </Section>
-      <Words variant="detail" color="secondary">
+      <AppText variant="detail" color="secondary">
         {t('import.intro')}
-      </Words>
+      </AppText>
     </>
   );
 };

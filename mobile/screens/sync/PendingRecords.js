@@ -2,19 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {RECORD_ROUTES} from './recordRoutes';
 import {EXPORT_LISTS} from '../../../contract/records.js';
 import {ActionButton} from '../../components/ActionButton';
 import {CountStrip} from '../../components/CountStrip';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {
-  joinDetails,
-  showEdit,
-  showName,
-  showWord,
-} from '../../src/locales/format';
+import {joinDetails} from '../../src/locales/format';
+import {showEdit, showName, showWord} from '../../src/locales/phrases';
 import {enteredChargeRow} from '../charges/chargeRows';
-import {RECORD_ROUTES} from './recordRoutes';
 
 const ROWS_AT_A_TIME = 50;
 

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {RECORD_ROUTES} from './recordRoutes';
 import {PROBLEM_MESSAGES} from '../../../contract/problems.js';
 import {Notice} from '../../components/feedback/Notice';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {showFailure, showProblem} from '../../src/locales/format';
-import {RECORD_ROUTES} from './recordRoutes';
+import {showFailure, showProblem} from '../../src/locales/phrases';
 
 const RefusedRecord = ({problem}) => {
   const {t} = useTranslation();

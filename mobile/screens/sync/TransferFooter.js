@@ -2,23 +2,23 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {inMegabytes} from '../../../contract/limits.js';
+import {AppText} from '../../components/AppText';
 import {Meter} from '../../components/feedback/Meter';
 import {Footer} from '../../components/layout/ScreenFrame';
-import {Words} from '../../components/Words';
 
 const Progress = ({stage, fraction, bytes}) => {
   const {t} = useTranslation();
   return (
     <>
       <View style={styles.line}>
-        <Words variant="caption" color="secondary" aria-live="polite">
+        <AppText variant="caption" color="secondary" aria-live="polite">
           {t(`transfer.${stage}`)}
-        </Words>
-        <Words variant="caption" color="secondary">
+        </AppText>
+        <AppText variant="caption" color="secondary">
           {fraction > 0 && `${Math.round(fraction * 100)}%`}
           {bytes > 0 &&
             t('transfer.megabytes', {size: inMegabytes(bytes).toFixed(1)})}
-        </Words>
+        </AppText>
       </View>
       <Meter fraction={fraction || undefined} />
     </>

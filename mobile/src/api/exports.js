@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import {exportAnswer} from '../../../contract/api.js';
 import {readAnswer} from './client.js';
+import {exportAnswer} from '../../../contract/api.js';
 
 /** Resolves only to the relay's result for this very package. */
 export const postPackage = async (request, {packageId, body}, onProgress) =>

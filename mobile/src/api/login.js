@@ -1,5 +1,5 @@
-import {loginAnswer} from '../../../contract/api.js';
 import {readAnswer} from './client.js';
+import {loginAnswer} from '../../../contract/api.js';
 
 export const postLogin = async (request, credentials, patienceMs) =>
   readAnswer(

@@ -1,5 +1,5 @@
-import {mediaAnswer, noteAnswer} from '../../../contract/api.js';
 import {readAnswer} from './client.js';
+import {mediaAnswer, noteAnswer} from '../../../contract/api.js';
 
 export const postMedia = async (request, file) => {
   const form = new FormData();

@@ -1,7 +1,7 @@
-import {chargeAmount} from '../../../contract/money.js';
 import {searchKeyOf} from './nameKeys.js';
 import {deleteRow, insertRow, updateRow} from './rows.js';
 import {nextRevision} from './syncMeta.js';
+import {chargeAmount} from '../../../contract/money.js';
 
 // A charge without a rate of its own is shown at the default that the phone holds.
 const SELECT_CHARGES = `

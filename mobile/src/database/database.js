@@ -1,4 +1,5 @@
-import {createTurns} from '../../../contract/turns.js';
+import pLimit from 'p-limit';
+
 import {Failure} from '../failure.js';
 import {MIGRATIONS} from './migrations.js';
 
@@ -69,10 +70,10 @@ export const createDatabase = connect => {
   const listeners = new Set();
   let execute;
   let sql;
-  const takeTurn = createTurns();
+  const enqueue = pLimit(1);
 
   const withConnection = work =>
-    takeTurn(async () => {
+    enqueue(async () => {
       execute ??= await connect();
       sql ??= await prepare(execute);
       return work(sql);

@@ -1,12 +1,12 @@
+import {sortKeyOf} from './nameKeys.js';
+import {deleteRow, insertRow, updateRow} from './rows.js';
+import {nextRevision} from './syncMeta.js';
 import {changedFields} from '../../../contract/merge.js';
 import {
   EXPORT_LISTS as TABLES,
   editableValues,
   pickFields,
 } from '../../../contract/records.js';
-import {sortKeyOf} from './nameKeys.js';
-import {deleteRow, insertRow, updateRow} from './rows.js';
-import {nextRevision} from './syncMeta.js';
 
 // Horses and owners are edited, tracked and exported alike.
 

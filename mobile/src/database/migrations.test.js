@@ -1,16 +1,16 @@
 import {rmSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {smallStable} from '../../../backend/testing/smallStable';
-import {shareStandIn} from '../../../backend/testing/standIn';
-import {unpackFixture} from '../../../backend/testing/storedFixture';
-import {makeTempFolder} from '../../../backend/testing/tempFolder';
-import {createTestPhone, failureOf} from '../../testing/testPhone';
 import {listChargeItems, listEnteredCharges} from './charges';
 import {listHorses} from './horses';
 import {listNotes} from './notes';
 import {listOwners} from './owners';
 import {readSyncMeta} from './syncMeta';
+import {smallStable} from '../../../backend/testing/smallStable';
+import {shareStandIn} from '../../../backend/testing/standIn';
+import {unpackFixture} from '../../../backend/testing/storedFixture';
+import {makeTempFolder} from '../../../backend/testing/tempFolder';
+import {createTestPhone, failureOf} from '../../testing/testPhone';
 
 const relay = shareStandIn();
 let folder;

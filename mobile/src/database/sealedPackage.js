@@ -1,12 +1,12 @@
+import {agreeEditable, asEditable} from './editables.js';
+import {IS_PENDING, selectPendingRows} from './pending.js';
+import {insertRow, newId, updateRows} from './rows.js';
+import {nextRevision, updateSyncMeta} from './syncMeta.js';
 import {
   EDITABLE_FIELDS,
   EXPORT_LISTS,
   pickFields,
 } from '../../../contract/records.js';
-import {agreeEditable, asEditable} from './editables.js';
-import {IS_PENDING, selectPendingRows} from './pending.js';
-import {insertRow, newId, updateRows} from './rows.js';
-import {nextRevision, updateSyncMeta} from './syncMeta.js';
 
 // Keeps a package of the longest possible notes under the relay's size limit.
 export const RECORDS_PER_PACKAGE = 500;

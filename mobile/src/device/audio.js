@@ -1,6 +1,7 @@
 import {CachesDirectoryPath} from '@dr.pogodin/react-native-fs';
 import Sound from 'react-native-nitro-sound';
-import {inTurn} from './audioTurns';
+
+import {queued} from './audioQueue';
 import {discardSource} from './mediaFiles';
 import {TICK_SECONDS, createRecordingClock} from './recordingClock';
 
@@ -21,7 +22,7 @@ const discardingOnFailure = async (path, step) => {
   }
 };
 
-export const startRecording = inTurn(async listeners => {
+export const startRecording = queued(async listeners => {
   if (recording) {
     throw new Error('A recording is already running');
   }
@@ -40,7 +41,7 @@ export const startRecording = inTurn(async listeners => {
 });
 
 /** Resolves to null when nothing is being recorded. */
-export const stopRecording = inTurn(async () => {
+export const stopRecording = queued(async () => {
   if (!recording) {
     return null;
   }
@@ -52,10 +53,10 @@ export const stopRecording = inTurn(async () => {
   return {source: path, extension: 'm4a', seconds: clock.seconds()};
 });
 
-export const startPlaying = inTurn(async (uri, {onEnd}) => {
+export const startPlaying = queued(async (uri, {onEnd}) => {
   await haltPlayer();
   Sound.addPlaybackEndListener(() => onEnd());
   await Sound.startPlayer(uri);
 });
 
-export const stopPlaying = inTurn(haltPlayer);
+export const stopPlaying = queued(haltPlayer);

@@ -1,4 +1,12 @@
 import fs from 'node:fs';
+
+import {
+  startPlaying,
+  startRecording,
+  stopPlaying,
+  stopRecording,
+} from './audio';
+import {fileUri, keepFile} from './mediaFiles';
 import {
   CachesDirectoryPath,
   removePhoneStorage,
@@ -10,13 +18,6 @@ import {
   isRecording,
   nowPlaying,
 } from '../../testing/hardware/nitroSound';
-import {
-  startPlaying,
-  startRecording,
-  stopPlaying,
-  stopRecording,
-} from './audio';
-import {fileUri, keepFile} from './mediaFiles';
 
 const listen = () => ({onProgress: jest.fn(), onLimit: jest.fn()});
 

@@ -1,4 +1,4 @@
-import {inTurn} from './audioTurns';
+import {queued} from './audioQueue';
 import {TICK_SECONDS, createRecordingClock} from './recordingClock';
 
 // AAC comes first because every owner's phone can play it.
@@ -28,7 +28,7 @@ const collectSound = recorder =>
     });
   });
 
-export const startRecording = inTurn(async listeners => {
+export const startRecording = queued(async listeners => {
   if (recording) {
     throw new Error('A recording is already running');
   }
@@ -54,7 +54,7 @@ export const startRecording = inTurn(async listeners => {
 });
 
 /** Resolves to null when nothing is being recorded. */
-export const stopRecording = inTurn(async () => {
+export const stopRecording = queued(async () => {
   if (!recording) {
     return null;
   }
@@ -69,11 +69,11 @@ export const stopRecording = inTurn(async () => {
   return {source, extension, seconds: clock.seconds()};
 });
 
-export const startPlaying = inTurn(async (uri, {onEnd}) => {
+export const startPlaying = queued(async (uri, {onEnd}) => {
   haltPlayer();
   player = new Audio(uri);
   player.addEventListener('ended', () => onEnd());
   await player.play();
 });
 
-export const stopPlaying = inTurn(haltPlayer);
+export const stopPlaying = queued(haltPlayer);

@@ -7,6 +7,7 @@ import {
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+
 import {uploadType} from './mediaFormat';
 
 // iOS moves this folder at each update, so callers keep names and never paths.

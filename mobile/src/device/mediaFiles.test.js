@@ -1,9 +1,6 @@
 import fs from 'node:fs';
 import {fileURLToPath} from 'node:url';
-import {
-  CachesDirectoryPath,
-  removePhoneStorage,
-} from '../../testing/hardware/fs';
+
 import {
   discardSource,
   fileUri,
@@ -12,6 +9,10 @@ import {
   removeFile,
   uploadPart,
 } from './mediaFiles';
+import {
+  CachesDirectoryPath,
+  removePhoneStorage,
+} from '../../testing/hardware/fs';
 
 const temporaryFile = (name, content) => {
   const path = `${CachesDirectoryPath}/${name}`;

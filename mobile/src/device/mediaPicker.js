@@ -1,7 +1,8 @@
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
-import {SECONDS_LIMITS} from '../../../contract/limits.js';
+
 import {PHOTO_FORMAT, extensionOf, wholeSeconds} from './mediaFormat';
 import {requestPermission} from './permissions';
+import {SECONDS_LIMITS} from '../../../contract/limits.js';
 
 const PHOTO_OPTIONS = {
   quality: PHOTO_FORMAT.quality,

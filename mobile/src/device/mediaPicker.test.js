@@ -1,4 +1,7 @@
 import fs from 'node:fs';
+
+import {keepFile} from './mediaFiles';
+import {pickMedia} from './mediaPicker';
 import {
   DocumentDirectoryPath,
   removePhoneStorage,
@@ -13,8 +16,6 @@ import {
   resetPermissions,
   setPermission,
 } from '../../testing/hardware/permissions';
-import {keepFile} from './mediaFiles';
-import {pickMedia} from './mediaPicker';
 
 const userPicks = (name, details) => {
   const original = `${DocumentDirectoryPath}/${name}`;

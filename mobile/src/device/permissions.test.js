@@ -1,10 +1,11 @@
 import {Linking, Platform} from 'react-native';
+
+import {openPermissionSettings, requestPermission} from './permissions';
 import {
   request,
   resetPermissions,
   setPermission,
 } from '../../testing/hardware/permissions';
-import {openPermissionSettings, requestPermission} from './permissions';
 
 afterEach(() => {
   resetPermissions();

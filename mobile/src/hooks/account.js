@@ -4,29 +4,29 @@ import {useStore} from 'zustand';
 
 import {appVersion} from '../device/appVersion';
 import {Failure} from '../failure';
-import {findLastUser} from '../services/savedLogins';
-import {resumeSession, signIn, signOut} from '../services/signIn';
 import {useEntry} from './entry';
 import {confirm} from './feedback';
-import {usePhone} from './phone';
+import {useRuntime} from './runtime';
+import {findLastUser} from '../services/savedLogins';
+import {resumeSession, signIn, signOut} from '../services/signIn';
 
 const NO_ANSWER = ['offline', 'stalled', 'cutShort'];
 
 /** False until the saved login, if there is one, has been resumed. */
-export const useHasResumed = phone => {
+export const useHasResumed = runtime => {
   const [hasResumed, setHasResumed] = useState(false);
   useEffect(() => {
     // If it fails, Login shows, and signing in there reports the cause.
-    resumeSession(phone)
+    resumeSession(runtime)
       .catch(() => {})
       .then(() => setHasResumed(true));
-  }, [phone]);
+  }, [runtime]);
   return hasResumed;
 };
 
 export const useLoginEntry = () => {
   const {t} = useTranslation();
-  const phone = usePhone();
+  const runtime = useRuntime();
 
   const confirmWipe = ({serial, changes, unsentNotes}) =>
     confirm({
@@ -45,7 +45,7 @@ export const useLoginEntry = () => {
     initial: {serial: '', username: '', password: ''},
     isNew: true,
     save: typed =>
-      signIn(phone, typed, confirmWipe).catch(failure => {
+      signIn(runtime, typed, confirmWipe).catch(failure => {
         throw NO_ANSWER.includes(failure.code)
           ? new Failure('noConnection')
           : failure;
@@ -55,17 +55,17 @@ export const useLoginEntry = () => {
   // Nobody knows a serial number by heart, and the stable's phone keeps to one.
   const [{set, latest}] = useState(entry);
   useEffect(() => {
-    findLastUser(phone.keychain).then(
+    findLastUser(runtime.keychain).then(
       user => user && !latest.current.serial && set({serial: user.serial}),
       () => {},
     );
-  }, [phone, set, latest]);
+  }, [runtime, set, latest]);
 
-  const hasExpired = useStore(phone.account, account => account.hasExpired);
+  const hasExpired = useStore(runtime.account, account => account.hasExpired);
   return {...entry, hasExpired};
 };
 
 export const useAccountMenu = () => {
-  const phone = usePhone();
-  return {version: appVersion(), signOut: () => signOut(phone)};
+  const runtime = useRuntime();
+  return {version: appVersion(), signOut: () => signOut(runtime)};
 };

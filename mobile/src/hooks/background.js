@@ -1,19 +1,19 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 
+import {useRuntime} from './runtime';
 import {fillPrices} from '../services/fillPrices';
 import {sendQueuedNotes} from '../services/noteQueue';
 import {endSessionIfExpired} from '../services/signIn';
-import {usePhone} from './phone';
 
 const MINUTE_MS = 60 * 1000;
 
 // A chore runs at sign-in, on reconnection and on return to the app. It may
 // resolve to the milliseconds until its next run.
 const useChore = (name, run) => {
-  const phone = usePhone();
+  const runtime = useRuntime();
   useQuery({
     queryKey: [name],
-    queryFn: async () => (await run(phone)) ?? null,
+    queryFn: async () => (await run(runtime)) ?? null,
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
     refetchInterval: ({state}) =>

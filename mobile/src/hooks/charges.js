@@ -1,19 +1,20 @@
 import {useTranslation} from 'react-i18next';
 
-import {findEntryProblems, readNumber} from '../../../contract/entries.js';
+import {readNumbers, useEntry} from './entry';
+import {confirmAndRun, postToast} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
+import {useFormSeed, useLocalQuery} from './localQuery';
+import {useRuntime, useSeesPrices} from './runtime';
+import {findEntryProblems} from '../../../contract/entries.js';
 import {chargeAmount, rateDigits} from '../../../contract/money.js';
 import {
   findCharge,
   listChargeItems,
   listEnteredCharges,
 } from '../database/charges';
-import {today} from '../locales/format';
+import {today} from '../rules/dates';
+import {readNumber} from '../rules/typedNumbers';
 import {removeCharge, saveCharge} from '../services/charges';
-import {readNumbers, useEntry} from './entry';
-import {confirmAndRun, flash} from './feedback';
-import {useLeaveGuard} from './leaveGuard';
-import {useFormSeed, useLocalQuery} from './localQuery';
-import {usePhone, useSeesPrices} from './phone';
 
 export const useChargeList = () =>
   useLocalQuery(['charges'], listEnteredCharges);
@@ -42,7 +43,7 @@ const totalOf = (typed, item) => {
 
 export const useChargeEntry = (charge, onDone) => {
   const {t} = useTranslation();
-  const phone = usePhone();
+  const runtime = useRuntime();
   const seesPrices = useSeesPrices();
   const {data: items} = useLocalQuery(['chargeItems'], listChargeItems);
   const {id} = charge;
@@ -71,8 +72,8 @@ export const useChargeEntry = (charge, onDone) => {
       if (problems.length > 0) {
         return {problems};
       }
-      const saved = await saveCharge(phone, {id, changes: values});
-      flash(t('charge.saved'));
+      const saved = await saveCharge(runtime, {id, changes: values});
+      postToast(t('charge.saved'));
       return {saved};
     },
   });
@@ -98,7 +99,7 @@ export const useChargeEntry = (charge, onDone) => {
       action: t('charge.delete'),
       done: t('charge.deleted'),
     };
-    if (await confirmAndRun(question, () => removeCharge(phone, id))) {
+    if (await confirmAndRun(question, () => removeCharge(runtime, id))) {
       entry.close();
     }
   };

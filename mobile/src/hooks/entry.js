@@ -1,8 +1,8 @@
 import {useRef, useState} from 'react';
 
-import {readNumber} from '../../../contract/entries.js';
-import {pickFields} from '../../../contract/records.js';
 import {keyOf, useFieldPlaces} from './fieldPlaces';
+import {pickFields} from '../../../contract/records.js';
+import {readNumber} from '../rules/typedNumbers';
 
 /** Reads the typed numbers among `values`, and collects what is wrong with them. */
 export const readNumbers = (values, fields) => {

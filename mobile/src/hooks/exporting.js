@@ -1,3 +1,7 @@
+import {postToast} from './feedback';
+import {useLocalQuery} from './localQuery';
+import {useRuntime} from './runtime';
+import {useTransfer} from './transfer';
 import {
   deleteExportRemarks,
   listExportRemarks,
@@ -5,12 +9,8 @@ import {
 import {listEdits, listPending} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
-import {showFailure} from '../locales/format';
+import {showFailure} from '../locales/phrases';
 import {exportChanges} from '../services/exportChanges';
-import {flash} from './feedback';
-import {useLocalQuery} from './localQuery';
-import {usePhone} from './phone';
-import {useTransfer} from './transfer';
 
 export const useExport = () => useTransfer('export', exportChanges);
 
@@ -29,7 +29,7 @@ export const usePendingChanges = () =>
   });
 
 export const useExportRemarks = () => {
-  const {db} = usePhone();
+  const {db} = useRuntime();
   const {data: remarks = []} = useLocalQuery(
     ['exportRemarks'],
     listExportRemarks,
@@ -39,6 +39,6 @@ export const useExportRemarks = () => {
       .write(sql =>
         deleteExportRemarks(sql, remarks[remarks.length - 1].number),
       )
-      .catch(failure => flash(showFailure(failure)));
+      .catch(failure => postToast(showFailure(failure)));
   return {remarks, markRead};
 };

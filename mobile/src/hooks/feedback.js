@@ -1,16 +1,16 @@
 import {create} from 'zustand';
 
-import {showFailure} from '../locales/format';
 import {i18n} from '../locales/i18n';
+import {showFailure} from '../locales/phrases';
 
 export const useFeedback = create(() => ({toast: null, question: null}));
 
 let toastsShown = 0;
 
-export const flash = text =>
+export const postToast = text =>
   useFeedback.setState({toast: {text, number: ++toastsShown}});
 
-export const hideToast = () => useFeedback.setState({toast: null});
+export const dismissToast = () => useFeedback.setState({toast: null});
 
 /**
  * Shows a dialog of `{title, message, choices: [{key, label, look}], cancelLabel}`.
@@ -46,11 +46,11 @@ export const confirmAndRun = async ({done, ...question}, run) => {
     });
     return false;
   }
-  flash(done);
+  postToast(done);
   return true;
 };
 
 export const clearFeedback = () => {
   useFeedback.getState().question?.answer();
-  hideToast();
+  dismissToast();
 };

@@ -1,10 +1,10 @@
+import {useLocalQuery} from './localQuery';
 import {countExportRemarks} from '../database/exportRemarks';
 import {countActiveHorses} from '../database/horses';
 import {listUnsentNotes} from '../database/notes';
 import {countOwners} from '../database/owners';
 import {countPending} from '../database/pending';
 import {readSyncMeta} from '../database/syncMeta';
-import {useLocalQuery} from './localQuery';
 
 export const useHome = () =>
   useLocalQuery(['home'], async sql => {

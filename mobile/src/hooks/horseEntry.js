@@ -1,21 +1,21 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {horseAge} from '../../../contract/age.js';
-import {readNumber} from '../../../contract/entries.js';
+import {readNumbers, useEntry} from './entry';
+import {confirm, postToast} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
+import {useFormSeed, useRead} from './localQuery';
+import {useRuntime} from './runtime';
 import {changedFields} from '../../../contract/merge.js';
 import {editableValues, pickFields} from '../../../contract/records.js';
 import {findEditable} from '../database/editables';
 import {hasOtherHorseNamed, listSharesOfHorse} from '../database/horses';
 import {newId} from '../database/rows';
 import {readSyncMeta} from '../database/syncMeta';
-import {today} from '../locales/format';
+import {horseAge} from '../rules/age';
+import {today} from '../rules/dates';
+import {readNumber} from '../rules/typedNumbers';
 import {findEditableProblems, saveHorse} from '../services/editables';
-import {readNumbers, useEntry} from './entry';
-import {confirm, flash} from './feedback';
-import {useLeaveGuard} from './leaveGuard';
-import {useFormSeed, useRead} from './localQuery';
-import {usePhone} from './phone';
 
 export const useHorseSeed = ({id, name}) =>
   useFormSeed(async sql => {
@@ -57,7 +57,7 @@ const readTyped = entered => {
 
 export const useHorseEntry = (seed, onSaved) => {
   const {t} = useTranslation();
-  const phone = usePhone();
+  const runtime = useRuntime();
   const read = useRead();
   const {id} = seed.horse;
   const allowedName = useRef(seed.horse.id && seed.horse.name);
@@ -99,8 +99,8 @@ export const useHorseEntry = (seed, onSaved) => {
     const newOwners = (entered.ownerships ?? [])
       .filter(share => share.isNewOwner)
       .map(({ownerId, name}) => ({id: ownerId, name}));
-    const saved = await saveHorse(phone, {id, changes, newOwners});
-    flash(t('horse.saved'));
+    const saved = await saveHorse(runtime, {id, changes, newOwners});
+    postToast(t('horse.saved'));
     return {saved};
   };
 

@@ -1,17 +1,17 @@
 import {useTranslation} from 'react-i18next';
 
-import {horseAge} from '../../../contract/age.js';
+import {confirmAndRun} from './feedback';
+import {useLocalQuery} from './localQuery';
+import {useRuntime} from './runtime';
+import {useNameSearch} from './search';
 import {listChargesOfHorse} from '../database/charges';
 import {findEditable} from '../database/editables';
 import {readHorseDetail} from '../database/horseDetail';
 import {listHorseNames, listHorses, listUsedValues} from '../database/horses';
 import {readSyncMeta} from '../database/syncMeta';
-import {today} from '../locales/format';
+import {horseAge} from '../rules/age';
+import {today} from '../rules/dates';
 import {revertHorse} from '../services/editables';
-import {confirmAndRun} from './feedback';
-import {useLocalQuery} from './localQuery';
-import {usePhone} from './phone';
-import {useNameSearch} from './search';
 
 const MOST_SUGGESTIONS = 6;
 
@@ -59,7 +59,7 @@ export const useSuggestions = (field, typed) => {
 /** Undoes the edits of a horse, or removes a new one. Resolves to whether it did. */
 export const useRevertHorse = ({id, name, changeState}) => {
   const {t} = useTranslation();
-  const phone = usePhone();
+  const runtime = useRuntime();
   const [verb, done] =
     changeState === 'new' ? ['remove', 'removed'] : ['undo', 'undone'];
   return () =>
@@ -70,6 +70,6 @@ export const useRevertHorse = ({id, name, changeState}) => {
         action: t(`horse.${verb}`),
         done: t(`horse.${done}`),
       },
-      () => revertHorse(phone, id),
+      () => revertHorse(runtime, id),
     );
 };

@@ -1,30 +1,30 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
+import {ask, confirm, postToast} from './feedback';
+import {useLocalQuery, useRead} from './localQuery';
+import {useRuntime} from './runtime';
+import {useTransfer} from './transfer';
 import {countPending, listPending} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
+import {capitalise} from '../locales/format';
 import {
-  capitalise,
   showChargeName,
   showCounts,
   showFailure,
   showHorseOf,
-} from '../locales/format';
+} from '../locales/phrases';
 import {importSnapshot, peekSnapshot} from '../services/importSnapshot';
-import {ask, confirm, flash} from './feedback';
-import {useLocalQuery, useRead} from './localQuery';
-import {usePhone} from './phone';
-import {useTransfer} from './transfer';
 
 const DOUBLE_TAP_MS = 350;
 
 export const useImportTimes = () => {
-  const phone = usePhone();
+  const runtime = useRuntime();
   const {data: held} = useLocalQuery(['syncMeta'], readSyncMeta);
   const office = useQuery({
     queryKey: ['officeSnapshot'],
-    queryFn: () => peekSnapshot(phone),
+    queryFn: () => peekSnapshot(runtime),
     refetchOnReconnect: 'always',
   });
   return {
@@ -117,7 +117,7 @@ export const useImport = () => {
         transfer.start(options);
       }
     } catch (failure) {
-      flash(showFailure(failure));
+      postToast(showFailure(failure));
     }
   };
   return {...transfer, start};

@@ -2,7 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {QueryClient, useQuery} from '@tanstack/react-query';
 import {useCallback, useEffect, useId, useState} from 'react';
 
-import {usePhone, useSeesPrices} from './phone';
+import {useRuntime, useSeesPrices} from './runtime';
 
 const PRICE_FIELDS = ['rate', 'defaultRate', 'amount', 'balance'];
 
@@ -27,7 +27,7 @@ const withoutPrices = value => {
  * left out here, before anything is cached or shown.
  */
 export const useRead = () => {
-  const {db} = usePhone();
+  const {db} = useRuntime();
   const seesPrices = useSeesPrices();
   return useCallback(
     async read => {
@@ -66,7 +66,7 @@ export const useFormSeed = read => {
 
 /** A query cache that lives and dies with one user's session. */
 export const useSessionQueryClient = () => {
-  const {db} = usePhone();
+  const {db} = useRuntime();
   const [client] = useState(() => {
     // The default mode would silently pause work while offline.
     const defaults = {networkMode: 'always', retry: false, gcTime: 0};

@@ -2,13 +2,13 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 
+import {useRuntime} from './runtime';
 import * as audio from '../device/audio';
 import {fileUri} from '../device/mediaFiles';
 import {pickMedia} from '../device/mediaPicker';
 import {requestPermission} from '../device/permissions';
 import {Failure} from '../failure';
 import {keepMedia} from '../services/noteMedia';
-import {usePhone} from './phone';
 
 export {openPermissionSettings} from '../device/permissions';
 
@@ -36,7 +36,7 @@ export const useFileUri = name =>
   }).data;
 
 export const useMediaPicker = attach => {
-  const phone = usePhone();
+  const runtime = useRuntime();
   const [trouble, attempt] = useTrouble();
   const pick = source =>
     attempt('mediaUnreadable', async () => {
@@ -45,7 +45,7 @@ export const useMediaPicker = attach => {
         return picked;
       }
       await attach({
-        mediaFile: await keepMedia(phone, picked),
+        mediaFile: await keepMedia(runtime, picked),
         mediaType: picked.type,
       });
     });
@@ -54,7 +54,7 @@ export const useMediaPicker = attach => {
 
 /** `seconds` is null unless a recording is running. */
 export const useRecorder = attach => {
-  const phone = usePhone();
+  const runtime = useRuntime();
   const [trouble, attempt] = useTrouble();
   const [seconds, setSeconds] = useState(null);
   const [isPlaying, setIsPlaying] = useState(false);
@@ -68,7 +68,7 @@ export const useRecorder = attach => {
         const recording = await audio.stopRecording();
         if (recording) {
           await attach({
-            audioFile: await keepMedia(phone, {...recording, type: 'audio'}),
+            audioFile: await keepMedia(runtime, {...recording, type: 'audio'}),
           });
         }
       } finally {

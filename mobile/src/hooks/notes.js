@@ -1,17 +1,17 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useWakeNoteQueue} from './background';
+import {useEntry} from './entry';
+import {confirmAndRun, postToast} from './feedback';
+import {useFormSeed, useLocalQuery, useRead} from './localQuery';
+import {useRuntime} from './runtime';
 import {pickFields} from '../../../contract/records.js';
 import {findNote, listNotes} from '../database/notes';
 import {listOwnersOfHorse} from '../database/owners';
 import {newId} from '../database/rows';
-import {showFailure} from '../locales/format';
+import {showFailure} from '../locales/phrases';
 import {queueNote, removeNote, retryNote, saveDraft} from '../services/notes';
-import {useWakeNoteQueue} from './background';
-import {useEntry} from './entry';
-import {confirmAndRun, flash} from './feedback';
-import {useFormSeed, useLocalQuery, useRead} from './localQuery';
-import {usePhone} from './phone';
 
 export {isNoteEditable} from '../services/notes';
 
@@ -48,11 +48,11 @@ export const useAddressees = horseId =>
   useLocalQuery(['addressees', horseId], sql => listAddressees(sql, horseId));
 
 export const useRetryNote = () => {
-  const phone = usePhone();
+  const runtime = useRuntime();
   const wakeQueue = useWakeNoteQueue();
   return id =>
-    retryNote(phone, id).then(wakeQueue, failure =>
-      flash(showFailure(failure)),
+    retryNote(runtime, id).then(wakeQueue, failure =>
+      postToast(showFailure(failure)),
     );
 };
 
@@ -74,7 +74,7 @@ export const useNoteSeed = ({id, horseId = ''}) =>
 
 export const useNoteEntry = (note, onDone) => {
   const {t} = useTranslation();
-  const phone = usePhone();
+  const runtime = useRuntime();
   const read = useRead();
   const wakeQueue = useWakeNoteQueue();
   const {id} = note;
@@ -97,9 +97,9 @@ export const useNoteEntry = (note, onDone) => {
     isNew: true,
     onSaved: onDone,
     save: async values => {
-      await closingDraft(() => queueNote(phone, id, values));
+      await closingDraft(() => queueNote(runtime, id, values));
       wakeQueue();
-      flash(t('note.queued'));
+      postToast(t('note.queued'));
       return {saved: id};
     },
   });
@@ -110,8 +110,8 @@ export const useNoteEntry = (note, onDone) => {
       values.subject || values.body || values.mediaFile || values.audioFile;
     if (!draft.isClosed && (hasContent || draft.isStored)) {
       draft.isStored = true;
-      await saveDraft(phone, id, values).catch(failure =>
-        flash(showFailure(failure)),
+      await saveDraft(runtime, id, values).catch(failure =>
+        postToast(showFailure(failure)),
       );
     }
   }).current;
@@ -142,7 +142,7 @@ export const useNoteEntry = (note, onDone) => {
       };
       if (
         await confirmAndRun(question, () =>
-          closingDraft(() => removeNote(phone, id)),
+          closingDraft(() => removeNote(runtime, id)),
         )
       ) {
         entry.close();

@@ -1,17 +1,17 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useEntry} from './entry';
+import {postToast} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
+import {useFormSeed, useLocalQuery} from './localQuery';
+import {useRuntime} from './runtime';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {editableValues, pickFields} from '../../../contract/records.js';
 import {findEditable} from '../database/editables';
 import {listHorsesOfOwner, listOwners} from '../database/owners';
 import {readSyncMeta} from '../database/syncMeta';
 import {findEditableProblems, saveOwner} from '../services/editables';
-import {useEntry} from './entry';
-import {flash} from './feedback';
-import {useLeaveGuard} from './leaveGuard';
-import {useFormSeed, useLocalQuery} from './localQuery';
-import {usePhone} from './phone';
 
 const FORM_ORDER = [
   'name',
@@ -60,7 +60,7 @@ const findCutAddresses = ({email, noteEmails = []}, cutAddresses) =>
 
 export const useOwnerEntry = (owner, onSaved) => {
   const {t} = useTranslation();
-  const phone = usePhone();
+  const runtime = useRuntime();
   const {id} = owner;
   const cutAddresses = useRef(new Set()).current;
 
@@ -78,8 +78,8 @@ export const useOwnerEntry = (owner, onSaved) => {
     if (problems.length > 0) {
       return {problems};
     }
-    const saved = await saveOwner(phone, {id, changes});
-    flash(t('owner.saved'));
+    const saved = await saveOwner(runtime, {id, changes});
+    postToast(t('owner.saved'));
     return {saved};
   };
 

@@ -6,8 +6,8 @@ import {
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
+import {useRuntime} from './runtime';
 import {cancelTransfer} from '../services/transfer';
-import {usePhone} from './phone';
 
 const OUTCOME_KEPT_MS = 10 * 60 * 1000;
 
@@ -16,7 +16,7 @@ const OUTCOME_KEPT_MS = 10 * 60 * 1000;
  * screen shows it still running, or the failure that it met meanwhile.
  */
 export const useTransfer = (kind, run) => {
-  const phone = usePhone();
+  const runtime = useRuntime();
   const mutationKey = [kind];
   const cache = useQueryClient().getMutationCache();
   const [finishedEarlier] = useState(() =>
@@ -34,7 +34,7 @@ export const useTransfer = (kind, run) => {
   );
   const {mutate} = useMutation({
     mutationKey,
-    mutationFn: options => run(phone, options),
+    mutationFn: options => run(runtime, options),
     gcTime: OUTCOME_KEPT_MS,
   });
   const last = useMutationState({
@@ -45,9 +45,9 @@ export const useTransfer = (kind, run) => {
 
   return {
     start: mutate,
-    cancel: () => cancelTransfer(phone),
+    cancel: () => cancelTransfer(runtime),
     isRunning: shown?.status === 'pending',
-    progress: useStore(phone.transfer, transfer => transfer.progress),
+    progress: useStore(runtime.transfer, transfer => transfer.progress),
     result: shown?.data,
     failure: shown?.error?.code === 'cancelled' ? null : shown?.error,
   };

@@ -1,10 +1,10 @@
+import {enFailures} from './enFailures';
+import {enNotes} from './enNotes';
+import {enSync} from './enSync';
 import {
   PROBLEM_MESSAGES,
   WARNING_MESSAGES,
 } from '../../../contract/problems.js';
-import {enFailures} from './enFailures';
-import {enNotes} from './enNotes';
-import {enSync} from './enSync';
 
 export const en = {
   ...enNotes,

@@ -1,12 +1,6 @@
-import {
-  fromDateText,
-  showAmount,
-  showCounts,
-  showDate,
-  showFailure,
-  showRate,
-  toDateText,
-} from './format';
+import {showAmount, showCalendarDate, showRate} from './format';
+import {showCounts, showFailure} from './phrases';
+import {fromDateText, toDateText} from '../rules/dates';
 
 test('money is grouped, and an unknown price is a dash', () => {
   expect([2418.5, -120, -0.001, 0, null].map(showAmount)).toEqual([
@@ -21,7 +15,7 @@ test('money is grouped, and an unknown price is a dash', () => {
 
 test('a date stays the same day, and one in another form is shown as it is', () => {
   expect(toDateText(fromDateText('2027-01-01'))).toBe('2027-01-01');
-  expect(['2027-01-01', '01/02/2027'].map(showDate)).toEqual([
+  expect(['2027-01-01', '01/02/2027'].map(showCalendarDate)).toEqual([
     '1 Jan 2027',
     '01/02/2027',
   ]);

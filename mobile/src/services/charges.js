@@ -6,7 +6,7 @@ import {
 } from '../database/charges.js';
 import {newId} from '../database/rows.js';
 import {Failure} from '../failure.js';
-import {sessionOf} from './phone.js';
+import {sessionOf} from './runtime.js';
 import {requireValid, trimValues} from './validation.js';
 
 const requireUnexported = async (sql, id) => {
@@ -21,9 +21,9 @@ const requireUnexported = async (sql, id) => {
  * Adds a charge, or with `id` changes one. A null rate means the item's
  * default, which is what a new charge and a changed item start with.
  */
-export const saveCharge = (phone, {id, changes}) =>
-  phone.db.write(async sql => {
-    const {role, userId} = sessionOf(phone);
+export const saveCharge = (runtime, {id, changes}) =>
+  runtime.db.write(async sql => {
+    const {role, userId} = sessionOf(runtime);
     const {rate, ...values} = trimValues(changes);
     const held = id ? await requireUnexported(sql, id) : null;
     if (role === 'admin' && rate !== undefined) {
@@ -43,8 +43,8 @@ export const saveCharge = (phone, {id, changes}) =>
     return charge.id;
   });
 
-export const removeCharge = (phone, id) =>
-  phone.db.write(async sql => {
+export const removeCharge = (runtime, id) =>
+  runtime.db.write(async sql => {
     await requireUnexported(sql, id);
     await deleteCharge(sql, id);
   });

@@ -71,12 +71,12 @@ const save = async (sql, kind, {id, changes}) =>
     : add(sql, kind, await newId(sql), changes);
 
 /** Adds an owner, or with `id` changes one. Resolves to the id. */
-export const saveOwner = (phone, owner) =>
-  phone.db.write(sql => save(sql, 'owner', owner));
+export const saveOwner = (runtime, owner) =>
+  runtime.db.write(sql => save(sql, 'owner', owner));
 
 /** Like `saveOwner`. `newOwners` are those created in the horse's form, as `{id, name}`. */
-export const saveHorse = (phone, {newOwners = [], ...horse}) =>
-  phone.db.write(async sql => {
+export const saveHorse = (runtime, {newOwners = [], ...horse}) =>
+  runtime.db.write(async sql => {
     for (const {id, name} of newOwners) {
       await add(sql, 'owner', id, {name});
     }
@@ -84,8 +84,8 @@ export const saveHorse = (phone, {newOwners = [], ...horse}) =>
   });
 
 /** Undoes a horse's unexported edits, or removes a new one. */
-export const revertHorse = (phone, id) =>
-  phone.db.write(async sql => {
+export const revertHorse = (runtime, id) =>
+  runtime.db.write(async sql => {
     const horse = await requireEditable(sql, 'horse', id);
     if (horse.isSealed) {
       throw new Failure('sealed');

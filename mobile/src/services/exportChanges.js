@@ -40,11 +40,11 @@ export const finishPackage = async (task, sealed) => {
 };
 
 /** Sends package after package until nothing is pending, and counts what went. */
-export const sendPending = async (phone, task) => {
+export const sendPending = async (runtime, task) => {
   const nextPackage = async sql => {
     const sealed = (await findSealedPackage(sql)) ?? (await sealPackage(sql));
     // Rolls the sealing back, so that charges stay editable while there is no signal.
-    if (sealed && !phone.isOnline()) {
+    if (sealed && !runtime.isOnline()) {
       throw new Failure('offline');
     }
     return sealed;
@@ -58,5 +58,5 @@ export const sendPending = async (phone, task) => {
   return sent;
 };
 
-export const exportChanges = phone =>
-  runTransfer(phone, 'export', task => sendPending(phone, task));
+export const exportChanges = runtime =>
+  runTransfer(runtime, 'export', task => sendPending(runtime, task));

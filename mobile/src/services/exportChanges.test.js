@@ -1,3 +1,7 @@
+import {removeCharge} from './charges';
+import {revertHorse, saveOwner} from './editables';
+import {sendQueuedNotes} from './noteQueue';
+import {sessionOf} from './runtime';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {failureOf, importedPhone} from '../../testing/testPhone';
@@ -7,10 +11,6 @@ import {
   RECORDS_PER_PACKAGE,
   findSealedPackage,
 } from '../database/sealedPackage';
-import {removeCharge} from './charges';
-import {revertHorse, saveOwner} from './editables';
-import {sendQueuedNotes} from './noteQueue';
-import {sessionOf} from './phone';
 
 const relay = shareStandIn();
 let stable;
@@ -43,13 +43,15 @@ describe('agreed values', () => {
   });
 
   test('one package carries horses, owners, shares, charges and sent notes', async () => {
-    const ownerId = await saveOwner(device.phone, {changes: {name: 'Kestrel'}});
+    const ownerId = await saveOwner(device.runtime, {
+      changes: {name: 'Kestrel'},
+    });
     const ownerships = [{ownerId, sharePercent: 100}];
     const horseId = await device.addHorse({name: 'Evening Ledger', ownerships});
-    await saveOwner(device.phone, {id: 'oak', changes: {phone: '1'}});
+    await saveOwner(device.runtime, {id: 'oak', changes: {phone: '1'}});
     await device.addCharge({horseId, quantity: 3, rate: 45.5});
     await device.queueNote('sent');
-    await sendQueuedNotes(device.phone);
+    await sendQueuedNotes(device.runtime);
     await device.queueNote('still queued');
 
     expect(await device.export()).toEqual({
@@ -66,7 +68,7 @@ describe('agreed values', () => {
           {id: 'oak', phone: '1', previous: {phone: '01632 960001'}},
         ],
         charges: [
-          {horseId, amount: 136.5, createdBy: sessionOf(device.phone).userId},
+          {horseId, amount: 136.5, createdBy: sessionOf(device.runtime).userId},
         ],
         notes: [{id: 'sent', horseName: 'Amber Meridian'}],
       },
@@ -151,8 +153,8 @@ describe('sealing', () => {
       expect(await failureOf(device.editCharge(id, {quantity: 5}))).toBe(
         'sealed',
       );
-      expect(await failureOf(removeCharge(device.phone, id))).toBe('sealed');
-      expect(await failureOf(revertHorse(device.phone, horseId))).toBe(
+      expect(await failureOf(removeCharge(device.runtime, id))).toBe('sealed');
+      expect(await failureOf(revertHorse(device.runtime, horseId))).toBe(
         'sealed',
       );
       expect(await device.pending()).toBe(2);
@@ -192,7 +194,7 @@ describe('sealing', () => {
   test('a 401 ends the session and keeps the package', async () => {
     await device.addCharge();
     expect(await exportInto(401)).toBe('unauthorised');
-    expect(sessionOf(device.phone)).toBeNull();
+    expect(sessionOf(device.runtime)).toBeNull();
     expect(await device.read(findSealedPackage)).not.toBeNull();
   });
 

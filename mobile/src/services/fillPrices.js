@@ -1,8 +1,8 @@
+import {runSessionTask} from './sessionTask.js';
 import {getSnapshot} from '../api/snapshot.js';
 import {loadStagedPrices} from '../database/snapshotPrices.js';
 import {withStagedSnapshot} from '../database/snapshotStage.js';
 import {readSyncMeta, updateSyncMeta} from '../database/syncMeta.js';
-import {runSessionTask} from './sessionTask.js';
 
 const lacksPrices = async sql => {
   const {snapshotId, pricesAt} = await readSyncMeta(sql);
@@ -10,8 +10,8 @@ const lacksPrices = async sql => {
 };
 
 /** Gives an Admin the prices that a Staff import left out. Pending changes stay. */
-export const fillPrices = phone =>
-  runSessionTask(phone, async task => {
+export const fillPrices = runtime =>
+  runSessionTask(runtime, async task => {
     if (task.session.role !== 'admin' || !(await task.read(lacksPrices))) {
       return;
     }

@@ -60,11 +60,11 @@ const keepCopy = task =>
  * With pending changes it needs `exportFirst`, or `discardThrough`: the
  * revision up to which the user has seen and given up the changes.
  */
-export const importSnapshot = (phone, {exportFirst, discardThrough} = {}) =>
-  runTransfer(phone, 'import', async task => {
+export const importSnapshot = (runtime, {exportFirst, discardThrough} = {}) =>
+  runTransfer(runtime, 'import', async task => {
     const isDiscarding = discardThrough !== undefined;
     if (exportFirst) {
-      await sendPending(phone, task);
+      await sendPending(runtime, task);
     }
     // It may be at the office already, so it can only be finished, not dropped.
     const sealed = isDiscarding && (await task.read(findSealedPackage));
@@ -84,5 +84,5 @@ export const importSnapshot = (phone, {exportFirst, discardThrough} = {}) =>
       : keepCopy(task);
   });
 
-export const peekSnapshot = phone =>
-  runSessionTask(phone, task => headSnapshot(task.request));
+export const peekSnapshot = runtime =>
+  runSessionTask(runtime, task => headSnapshot(task.request));

@@ -1,6 +1,9 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 
+import {saveOwner} from './editables';
+import {sendQueuedNotes} from './noteQueue';
+import {cancelTransfer} from './transfer';
 import {BROKEN_SNAPSHOTS} from '../../../backend/testing/brokenSnapshots';
 import {
   LONG_OWNER_NAME,
@@ -17,9 +20,6 @@ import {findEditable} from '../database/editables';
 import {listHorses} from '../database/horses';
 import {findNote} from '../database/notes';
 import {readSyncMeta} from '../database/syncMeta';
-import {saveOwner} from './editables';
-import {sendQueuedNotes} from './noteQueue';
-import {cancelTransfer} from './transfer';
 
 const relay = shareStandIn();
 let stable;
@@ -117,7 +117,7 @@ describe('what is imported', () => {
     await device.editHorse('amber', {
       ownerships: [{ownerId: 'oak', sharePercent: 100}],
     });
-    await saveOwner(device.phone, {id: 'oak', changes: {phone: '1'}});
+    await saveOwner(device.runtime, {id: 'oak', changes: {phone: '1'}});
     const horseId = await device.addHorse({name: 'Evening Ledger'});
     const id = await device.addCharge();
     await device.export();
@@ -142,7 +142,7 @@ describe('what is imported', () => {
 
   test('notes outlast their horse and a discard, and never stop an import', async () => {
     await device.queueNote('note');
-    await sendQueuedNotes(device.phone);
+    await sendQueuedNotes(device.runtime);
     publishAgain({horses: []});
     await device.import();
     await device.discardAndImport();
@@ -245,7 +245,7 @@ describe('failures', () => {
     expectCopyKept({code: 'cancelled'}, () => {
       device.onStatement = statement =>
         /DROP TABLE temp.snapshot/.test(statement) &&
-        cancelTransfer(device.phone);
+        cancelTransfer(device.runtime);
     }));
 
   test('nothing published yet says so', async () => {

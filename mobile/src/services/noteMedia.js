@@ -24,29 +24,29 @@ const findExcess = ({type, bytes, seconds}) => {
 };
 
 /** Moves a photo, video or recording into the app's storage, and gives its file name. */
-export const keepMedia = async (phone, media) => {
+export const keepMedia = async (runtime, media) => {
   const excess = findExcess(media);
   if (excess) {
-    await phone.files.discardSource(media.source);
+    await runtime.files.discardSource(media.source);
     throw excess;
   }
-  const name = `${await phone.db.read(newId)}.${media.extension}`;
-  await phone.files.keepFile(media.source, name);
+  const name = `${await runtime.db.read(newId)}.${media.extension}`;
+  await runtime.files.keepFile(media.source, name);
   return name;
 };
 
 export const filesOf = note =>
   [note?.mediaFile, note?.audioFile].filter(Boolean);
 
-export const removeFiles = (phone, names) =>
-  Promise.all(names.map(name => phone.files.removeFile(name)));
+export const removeFiles = (runtime, names) =>
+  Promise.all(names.map(name => runtime.files.removeFile(name)));
 
 /** Clears up after a crash or a wipe. Not safe while a note is being composed. */
-export const removeUnusedFiles = async phone => {
-  const needed = (await phone.db.read(listUnsentNotes)).flatMap(filesOf);
-  const held = await phone.files.listFiles();
+export const removeUnusedFiles = async runtime => {
+  const needed = (await runtime.db.read(listUnsentNotes)).flatMap(filesOf);
+  const held = await runtime.files.listFiles();
   await removeFiles(
-    phone,
+    runtime,
     held.filter(name => !needed.includes(name)),
   );
 };

@@ -13,11 +13,11 @@ const UNREACHABLE_PAUSE_MS = 30 * 1000;
 const COSTS_NO_ATTEMPT = ['offline', 'notRelay', 'unauthorised', 'cancelled'];
 const COSTS_AN_ATTEMPT = ['stalled', 'cutShort', 'relayDown', 'throttled'];
 
-const uploadOnce = async (phone, task, note, fileColumn, idColumn) => {
+const uploadOnce = async (runtime, task, note, fileColumn, idColumn) => {
   if (!note[fileColumn] || note[idColumn]) {
     return note[idColumn];
   }
-  const file = await phone.files.uploadPart(note[fileColumn]).catch(cause => {
+  const file = await runtime.files.uploadPart(note[fileColumn]).catch(cause => {
     throw new Failure('mediaMissing', {cause});
   });
   const mediaId = await postMedia(task.request, file);
@@ -25,11 +25,11 @@ const uploadOnce = async (phone, task, note, fileColumn, idColumn) => {
   return mediaId;
 };
 
-const send = async (phone, task, note) => {
+const send = async (runtime, task, note) => {
   await task.write(sql => updateNote(sql, note.id, {state: 'sending'}));
   const mediaIds = [
-    await uploadOnce(phone, task, note, 'mediaFile', 'mediaId'),
-    await uploadOnce(phone, task, note, 'audioFile', 'audioId'),
+    await uploadOnce(runtime, task, note, 'mediaFile', 'mediaId'),
+    await uploadOnce(runtime, task, note, 'audioFile', 'audioId'),
   ].filter(Boolean);
   const {refused} = await postNote(task.request, {
     noteId: note.id,
@@ -64,8 +64,8 @@ const afterFailure = (note, {code, reason, refusal}) => {
   };
 };
 
-const drain = async (phone, task) => {
-  const {pausedUntil} = phone.noteQueue;
+const drain = async (runtime, task) => {
+  const {pausedUntil} = runtime.noteQueue;
   const pauseLeft = ({id}) => (pausedUntil.get(id) ?? 0) - Date.now();
 
   // Runs take turns, so a note that is still "sending" was left by a crash.
@@ -73,7 +73,7 @@ const drain = async (phone, task) => {
     await task.write(sql => updateNote(sql, id, {state: 'queued'}));
   }
 
-  while (phone.isOnline()) {
+  while (runtime.isOnline()) {
     const waiting = await task.read(sql => listNotesIn(sql, 'queued'));
     const note = waiting.find(candidate => pauseLeft(candidate) <= 0);
     if (!note) {
@@ -83,7 +83,7 @@ const drain = async (phone, task) => {
     }
 
     try {
-      await send(phone, task, note);
+      await send(runtime, task, note);
     } catch (failure) {
       const outcome = afterFailure(note, failure);
       await task.write(sql => updateNote(sql, note.id, outcome));
@@ -98,13 +98,13 @@ const drain = async (phone, task) => {
       }
       continue;
     }
-    await removeFiles(phone, filesOf(note));
+    await removeFiles(runtime, filesOf(note));
   }
   return null;
 };
 
 /** Sends what is due. Resolves to the milliseconds until it should run again, if it should. */
-export const sendQueuedNotes = phone =>
-  phone.noteQueue.takeTurn(() =>
-    runSessionTask(phone, task => drain(phone, task)),
+export const sendQueuedNotes = runtime =>
+  runtime.noteQueue.enqueue(() =>
+    runSessionTask(runtime, task => drain(runtime, task)),
   );

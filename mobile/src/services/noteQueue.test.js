@@ -1,11 +1,11 @@
+import {keepMedia, removeUnusedFiles} from './noteMedia';
+import {sendQueuedNotes} from './noteQueue';
+import {removeNote, retryNote, saveDraft} from './notes';
 import {jpegBytes} from '../../../backend/testing/http';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {NOTE, failureOf, importedPhone} from '../../testing/testPhone';
 import {findNote} from '../database/notes';
-import {keepMedia, removeUnusedFiles} from './noteMedia';
-import {sendQueuedNotes} from './noteQueue';
-import {removeNote, retryNote, saveDraft} from './notes';
 
 const relay = shareStandIn();
 let stable;
@@ -18,15 +18,15 @@ afterEach(() => jest.restoreAllMocks());
 
 const SEND = 'POST /notes/send';
 const keepPhoto = details =>
-  keepMedia(device.phone, {
+  keepMedia(device.runtime, {
     source: new Blob([jpegBytes()]),
     type: 'photo',
     extension: 'jpg',
     ...details,
   });
-const files = () => device.phone.files.listFiles();
+const files = () => device.runtime.files.listFiles();
 const runQueue = async () => {
-  const nextRunMs = await sendQueuedNotes(device.phone);
+  const nextRunMs = await sendQueuedNotes(device.runtime);
   return {nextRunMs, ...(await device.read(findNote, 'n'))};
 };
 const skipAhead = ms =>
@@ -86,7 +86,7 @@ test.each(['stall', 408, 429, 503])(
       attempts: 3,
       nextRunMs: null,
     });
-    await retryNote(device.phone, 'n');
+    await retryNote(device.runtime, 'n');
     expect((await runQueue()).state).toBe('sent');
   },
 );
@@ -114,14 +114,14 @@ test('media that the relay has lost is uploaded again on Retry', async () => {
   });
   device.sqlite.exec("UPDATE notes SET mediaId = 'lost'");
   expect((await runQueue()).state).toBe('failed');
-  await retryNote(device.phone, 'n');
+  await retryNote(device.runtime, 'n');
   expect((await runQueue()).state).toBe('sent');
 });
 
 test('a note left sending by a crash is queued again', async () => {
   await device.queueNote('n');
   relay.failNext(SEND, {hold: () => device.restart()});
-  await failureOf(sendQueuedNotes(device.phone));
+  await failureOf(sendQueuedNotes(device.runtime));
   expect((await device.read(findNote, 'n')).state).toBe('sending');
   device.isOnline = false;
   expect((await runQueue()).state).toBe('queued');
@@ -146,11 +146,11 @@ test('a file is removed when nothing needs it', async () => {
     await keepPhoto(),
     await keepPhoto(),
   ];
-  await saveDraft(device.phone, 'n', {...NOTE, mediaFile: first});
-  await saveDraft(device.phone, 'n', {...NOTE, mediaFile: second});
+  await saveDraft(device.runtime, 'n', {...NOTE, mediaFile: first});
+  await saveDraft(device.runtime, 'n', {...NOTE, mediaFile: second});
   expect(await files()).toEqual([second, orphan]);
-  await removeUnusedFiles(device.phone);
+  await removeUnusedFiles(device.runtime);
   expect(await files()).toEqual([second]);
-  await removeNote(device.phone, 'n');
+  await removeNote(device.runtime, 'n');
   expect(await files()).toEqual([]);
 });

@@ -22,8 +22,8 @@ const findEditableNote = async (sql, id) => {
 };
 
 /** `values` is the whole note as composed; a draft need not be valid. */
-export const saveDraft = async (phone, id, values) => {
-  const held = await phone.db.write(async sql => {
+export const saveDraft = async (runtime, id, values) => {
+  const held = await runtime.db.write(async sql => {
     const note = await findEditableNote(sql, id);
     const horse = await findEditable(sql, 'horse', values.horseId ?? null);
     const row = {
@@ -39,29 +39,29 @@ export const saveDraft = async (phone, id, values) => {
   });
   const needed = filesOf(values);
   await removeFiles(
-    phone,
+    runtime,
     filesOf(held).filter(name => !needed.includes(name)),
   );
 };
 
-export const queueNote = async (phone, id, values) => {
+export const queueNote = async (runtime, id, values) => {
   const note = trimValues(values);
   requireValid('note', note);
-  await saveDraft(phone, id, {...note, ...FRESHLY_QUEUED});
+  await saveDraft(runtime, id, {...note, ...FRESHLY_QUEUED});
 };
 
-export const retryNote = (phone, id) =>
-  phone.db.write(async sql => {
+export const retryNote = (runtime, id) =>
+  runtime.db.write(async sql => {
     if ((await findNote(sql, id))?.state === 'failed') {
       await updateNote(sql, id, FRESHLY_QUEUED);
     }
   });
 
-export const removeNote = async (phone, id) => {
-  const removed = await phone.db.write(async sql => {
+export const removeNote = async (runtime, id) => {
+  const removed = await runtime.db.write(async sql => {
     const note = await findEditableNote(sql, id);
     await deleteNote(sql, id);
     return note;
   });
-  await removeFiles(phone, filesOf(removed));
+  await removeFiles(runtime, filesOf(removed));
 };

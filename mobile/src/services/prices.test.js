@@ -1,9 +1,9 @@
+import {fillPrices} from './fillPrices';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {importedPhone} from '../../testing/testPhone';
 import {findCharge} from '../database/charges';
 import {readSyncMeta} from '../database/syncMeta';
-import {fillPrices} from './fillPrices';
 
 const relay = shareStandIn();
 let stable;
@@ -33,7 +33,7 @@ test('an Admin gets the prices that a Staff import left out, and nothing else ch
   const device = await importedPhone(relay, stable, 'staff');
   const id = await device.addCharge();
   await device.editHorse('amber', {location: 'Paddock'});
-  await fillPrices(device.phone);
+  await fillPrices(device.runtime);
   expect(await priceOf(device, id)).toEqual([null, null]);
   const {etag} = await device.read(readSyncMeta);
 
@@ -41,8 +41,8 @@ test('an Admin gets the prices that a Staff import left out, and nothing else ch
   renamed.horses[0].name = 'Renamed';
   stable.publish(renamed);
   device.become(stable.session('admin'));
-  await fillPrices(device.phone);
-  await fillPrices(device.phone);
+  await fillPrices(device.runtime);
+  await fillPrices(device.runtime);
 
   expect(await priceOf(device, id)).toEqual([20, 40]);
   expect(await priceOf(device, 'december')).toEqual([77.25, 772.5]);

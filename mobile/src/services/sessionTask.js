@@ -1,5 +1,5 @@
 import {Failure} from '../failure.js';
-import {sessionOf} from './phone.js';
+import {sessionOf} from './runtime.js';
 import {endSession} from './signIn.js';
 
 /**
@@ -7,11 +7,11 @@ import {endSession} from './signIn.js';
  * the task is cancelled, its calls are cut off and its writes roll back.
  */
 export const runSessionTask = async (
-  phone,
+  runtime,
   work,
   controller = new AbortController(),
 ) => {
-  const session = sessionOf(phone);
+  const session = sessionOf(runtime);
   const {signal} = controller;
   const stopIfCancelled = () => {
     if (signal.aborted || !session) {
@@ -19,7 +19,7 @@ export const runSessionTask = async (
     }
   };
   stopIfCancelled();
-  const unsubscribe = phone.account.subscribe(account => {
+  const unsubscribe = runtime.account.subscribe(account => {
     if (account.session !== session) {
       controller.abort();
     }
@@ -28,10 +28,10 @@ export const runSessionTask = async (
   try {
     return await work({
       session,
-      request: call => phone.request({...call, token: session.token, signal}),
-      read: phone.db.read,
+      request: call => runtime.request({...call, token: session.token, signal}),
+      read: runtime.db.read,
       write: change =>
-        phone.db.write(async sql => {
+        runtime.db.write(async sql => {
           stopIfCancelled();
           const result = await change(sql);
           stopIfCancelled();
@@ -40,7 +40,7 @@ export const runSessionTask = async (
     });
   } catch (failure) {
     if (failure.code === 'unauthorised') {
-      await endSession(phone, session);
+      await endSession(runtime, session);
     }
     throw failure;
   } finally {

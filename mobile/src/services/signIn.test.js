@@ -1,9 +1,9 @@
+import {sessionOf} from './runtime';
+import {endSessionIfExpired, resumeSession, signIn, signOut} from './signIn';
 import {changePassword} from '../../../backend/services/accounts';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {PASSWORD, shareStandIn} from '../../../backend/testing/standIn';
 import {createTestPhone, failureOf} from '../../testing/testPhone';
-import {sessionOf} from './phone';
-import {endSessionIfExpired, resumeSession, signIn, signOut} from './signIn';
 
 const relay = shareStandIn();
 let stable;
@@ -16,18 +16,18 @@ afterEach(() => jest.restoreAllMocks());
 
 const tryLogin = (username, typed, confirmWipe) =>
   failureOf(
-    signIn(device.phone, {...stable.login(username), ...typed}, confirmWipe),
+    signIn(device.runtime, {...stable.login(username), ...typed}, confirmWipe),
   );
-const whoIsIn = () => sessionOf(device.phone)?.username;
+const whoIsIn = () => sessionOf(device.runtime)?.username;
 const skipAhead = ms =>
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ms);
 const reopen = async () => {
   device.restart({keepsSession: false});
-  await resumeSession(device.phone);
+  await resumeSession(device.runtime);
 };
 const signInAndOut = async username => {
   await tryLogin(username);
-  await signOut(device.phone);
+  await signOut(device.runtime);
 };
 
 test('a failed sign-in opens no local data', async () => {
@@ -40,10 +40,10 @@ test('a failed sign-in opens no local data', async () => {
 
 test('reopening resumes a login, but not after sign-out', async () => {
   await tryLogin(' Admin ');
-  expect(await device.phone.keychain.read()).not.toContain(PASSWORD);
+  expect(await device.runtime.keychain.read()).not.toContain(PASSWORD);
   await reopen();
   expect(whoIsIn()).toBe('admin');
-  await signOut(device.phone);
+  await signOut(device.runtime);
   await reopen();
   expect(whoIsIn()).toBeUndefined();
 });
@@ -54,7 +54,7 @@ test('each user of the phone can sign in offline with their own password', async
   device.isOnline = false;
   expect(await tryLogin('admin', {password: 'wrong'})).toBe('wrongCredentials');
   await tryLogin('admin');
-  expect(sessionOf(device.phone).role).toBe('admin');
+  expect(sessionOf(device.runtime).role).toBe('admin');
 });
 
 test('a relay that is down does not lock the barn out', async () => {
@@ -67,7 +67,7 @@ test('a relay that is down does not lock the barn out', async () => {
 test('wrong tries offline bring a growing delay, across restarts', async () => {
   await signInAndOut('admin');
   device.isOnline = false;
-  const tryRight = () => signIn(device.phone, stable.login('admin'));
+  const tryRight = () => signIn(device.runtime, stable.login('admin'));
   skipAhead(0);
   for (let tries = 0; tries < 3; tries += 1) {
     await tryLogin('admin', {password: 'wrong'});
@@ -90,7 +90,7 @@ test('a session ends at 30 days, open or not', async () => {
   await reopen();
   expect(whoIsIn()).toBe('admin');
   skipAhead(864e5);
-  await endSessionIfExpired(device.phone);
+  await endSessionIfExpired(device.runtime);
   expect(whoIsIn()).toBeUndefined();
   expect(await tryLogin('staff')).toBe('offline');
 });
@@ -115,7 +115,7 @@ test('a 401 deletes the login and keeps the data', async () => {
   await device.addCharge();
   relay.failNext('POST /export', 401);
   await failureOf(device.export());
-  expect(await device.phone.keychain.read()).not.toContain('token');
+  expect(await device.runtime.keychain.read()).not.toContain('token');
   await tryLogin('admin');
   expect(await device.pending()).toBe(1);
 });
@@ -124,9 +124,9 @@ test('another serial wipes the phone only once accepted and confirmed', async ()
   await tryLogin('admin');
   await device.import();
   await device.addCharge();
-  await device.phone.files.keepFile(new Blob([]), 'photo.jpg');
+  await device.runtime.files.keepFile(new Blob([]), 'photo.jpg');
   await device.queueNote('unsent', {mediaFile: 'photo.jpg'});
-  await signOut(device.phone);
+  await signOut(device.runtime);
   const before = device.dump();
   const other = relay.addStable().login('staff');
   const declines = jest.fn(async () => false);
@@ -142,6 +142,6 @@ test('another serial wipes the phone only once accepted and confirmed', async ()
   expect(device.dump().flat()).toMatchObject([
     {serial: other.serial, etag: null},
   ]);
-  expect(await device.phone.files.listFiles()).toEqual([]);
-  expect(await device.phone.keychain.read()).not.toContain(stable.serial);
+  expect(await device.runtime.files.listFiles()).toEqual([]);
+  expect(await device.runtime.keychain.read()).not.toContain(stable.serial);
 });

@@ -66,7 +66,7 @@ test.each([
     () =>
       breakFunction(stableRecords, 'stableRecords', open => (...args) => ({
         ...open(...args),
-        layCharge: () => {},
+        addCharge: () => {},
       })),
   ],
 ])('the simulation notices when %s', async (_, finding, sabotage) => {

@@ -2,8 +2,8 @@ import {Failure} from '../failure.js';
 import {runSessionTask} from './sessionTask.js';
 
 /** Runs one import or export at a time. A second tap joins the first. */
-export const runTransfer = (phone, kind, work) => {
-  const {running} = phone.transfer.getState();
+export const runTransfer = (runtime, kind, work) => {
+  const {running} = runtime.transfer.getState();
   if (running) {
     return running.kind === kind
       ? running.outcome
@@ -11,15 +11,15 @@ export const runTransfer = (phone, kind, work) => {
   }
 
   const controller = new AbortController();
-  const report = progress => phone.transfer.setState({progress});
+  const report = progress => runtime.transfer.setState({progress});
   const outcome = runSessionTask(
-    phone,
+    runtime,
     task => work({...task, report}),
     controller,
-  ).finally(() => phone.transfer.setState({running: null, progress: null}));
-  phone.transfer.setState({running: {kind, outcome, controller}});
+  ).finally(() => runtime.transfer.setState({running: null, progress: null}));
+  runtime.transfer.setState({running: {kind, outcome, controller}});
   return outcome;
 };
 
-export const cancelTransfer = phone =>
-  phone.transfer.getState().running?.controller.abort();
+export const cancelTransfer = runtime =>
+  runtime.transfer.getState().running?.controller.abort();

@@ -1,6 +1,7 @@
 // Stands in for react-native-image-picker.
 import fs from 'node:fs';
 import path from 'node:path';
+
 import {CachesDirectoryPath} from './fs';
 
 let nextResponse = null;

@@ -1,9 +1,9 @@
 import assert from 'node:assert';
 
+import {HORSE_FIELDS, choose, freshValue} from './phoneActions.js';
 import {applyExport} from '../../../backend/demo/officeBook.js';
 import {call} from '../../../backend/testing/http.js';
 import {normaliseField} from '../../../contract/records.js';
-import {HORSE_FIELDS, choose, freshValue} from './phoneActions.js';
 
 const officeCall = async ({relay, stable}, route, body) => {
   const answer = await call(relay.url, route, {token: stable.officeKey, body});

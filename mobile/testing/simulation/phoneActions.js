@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 
+import {checkCopy} from './checks.js';
 import {listEnteredCharges} from '../../src/database/charges.js';
 import {findEditable} from '../../src/database/editables.js';
 import {listHorses} from '../../src/database/horses.js';
@@ -7,8 +8,7 @@ import {listPending} from '../../src/database/pending.js';
 import {removeCharge} from '../../src/services/charges.js';
 import {revertHorse, saveOwner} from '../../src/services/editables.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
-import {sessionOf} from '../../src/services/phone.js';
-import {checkCopy} from './checks.js';
+import {sessionOf} from '../../src/services/runtime.js';
 
 export const HORSE_FIELDS = ['location', 'colour', 'ownerships'];
 const TRANSFER_FAILURES = [
@@ -66,7 +66,7 @@ const changeCharge =
 
 const withTrouble = async (world, device, {route, trouble}, transfer) => {
   const {fault, meanwhile, killAtStatement} = trouble;
-  const {phone} = device;
+  const {runtime} = device;
   const act = () => phoneActions[meanwhile.action](world, device, meanwhile);
   let acting;
   if (fault || meanwhile) {
@@ -79,7 +79,7 @@ const withTrouble = async (world, device, {route, trouble}, transfer) => {
     () => true,
     failure =>
       assert.ok(
-        device.phone !== phone || TRANSFER_FAILURES.includes(failure.code),
+        device.runtime !== runtime || TRANSFER_FAILURES.includes(failure.code),
         failure,
       ) ?? false,
   );
@@ -113,7 +113,7 @@ export const phoneActions = {
     const horse = await chooseHorse(device, pick);
     if (
       await succeeds(
-        revertHorse(device.phone, horse.id),
+        revertHorse(device.runtime, horse.id),
         'sealed',
         'horseInUse',
       )
@@ -133,7 +133,7 @@ export const phoneActions = {
     );
     const field = choose(['phone', 'address1'], step.field);
     const value = freshValue(ledger, field);
-    await saveOwner(device.phone, {id: owner.id, changes: {[field]: value}});
+    await saveOwner(device.runtime, {id: owner.id, changes: {[field]: value}});
     ledger.noteEdit(owner.id, field, {seen: owner[field], value});
   },
   addCharge: async ({ledger}, device, {pick}) => {
@@ -147,14 +147,14 @@ export const phoneActions = {
     ledger.charges.set(id, quantity);
   }),
   deleteCharge: changeCharge(async (ledger, device, id) => {
-    await removeCharge(device.phone, id);
+    await removeCharge(device.runtime, id);
     ledger.charges.delete(id);
   }),
   sendNote: async ({ledger}, device, {pick}) => {
     const id = `note ${ledger.nextNumber()}`;
     await device.queueNote(id, {horseId: (await chooseHorse(device, pick)).id});
     ledger.notes.push(id);
-    await sendQueuedNotes(device.phone);
+    await sendQueuedNotes(device.runtime);
   },
 
   export: (world, device, {trouble}) =>
@@ -194,7 +194,7 @@ export const phoneActions = {
   switchUser: ({stable}, device) =>
     device.become(
       stable.session(
-        sessionOf(device.phone).role === 'admin' ? 'staff' : 'admin',
+        sessionOf(device.runtime).role === 'admin' ? 'staff' : 'admin',
       ),
     ),
 };

@@ -41,7 +41,7 @@ const createWorld = async relay => {
 const healAndCheck = async world => {
   for (const device of world.devices) {
     device.isOnline = true;
-    await sendQueuedNotes(device.phone);
+    await sendQueuedNotes(device.runtime);
     await device.export();
     assert.equal(await device.pending(), 0, 'Changes are still pending');
   }

@@ -1,9 +1,5 @@
-import {
-  asOneLine,
-  characterBoundaries,
-  clipText,
-  countCharacters,
-} from './characters.js';
+import {characterBoundaries, clipText} from './graphemes.js';
+import {asOneLine, countCharacters} from '../../../contract/characters.js';
 
 const explainsEdit = (before, after, {start, end}) =>
   end <= before.length &&

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
+import {characterBoundaries, clipText} from './graphemes.js';
+import {fitEdit} from './textEdit.js';
 import {
   asMultiline,
   asSerial,
-  characterBoundaries,
-  clipText,
   countCharacters,
-} from './characters.js';
-import {fitEdit} from './textEdit.js';
+} from '../../../contract/characters.js';
 
 const FAMILY = '👩‍👩‍👧';
 const letters = count => 'a'.repeat(count);

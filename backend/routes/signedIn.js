@@ -1,12 +1,12 @@
-import {BYTE_LIMITS} from '../../contract/limits.js';
-import {receiveExport} from '../services/receiveExport.js';
-import {authenticateUser} from '../services/sessions.js';
 import {bearerOf} from './bearer.js';
 import {noteRoutes} from './notes.js';
 import {snapshotRoutes} from './snapshot.js';
+import {BYTE_LIMITS} from '../../contract/limits.js';
+import {receiveExport} from '../services/receiveExport.js';
+import {authenticateUser} from '../services/sessions.js';
 
 /** The calls that need a user's token, which is checked before a body is read. */
-export const phoneRoutes = async (app, {relay}) => {
+export const signedInRoutes = async (app, {relay}) => {
   app.decorateRequest('user', null);
   app.addHook('onRequest', async request => {
     request.user = authenticateUser(relay.db, bearerOf(request));

@@ -10,7 +10,7 @@ export const FieldSide = createContext(null);
  * Two fields side by side, or stacked where there is no room. Each of `below`
  * goes under its field, at the full width.
  */
-export const FieldRow = ({below = [], children}) => {
+export const FieldPair = ({below = [], children}) => {
   const [first, second] = Children.toArray(children);
   const isPaired = !useIsCramped() && second !== undefined;
   const place = (field, side) => (

@@ -1,5 +1,9 @@
 import Big from 'big.js';
 
+import {decimalPlaces} from '../../../contract/decimals.js';
+import {findNumberProblem} from '../../../contract/entries.js';
+import {NUMBER_LIMITS} from '../../../contract/limits.js';
+
 const UNIT_SYMBOLS = {
   money: /^(?:[A-Z]{0,2}\$|[£€¥])\s*|\s*[$£€¥]$/,
   percent: /\s*%$/,
@@ -13,16 +17,11 @@ const NUMBER_FORMS = [
 ];
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2},\d{3}$/;
 
-export const decimalPlaces = number => {
-  const {c: digits, e: exponent} = new Big(number);
-  return Math.max(0, digits.length - exponent - 1);
-};
-
 /**
  * Reads a number as people type it. Gives `{value}`, which is null for a blank,
  * or `{problem}` with a code from problems.js.
  */
-export const parseNumber = (typed, {unit, decimals}) => {
+const parseNumber = (typed, {unit, decimals}) => {
   const trimmed = typed.normalize('NFKC').trim();
   if (trimmed === '') {
     return {value: null};
@@ -45,4 +44,17 @@ export const parseNumber = (typed, {unit, decimals}) => {
     return {problem: {code: 'tooManyDecimals', limit: decimals}};
   }
   return {value: exact.toNumber()};
+};
+
+/** Reads what was typed for one of NUMBER_LIMITS, as `{value}` or `{problem}`. */
+export const readNumber = (name, typed) => {
+  if (
+    name === 'foalYear' &&
+    !/^(\d{4})?$/.test(typed.normalize('NFKC').trim())
+  ) {
+    return {problem: {code: 'notYear'}};
+  }
+  const parsed = parseNumber(typed, NUMBER_LIMITS[name]);
+  const found = findNumberProblem(name, parsed.value);
+  return found ? {problem: found} : parsed;
 };

@@ -3,7 +3,7 @@ import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-ic
 import {useColors} from '../src/theme';
 
 /** Icons only decorate: the control around one carries the name. */
-export const Glyph = ({name, size = 22, color = 'secondary'}) => (
+export const Icon = ({name, size = 22, color = 'secondary'}) => (
   <MaterialDesignIcons
     name={name}
     size={size}

@@ -8,10 +8,10 @@ import * as keychain from '../device/keychain';
 import * as files from '../device/mediaFiles';
 import {watchConnection} from '../device/network';
 import {connect} from '../device/sqlite';
-import {createPhone} from '../services/phone';
+import {createRuntime} from '../services/runtime';
 
-/** The services' phone, on this device's real parts. */
-export const startPhone = () => {
+/** The services' runtime, on this device's real parts. */
+export const startRuntime = () => {
   onlineManager.setEventListener(watchConnection);
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', state =>
@@ -19,7 +19,7 @@ export const startPhone = () => {
     );
     return () => subscription.remove();
   });
-  return createPhone({
+  return createRuntime({
     relayUrl: RELAY_URL,
     connect,
     keychain,
@@ -28,11 +28,11 @@ export const startPhone = () => {
   });
 };
 
-export const PhoneContext = createContext(null);
+export const RuntimeContext = createContext(null);
 
-export const usePhone = () => useContext(PhoneContext);
+export const useRuntime = () => useContext(RuntimeContext);
 
 export const useSession = () =>
-  useStore(usePhone().account, account => account.session);
+  useStore(useRuntime().account, account => account.session);
 
 export const useSeesPrices = () => useSession()?.role === 'admin';

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import {createStore} from 'zustand/vanilla';
 
-import {createTurns} from '../../../contract/turns.js';
 import {createRelayClient} from '../api/client.js';
 import {createDatabase} from '../database/database.js';
 
@@ -8,7 +8,7 @@ import {createDatabase} from '../database/database.js';
  * Everything that the services work on, built from the device's parts. A
  * restart of the app is a new one of these on the same parts.
  */
-export const createPhone = ({
+export const createRuntime = ({
   relayUrl,
   connect,
   keychain,
@@ -23,7 +23,7 @@ export const createPhone = ({
   isOnline,
   account: createStore(() => ({session: null, hasExpired: false})),
   transfer: createStore(() => ({running: null, progress: null})),
-  noteQueue: {takeTurn: createTurns(), pausedUntil: new Map()},
+  noteQueue: {enqueue: pLimit(1), pausedUntil: new Map()},
 });
 
-export const sessionOf = phone => phone.account.getState().session;
+export const sessionOf = runtime => runtime.account.getState().session;

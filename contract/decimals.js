@@ -1,0 +1,6 @@
+import Big from 'big.js';
+
+export const decimalPlaces = number => {
+  const {c: digits, e: exponent} = new Big(number);
+  return Math.max(0, digits.length - exponent - 1);
+};

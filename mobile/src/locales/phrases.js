@@ -1,0 +1,69 @@
+import {DASH, showAmount, showPercent, showRate} from './format';
+import {i18n} from './i18n';
+import {SEXES, STATUSES} from '../../../contract/records.js';
+
+// The words for records, their values and what went wrong.
+
+const {t} = i18n;
+
+/** A listed sex or status is translated; any other word of the office's is shown as it is. */
+export const showWord = word =>
+  SEXES.includes(word) || STATUSES.includes(word) ? t(`word.${word}`) : word;
+
+export const showAge = age =>
+  age === null ? '' : t('horse.age', {count: age});
+export const showName = name => name || t('common.noName');
+
+/** "1 owner and 2 charges", from counts by list. */
+export const showCounts = counts => {
+  const parts = ['horses', 'owners', 'charges', 'notes']
+    .filter(list => counts[list] > 0)
+    .map(list => t(`count.${list}`, {count: counts[list]}));
+  const last = parts.pop() ?? '';
+  return parts.length > 0
+    ? t('common.and', {first: parts.join(', '), last})
+    : last;
+};
+
+/** The value of one field of a horse or an owner. Shares carry their owners' names. */
+export const showFieldValue = (field, value) => {
+  const showShare = ({name, sharePercent}) =>
+    `${name ?? t('horse.removedOwner')} ${showPercent(sharePercent)}`;
+  const shown = {
+    ownerships: () => value.map(showShare).join(', '),
+    noteEmails: () => value.join(', '),
+    sex: () => showWord(value),
+    status: () => showWord(value),
+  }[field];
+  return (shown ? shown() : String(value ?? '')) || t('common.blank');
+};
+
+export const showProblem = problem =>
+  t(`problem.${problem.code}`, {replace: problem});
+
+export const showFailure = failure =>
+  t([`failure.${failure.code}`, 'failure.unexpected'], {replace: {...failure}});
+
+/** "Stable location: Barn A → Barn B". */
+export const showEdit = ({field, before, after}) =>
+  t('export.change', {
+    field: t(`field.${field}`),
+    before: showFieldValue(field, before),
+    after: showFieldValue(field, after),
+  });
+
+/** Staff's view models have no price at all, and then nothing shows. */
+export const showPriceOf = (record, field) =>
+  field in record ? showAmount(record[field]) : undefined;
+
+export const showHorseOf = ({horseName}) =>
+  horseName ?? t('horse.removedHorse');
+
+export const showChargeName = ({description, itemName, itemCode}) =>
+  description || itemName || itemCode || t('charge.title');
+
+/** "3 × 45.50", or the quantity alone without a price. */
+export const showQuantity = charge =>
+  'rate' in charge
+    ? `${charge.quantity ?? DASH} × ${showRate(charge.rate)}`
+    : t('charge.quantity', {quantity: charge.quantity ?? DASH});
