@@ -4,7 +4,15 @@ const hangUp = (request, reply) => {
 };
 
 const answerWith = status => (request, reply) =>
-  reply.code(status).send({error: 'fault', message: `Fault ${status}`});
+  reply.code(status).send({
+    error: status === 401 ? 'unauthorised' : 'fault',
+    message: `Fault ${status}`,
+  });
+
+const BLOCKED_PAGE = '<html><h1>This site is blocked</h1></html>';
+
+const answerAsFilter = (reply, {filter, page = BLOCKED_PAGE}) =>
+  reply.code(filter).type('text/html').send(page);
 
 // These act instead of the relay, so nothing is stored.
 const BEFORE_HANDLING = {
@@ -29,8 +37,9 @@ const AFTER_HANDLING = {
 };
 
 /**
- * Test-only switches on a relay. A fault is a status, a name from the tables
- * above, `{body}` to answer 200 with, or `{hold}`, a function that is awaited
+ * Test-only switches on a relay. A fault is a status of the relay's own, a name
+ * from the tables above, `{filter, page}` for a status from a Wi-Fi filter or a
+ * proxy, `{body}` to answer 200 with, or `{hold}`, a function that is awaited
  * between the commit and the answer.
  */
 export const addFaultSwitches = app => {
@@ -46,6 +55,9 @@ export const addFaultSwitches = app => {
     request.fault = fault;
     if (typeof fault === 'number') {
       return answerWith(fault)(request, reply);
+    }
+    if (fault?.filter) {
+      return answerAsFilter(reply, fault);
     }
     if (fault?.body) {
       return reply

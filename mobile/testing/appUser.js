@@ -1,15 +1,20 @@
 import {Picker} from '@react-native-picker/picker';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import axios from 'axios';
+import {AppState} from 'react-native';
 
 import {smallStable} from '../../backend/testing/smallStable';
 import {shareStandIn} from '../../backend/testing/standIn';
 import App from '../App';
 import {eraseKeychain} from './hardware/keychain';
-import {setConnected} from './hardware/netInfo';
+import {hasSignal, setConnected} from './hardware/netInfo';
 import {resetPermissions} from './hardware/permissions';
 import {eraseDatabase} from './hardware/sqlite';
+import {overSignal} from './signal';
 
 const PATIENCE_MS = 20000;
+
+axios.defaults.adapter = overSignal(hasSignal);
 
 // Testing Library's own findBy… prints the whole tree at each failed try, which is slow.
 const until = async (wanted, query) => {
@@ -54,8 +59,24 @@ export const choose = async (label, optionLabel) => {
   await tap('Done');
 };
 
-export const setSignal = isConnected =>
-  act(async () => setConnected(isConnected));
+/** With `{isNoticed: false}` the app's connection flag stays as it was. */
+export const setSignal = (isConnected, options) =>
+  act(async () => setConnected(isConnected, options));
+
+export const returnToApp = () =>
+  act(async () => {
+    const {calls, results} = AppState.addEventListener.mock;
+    const listeners = calls
+      .filter(
+        ([event], index) =>
+          event === 'change' &&
+          results[index].value.remove.mock.calls.length === 0,
+      )
+      .map(([, listener]) => listener);
+    for (const state of ['background', 'active']) {
+      listeners.forEach(listener => listener(state));
+    }
+  });
 
 export const goHome = () =>
   until('Home', () => {

@@ -1,4 +1,5 @@
 import {openNodeSqlite} from './nodeSqlite.js';
+import {overSignal} from './signal.js';
 import {findEditable} from '../src/database/editables.js';
 import {listExportRemarks} from '../src/database/exportRemarks.js';
 import {countPending} from '../src/database/pending.js';
@@ -70,14 +71,19 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
     const runtime = createRuntime({
       ...parts,
       connect,
-      isOnline: () => device.isOnline,
+      isOnline: () => device.connectionFlag ?? device.isOnline,
     });
+    const {request} = runtime;
+    const adapter = overSignal(() => device.isOnline);
+    runtime.request = call => request({...call, adapter});
     return runtime;
   };
 
   const device = {
     sqlite,
+    /** The real signal. The app's flag follows it, unless `connectionFlag` is set. */
     isOnline: true,
+    connectionFlag: undefined,
     become: session => device.runtime.account.setState({session}),
     /** As if killed: an open transaction is lost, and the old run can do no more. */
     restart: ({keepsSession = true} = {}) => {

@@ -18,7 +18,11 @@ const ImportTimes = () => {
   const officeTime = {
     pending: () => t('import.checking'),
     error: () =>
-      t(office.error.status === 404 ? 'import.notPublished' : 'import.unknown'),
+      t(
+        office.error.code === 'notPublished'
+          ? 'import.notPublished'
+          : 'import.unknown',
+      ),
     success: () => capitalise(showTime(office.data.modifiedAt)),
   }[office.status]();
 

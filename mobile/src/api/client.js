@@ -5,6 +5,11 @@ import {errorAnswer} from '../../../contract/api.js';
 import {Failure} from '../failure.js';
 
 const STALL_MS = 30 * 1000;
+const CODES_BY_STATUS = {
+  401: 'unauthorised',
+  408: 'relayDown',
+  429: 'throttled',
+};
 
 const parseAnswer = (schema, text) => {
   try {
@@ -23,37 +28,52 @@ export const readAnswer = (schema, response) => {
   return answer;
 };
 
-const failureOf = ({status, data}) => {
+// Other servers use the same shape, but with HTTP's words, such as "Forbidden".
+const RELAY_CODE = /^[a-z0-9_]+$/;
+
+const readRefusal = ({status, data}) => {
   const refusal = parseAnswer(errorAnswer, data);
-  const details = {
-    status,
-    refusal,
-    reason: refusal?.message ?? `HTTP ${status}`,
-  };
-  if (status === 401) {
-    return new Failure('unauthorised', details);
+  const isRelays =
+    refusal &&
+    status >= 400 &&
+    RELAY_CODE.test(refusal.error) &&
+    (status === 401) === (refusal.error === 'unauthorised');
+  return isRelays ? refusal : null;
+};
+
+const codeOf = (status, refusal) => {
+  if (status >= 500) {
+    return 'relayDown';
   }
-  if (status >= 500 || status === 408) {
-    return new Failure('relayDown', details);
+  if (!refusal) {
+    return 'notRelay';
   }
-  if (refusal?.error === 'not_published') {
-    return new Failure('notPublished', details);
+  if (refusal.error === 'not_published') {
+    return 'notPublished';
   }
-  return new Failure(status === 429 ? 'throttled' : 'refused', details);
+  return CODES_BY_STATUS[status] ?? 'refused';
+};
+
+const failureOf = response => {
+  const {status} = response;
+  const refusal = readRefusal(response);
+  const reason = refusal?.message ?? `HTTP ${status}`;
+  return new Failure(codeOf(status, refusal), {status, refusal, reason});
 };
 
 /**
  * Gives the function that makes every call to the relay. It resolves to a 2xx
  * or 304 response with its body as text, and otherwise throws a Failure.
+ * Every call is tried, since the phone's connection flag can be out of date.
  */
-export const createRelayClient = ({url, isOnline, stallMs = STALL_MS}) => {
+export const createRelayClient = ({url, stallMs = STALL_MS}) => {
   const http = axios.create({
     baseURL: url,
     responseType: 'text',
     validateStatus: null,
   });
 
-  return async ({
+  const send = async ({
     token,
     signal,
     headers,
@@ -61,10 +81,6 @@ export const createRelayClient = ({url, isOnline, stallMs = STALL_MS}) => {
     patienceMs = stallMs,
     ...call
   }) => {
-    if (!isOnline()) {
-      throw new Failure('offline');
-    }
-
     // axios's own timeout covers a whole call on Android, however well it is going.
     const controller = new AbortController();
     const abort = () => controller.abort();
@@ -114,4 +130,13 @@ export const createRelayClient = ({url, isOnline, stallMs = STALL_MS}) => {
     }
     return response;
   };
+
+  // The refusal of a HEAD has no body to show whose it is, and that of a GET has.
+  return call =>
+    send(call).catch(failure => {
+      if (call.method === 'HEAD' && failure.code === 'notRelay') {
+        return send({...call, method: 'GET'});
+      }
+      throw failure;
+    });
 };

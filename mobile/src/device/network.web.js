@@ -1,6 +1,6 @@
 export const watchConnection = listener => {
   const report = () => listener(navigator.onLine);
-  const events = ['online', 'offline'];
+  const events = ['online', 'offline', 'visibilitychange'];
   events.forEach(event => window.addEventListener(event, report));
   report();
   return () =>

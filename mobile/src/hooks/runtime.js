@@ -10,9 +10,13 @@ import {watchConnection} from '../device/network';
 import {connect} from '../device/sqlite';
 import {createRuntime} from '../services/runtime';
 
+const keepWatching = () => {};
+
 /** The services' runtime, on this device's real parts. */
 export const startRuntime = () => {
   onlineManager.setEventListener(watchConnection);
+  // It stops watching when its last subscriber leaves, as at sign-out.
+  onlineManager.subscribe(keepWatching);
   focusManager.setEventListener(setFocused => {
     const subscription = AppState.addEventListener('change', state =>
       setFocused(state === 'active'),

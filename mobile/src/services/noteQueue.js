@@ -7,7 +7,7 @@ import {runSessionTask} from './sessionTask.js';
 
 // The pause after each used attempt. With no pause left, the note has failed.
 const PAUSES_MS = [10 * 1000, 60 * 1000];
-// A phone can be "connected" to a network that leads nowhere, with no event when it mends.
+// The connection flag can be wrong either way, so the queue keeps trying whatever it says.
 const UNREACHABLE_PAUSE_MS = 30 * 1000;
 
 const COSTS_NO_ATTEMPT = ['offline', 'notRelay', 'unauthorised', 'cancelled'];
@@ -48,8 +48,15 @@ const send = async (runtime, task, note) => {
   );
 };
 
-const afterFailure = (note, {code, reason, refusal}) => {
-  if (COSTS_NO_ATTEMPT.includes(code)) {
+const isUnreachable = ({code, status}, wasOnline) =>
+  code === 'stalled'
+    ? !wasOnline
+    : // A proxy's size limit will not pass, and each try uploads the file again.
+      COSTS_NO_ATTEMPT.includes(code) && status !== 413;
+
+const afterFailure = (note, failure, wasOnline) => {
+  const {code, reason, refusal} = failure;
+  if (isUnreachable(failure, wasOnline)) {
     return {state: 'queued'};
   }
   const attempts = note.attempts + 1;
@@ -73,7 +80,7 @@ const drain = async (runtime, task) => {
     await task.write(sql => updateNote(sql, id, {state: 'queued'}));
   }
 
-  while (runtime.isOnline()) {
+  for (;;) {
     const waiting = await task.read(sql => listNotesIn(sql, 'queued'));
     const note = waiting.find(candidate => pauseLeft(candidate) <= 0);
     if (!note) {
@@ -82,16 +89,18 @@ const drain = async (runtime, task) => {
         : null;
     }
 
+    const wasOnline = runtime.isOnline();
     try {
       await send(runtime, task, note);
     } catch (failure) {
-      const outcome = afterFailure(note, failure);
+      const outcome = afterFailure(note, failure, wasOnline);
       await task.write(sql => updateNote(sql, note.id, outcome));
       if (failure.code === 'unauthorised') {
         throw failure;
       }
       if (!outcome.attempts) {
-        return UNREACHABLE_PAUSE_MS;
+        // A reconnection during this run starts no other.
+        return !wasOnline && runtime.isOnline() ? 1 : UNREACHABLE_PAUSE_MS;
       }
       if (outcome.state === 'queued') {
         pausedUntil.set(note.id, Date.now() + PAUSES_MS[note.attempts]);
@@ -100,7 +109,6 @@ const drain = async (runtime, task) => {
     }
     await removeFiles(runtime, filesOf(note));
   }
-  return null;
 };
 
 /** Sends what is due. Resolves to the milliseconds until it should run again, if it should. */

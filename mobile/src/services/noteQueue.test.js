@@ -62,6 +62,42 @@ test('being offline and a 401 use up no attempt', async () => {
   });
 });
 
+test('Send and Retry are tried though the flag says offline', async () => {
+  device.connectionFlag = false;
+  await device.queueNote('n');
+  relay.failNext(SEND, 422);
+  expect((await runQueue()).state).toBe('failed');
+  await retryNote(device.runtime, 'n');
+  expect((await runQueue()).state).toBe('sent');
+});
+
+test('a Wi-Fi filter, or silence while the flag says offline, uses up no attempt', async () => {
+  await device.queueNote('n');
+  device.connectionFlag = false;
+  relay.failNext(SEND, {filter: 403}, 'stall');
+  expect(await runQueue()).toMatchObject({state: 'queued', attempts: 0});
+  expect(await runQueue()).toMatchObject({state: 'queued', attempts: 0});
+});
+
+test('a reconnection during a failing try brings the next one at once', async () => {
+  await device.queueNote('n');
+  device.connectionFlag = false;
+  relay.failNext(SEND, {
+    filter: 403,
+    hold: () => (device.connectionFlag = true),
+  });
+  expect(await runQueue()).toMatchObject({state: 'queued', nextRunMs: 1});
+});
+
+test('a file over a proxy’s size limit is not uploaded for ever', async () => {
+  await device.queueNote('n', {
+    mediaType: 'photo',
+    mediaFile: await keepPhoto(),
+  });
+  relay.failNext('POST /media', {filter: 413});
+  expect(await runQueue()).toMatchObject({state: 'failed', nextRunMs: null});
+});
+
 test.each(['stall', 408, 429, 503])(
   '%s uses one of three attempts, with a pause between',
   async fault => {

@@ -17,7 +17,7 @@ export const createRuntime = ({
   stallMs,
 }) => ({
   db: createDatabase(connect),
-  request: createRelayClient({url: relayUrl, isOnline, stallMs}),
+  request: createRelayClient({url: relayUrl, stallMs}),
   keychain,
   files,
   isOnline,
