@@ -13,7 +13,11 @@ import {createRuntime, sessionOf} from '../src/services/runtime.js';
 
 const memoryKeychain = () => {
   let item = null;
-  return {read: async () => item, write: async value => (item = value)};
+  return {
+    read: async () => item,
+    write: async value => (item = value),
+    clear: async () => (item = null),
+  };
 };
 
 /** Media storage in memory, where a source is a Blob. */
@@ -56,21 +60,32 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
   const parts = {
     relayUrl,
     stallMs,
-    keychain: memoryKeychain(),
     files: memoryFiles(),
   };
 
   const launch = () => {
-    const connect = async () => async (statement, params) => {
-      device.onStatement?.(statement);
+    const requireRunning = () => {
       if (device.runtime !== runtime) {
         throw new Error('This run of the app has ended');
       }
+    };
+    const keychainCall = name => async value => {
+      requireRunning();
+      return device.keychain[name](value);
+    };
+    const connect = async () => async (statement, params) => {
+      device.onStatement?.(statement);
+      requireRunning();
       return execute(statement, params);
     };
     const runtime = createRuntime({
       ...parts,
       connect,
+      keychain: {
+        read: keychainCall('read'),
+        write: keychainCall('write'),
+        clear: keychainCall('clear'),
+      },
       isOnline: () => device.connectionFlag ?? device.isOnline,
     });
     const {request} = runtime;
@@ -81,6 +96,7 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
 
   const device = {
     sqlite,
+    keychain: memoryKeychain(),
     /** The real signal. The app's flag follows it, unless `connectionFlag` is set. */
     isOnline: true,
     connectionFlag: undefined,

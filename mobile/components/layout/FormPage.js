@@ -22,6 +22,7 @@ export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
         <ActionButton
           label={submitLabel ?? t('common.save')}
           onPress={entry.submit}
+          loading={entry.isSaving}
           disabled={entry.isSaving || isBlocked}
         />
       </Footer>

@@ -30,6 +30,7 @@ export const Login = () => {
             hint={t('login.intro')}
           />
           {entry.hasExpired && <Notice text={t('failure.unauthorised')} />}
+          {entry.hasLostLogins && <Notice text={t('login.notSaved')} />}
         </View>
         <TextField
           label={t('field.serial')}

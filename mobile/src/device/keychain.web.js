@@ -4,3 +4,5 @@ const KEY = 'horse-trainer logins';
 export const read = async () => localStorage.getItem(KEY);
 
 export const write = async value => localStorage.setItem(KEY, value);
+
+export const clear = async () => localStorage.removeItem(KEY);

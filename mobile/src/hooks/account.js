@@ -5,10 +5,14 @@ import {useStore} from 'zustand';
 import {appVersion} from '../device/appVersion';
 import {Failure} from '../failure';
 import {useEntry} from './entry';
-import {confirm} from './feedback';
+import {ask, confirm} from './feedback';
 import {useRuntime} from './runtime';
-import {findLastUser} from '../services/savedLogins';
-import {resumeSession, signIn, signOut} from '../services/signIn';
+import {
+  findLastSerial,
+  resumeSession,
+  signIn,
+  signOut,
+} from '../services/signIn';
 
 const NO_ANSWER = ['offline', 'stalled', 'cutShort'];
 
@@ -55,14 +59,33 @@ export const useLoginEntry = () => {
   // Nobody knows a serial number by heart, and the stable's phone keeps to one.
   const [{set, latest}] = useState(entry);
   useEffect(() => {
-    findLastUser(runtime.keychain).then(
-      user => user && !latest.current.serial && set({serial: user.serial}),
+    findLastSerial(runtime).then(
+      serial => serial && !latest.current.serial && set({serial}),
       () => {},
     );
   }, [runtime, set, latest]);
 
-  const hasExpired = useStore(runtime.account, account => account.hasExpired);
-  return {...entry, hasExpired};
+  const {hasExpired, hasLostLogins} = useStore(runtime.account);
+  return {...entry, hasExpired, hasLostLogins};
+};
+
+/** Tells the user who is signed in, once, that the keychain did not take their login. */
+export const useLostLoginWarning = () => {
+  const {t} = useTranslation();
+  const hasLostLogins = useStore(
+    useRuntime().account,
+    account => account.hasLostLogins,
+  );
+  useEffect(() => {
+    if (hasLostLogins) {
+      ask({
+        title: t('login.notSavedTitle'),
+        message: t('login.notSaved'),
+        choices: [],
+        cancelLabel: t('login.carryOn'),
+      });
+    }
+  }, [hasLostLogins, t]);
 };
 
 export const useAccountMenu = () => {

@@ -1,5 +1,6 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 
+import {useLostLoginWarning} from './account';
 import {useRuntime} from './runtime';
 import {fillPrices} from '../services/fillPrices';
 import {sendQueuedNotes} from '../services/noteQueue';
@@ -26,6 +27,7 @@ export const useBackgroundChores = () => {
   useChore('expiry', endSessionIfExpired);
   useChore('noteQueue', sendQueuedNotes);
   useChore('prices', fillPrices);
+  useLostLoginWarning();
 };
 
 export const useWakeNoteQueue = () => {

@@ -139,6 +139,10 @@ export const en = {
     submit: 'Login',
     showPassword: 'Show password',
     hidePassword: 'Hide password',
+    notSavedTitle: 'Login not saved',
+    notSaved:
+      'This phone could not save its logins, so the next sign-in will need a signal. Your data and changes are safe.',
+    carryOn: 'Continue',
     wipeTitle: 'Switch to another stable?',
     wipeMessage:
       'This phone holds the data of {{serial}}, which will be erased.',

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {createStore} from 'zustand/vanilla';
 
+import {createSavedLogins} from './savedLogins.js';
 import {createRelayClient} from '../api/client.js';
 import {createDatabase} from '../database/database.js';
 
@@ -15,15 +16,24 @@ export const createRuntime = ({
   files,
   isOnline,
   stallMs,
-}) => ({
-  db: createDatabase(connect),
-  request: createRelayClient({url: relayUrl, stallMs}),
-  keychain,
-  files,
-  isOnline,
-  account: createStore(() => ({session: null, hasExpired: false})),
-  transfer: createStore(() => ({running: null, progress: null})),
-  noteQueue: {enqueue: pLimit(1), pausedUntil: new Map()},
-});
+}) => {
+  const account = createStore(() => ({
+    session: null,
+    hasExpired: false,
+    hasLostLogins: false,
+  }));
+  return {
+    db: createDatabase(connect),
+    request: createRelayClient({url: relayUrl, stallMs}),
+    logins: createSavedLogins(keychain, () =>
+      account.setState({hasLostLogins: true}),
+    ),
+    files,
+    isOnline,
+    account,
+    transfer: createStore(() => ({running: null, progress: null})),
+    noteQueue: {enqueue: pLimit(1), pausedUntil: new Map()},
+  };
+};
 
 export const sessionOf = runtime => runtime.account.getState().session;

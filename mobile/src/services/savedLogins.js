@@ -1,74 +1,128 @@
-import {pbkdf2Async} from '@noble/hashes/pbkdf2.js';
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex} from '@noble/hashes/utils.js';
+import pLimit from 'p-limit';
+import * as v from 'valibot';
 
-// The keychain holds one item: who is signed in, and for each user of this
-// phone their session and a hash of their password.
+import {hashPassword} from './passwordHash.js';
+import {loginAnswer} from '../../../contract/api.js';
 
-// Each sign-in pays for these, on an engine without a JIT.
-const HASH_ROUNDS = 10000;
+const userFields = {serial: v.string(), username: v.string()};
 
-// The relay's token is random and new at each login, which makes it a salt.
-const hashPassword = async (password, token, rounds) =>
-  bytesToHex(
-    await pbkdf2Async(sha256, password.normalize('NFC'), token, {
-      c: rounds,
-      dkLen: 32,
+// The keychain holds this one item. A login has no hash until it has been made.
+const keychainItem = v.object({
+  serial: v.optional(v.string()),
+  current: v.nullable(v.object(userFields)),
+  hasEnded: v.optional(v.boolean()),
+  logins: v.array(
+    v.looseObject({
+      session: v.looseObject({...userFields, ...loginAnswer.entries}),
     }),
-  );
+  ),
+});
 
-const readItem = async keychain =>
-  JSON.parse(await keychain.read()) ?? {current: null, logins: []};
+const EMPTY = {current: null, logins: []};
 
-const changeItem = async (keychain, change) =>
-  keychain.write(JSON.stringify(change(await readItem(keychain))));
+const readItem = async keychain => {
+  try {
+    const text = await keychain.read();
+    return text === null
+      ? {...EMPTY, isNewInstall: true}
+      : v.parse(keychainItem, JSON.parse(text));
+  } catch {
+    // As after a restore onto another phone. The next sign-in writes over it.
+    return EMPTY;
+  }
+};
 
 const isFor =
   ({serial, username}) =>
   ({session}) =>
     session.serial === serial && session.username === username;
 
-export const hasExpired = session =>
-  Date.parse(session.expiresAt) <= Date.now();
+// By token, so that slow work on one login never touches the user's next.
+const isOf =
+  ({token}) =>
+  ({session}) =>
+    session.token === token;
 
-export const findLogin = async (keychain, user) =>
-  (await readItem(keychain)).logins.find(isFor(user));
+const without = (logins, isUnwanted) =>
+  logins.filter(login => !isUnwanted(login));
 
-export const findCurrentLogin = async keychain => {
-  const {current, logins} = await readItem(keychain);
-  return current && logins.find(isFor(current));
+/**
+ * Who is signed in, and each user's session and password hash. Reads and changes
+ * take turns and never reject: a failed write calls `onLost`.
+ */
+export const createSavedLogins = (keychain, onLost) => {
+  const enqueue = pLimit(1);
+  const enqueueHashing = pLimit(1);
+  const read = () => enqueue(readItem, keychain);
+
+  /** `changesTo` gives the fields to replace, or nothing to leave the item alone. */
+  const change = changesTo =>
+    enqueue(async () => {
+      const item = await readItem(keychain);
+      const changes = changesTo(item);
+      if (!changes) {
+        return;
+      }
+      try {
+        await keychain.write(
+          JSON.stringify(v.parse(keychainItem, {...item, ...changes})),
+        );
+      } catch (cause) {
+        // Left as it was, it could resume a user who has signed out.
+        await keychain.clear().catch(() => {});
+        onLost(cause);
+      }
+    });
+
+  const update = (session, fields) =>
+    change(
+      ({logins}) =>
+        logins.some(isOf(session)) && {
+          logins: logins.map(login =>
+            isOf(session)(login) ? {...login, ...fields} : login,
+          ),
+        },
+    );
+
+  return {
+    read,
+    update,
+    find: async user => (await read()).logins.find(isFor(user)),
+    findCurrent: async () => {
+      const {current, logins} = await read();
+      return current && logins.find(isFor(current));
+    },
+
+    /** Replaces the user's earlier login, and those of any other stable. */
+    saveAsCurrent: login => {
+      const {serial, username} = login.session;
+      return change(({logins}) => ({
+        serial,
+        current: {serial, username},
+        hasEnded: false,
+        logins: [
+          ...without(logins, isFor(login.session)).filter(
+            ({session}) => session.serial === serial,
+          ),
+          login,
+        ],
+      }));
+    },
+    addHash: (session, password) =>
+      enqueueHashing(async () =>
+        update(session, await hashPassword(password, session.token)),
+      ),
+    whenHashed: () => enqueueHashing(() => {}),
+
+    forgetCurrent: () => change(() => ({current: null})),
+    forget: session =>
+      change(({logins}) => ({logins: without(logins, isOf(session))})),
+    markEnded: session =>
+      change(({logins}) => ({
+        serial: session.serial,
+        current: null,
+        hasEnded: true,
+        logins: without(logins, isOf(session)),
+      })),
+  };
 };
-
-export const makeLogin = async (session, password) => ({
-  session,
-  rounds: HASH_ROUNDS,
-  hash: await hashPassword(password, session.token, HASH_ROUNDS),
-});
-
-export const matchesLogin = async ({session, rounds, hash}, password) =>
-  (await hashPassword(password, session.token, rounds)) === hash;
-
-const without = (logins, user) => logins.filter(login => !isFor(user)(login));
-
-export const saveLogin = (keychain, login, {isCurrent}) => {
-  const {serial, username} = login.session;
-  return changeItem(keychain, ({logins}) => ({
-    current: isCurrent ? {serial, username} : null,
-    logins: [...without(logins, login.session), login],
-  }));
-};
-
-export const forgetLogin = (keychain, user) =>
-  changeItem(keychain, ({logins}) => ({
-    current: null,
-    logins: without(logins, user),
-  }));
-
-export const forgetCurrent = keychain =>
-  changeItem(keychain, ({logins}) => ({current: null, logins}));
-
-export const forgetAllLogins = keychain =>
-  changeItem(keychain, () => ({current: null, logins: []}));
-
-export const findLastUser = async keychain =>
-  (await readItem(keychain)).logins.pop()?.session;

@@ -5,8 +5,8 @@ import {countPending} from '../database/pending.js';
 import {readSyncMeta, startStable} from '../database/syncMeta.js';
 import {Failure} from '../failure.js';
 import {removeUnusedFiles} from './noteMedia.js';
+import {matchesLogin} from './passwordHash.js';
 import {sessionOf} from './runtime.js';
-import * as saved from './savedLogins.js';
 import {requireValid} from './validation.js';
 
 const FREE_WRONG_TRIES = 2;
@@ -17,18 +17,17 @@ const LONGEST_DELAY_MS = 15 * 60 * 1000;
 const PATIENCE_WITH_SAVED_LOGIN_MS = 8 * 1000;
 const NO_VERDICT = ['offline', 'stalled', 'cutShort', 'notRelay', 'relayDown'];
 
-const enter = async (runtime, login, {isResuming} = {}) => {
-  const {serial} = login.session;
-  if ((await runtime.db.read(readSyncMeta)).serial !== serial) {
-    await saved.forgetAllLogins(runtime.keychain);
+const hasExpired = session => Date.parse(session.expiresAt) <= Date.now();
+
+const readHeldSerial = async runtime =>
+  (await runtime.db.read(readSyncMeta)).serial;
+
+const openCopy = async (runtime, serial) => {
+  if ((await readHeldSerial(runtime)) !== serial) {
     await runtime.db.write(sql => startStable(sql, serial));
   }
   // Tidying must never keep a user from their data.
   await removeUnusedFiles(runtime).catch(() => {});
-  if (!isResuming) {
-    await saved.saveLogin(runtime.keychain, login, {isCurrent: true});
-  }
-  runtime.account.setState({session: login.session, hasExpired: false});
 };
 
 const delayAfter = wrongTries =>
@@ -39,23 +38,55 @@ const delayAfter = wrongTries =>
         LONGEST_DELAY_MS,
       );
 
-const signInOffline = async (runtime, login, password) => {
+const findHashedLogin = async (runtime, user) => {
+  await runtime.logins.whenHashed();
+  const login = await runtime.logins.find(user);
+  return login?.hash ? login : undefined;
+};
+
+const unlockOffline = async (runtime, login, password) => {
   const {wrongTries = 0, lockedUntil = 0, ...unlocked} = login;
   // Capped, in case the clock has been put back since.
   const waitMs = lockedUntil - Date.now();
   if (waitMs > 0 && waitMs <= LONGEST_DELAY_MS) {
     throw new Failure('locked', {seconds: Math.ceil(waitMs / 1000)});
   }
-  if (await saved.matchesLogin(login, password)) {
-    return enter(runtime, unlocked);
+  if (await matchesLogin(login, password)) {
+    return unlocked;
   }
-  const tried = {
-    ...login,
+  await runtime.logins.update(login.session, {
     wrongTries: wrongTries + 1,
     lockedUntil: Date.now() + delayAfter(wrongTries + 1),
-  };
-  await saved.saveLogin(runtime.keychain, tried, {isCurrent: false});
+  });
   throw new Failure('wrongCredentials');
+};
+
+/** Resolves to a new login from the relay or, without its verdict, to a saved one. */
+const authenticate = async (runtime, user, password) => {
+  const known = await runtime.logins.find(user);
+  const canFallBack = known && !hasExpired(known.session);
+  try {
+    const patienceMs = canFallBack ? PATIENCE_WITH_SAVED_LOGIN_MS : undefined;
+    const answer = await postLogin(
+      runtime.request,
+      {...user, password},
+      patienceMs,
+    );
+    return {session: {...user, ...answer}};
+  } catch (failure) {
+    const login = canFallBack && (await findHashedLogin(runtime, user));
+    if (login && NO_VERDICT.includes(failure.code)) {
+      return unlockOffline(runtime, login, password);
+    }
+    if (failure.code !== 'unauthorised') {
+      throw failure;
+    }
+    // The saved password has been revoked. A mere typo leaves the login alone.
+    if (login && (await matchesLogin(login, password))) {
+      await runtime.logins.forget(login.session);
+    }
+    throw new Failure('wrongCredentials');
+  }
 };
 
 const readWhatAWipeLoses = async sql => ({
@@ -75,61 +106,64 @@ export const signIn = async (runtime, typed, confirmWipe) => {
     username: canonicalUsername(typed.username),
   };
   requireValid('login', {...user, password});
-  const known = await saved.findLogin(runtime.keychain, user);
-  const fallback =
-    known && !saved.hasExpired(known.session) ? known : undefined;
-
-  let answer;
-  try {
-    const patienceMs = fallback && PATIENCE_WITH_SAVED_LOGIN_MS;
-    answer = await postLogin(runtime.request, {...user, password}, patienceMs);
-  } catch (failure) {
-    if (fallback && NO_VERDICT.includes(failure.code)) {
-      return signInOffline(runtime, fallback, password);
-    }
-    if (failure.code !== 'unauthorised') {
-      throw failure;
-    }
-    // The saved password has been revoked. A mere typo leaves the login alone.
-    if (known && (await saved.matchesLogin(known, password))) {
-      await saved.forgetLogin(runtime.keychain, user);
-    }
-    throw new Failure('wrongCredentials');
-  }
+  const login = await authenticate(runtime, user, password);
 
   const held = await runtime.db.read(readWhatAWipeLoses);
   if (
-    !held.serial ||
-    held.serial === user.serial ||
-    (await confirmWipe(held))
+    held.serial &&
+    held.serial !== user.serial &&
+    !(await confirmWipe(held))
   ) {
-    await enter(runtime, await saved.makeLogin({...user, ...answer}, password));
+    return;
+  }
+  await openCopy(runtime, user.serial);
+  runtime.account.setState({hasLostLogins: false});
+  await runtime.logins.saveAsCurrent(login);
+  runtime.account.setState({session: login.session, hasExpired: false});
+  if (!login.hash) {
+    // Not awaited: it takes seconds on a phone, and only offline sign-in needs it.
+    runtime.logins.addHash(login.session, password);
   }
 };
 
 export const resumeSession = async runtime => {
-  const login = await saved.findCurrentLogin(runtime.keychain);
-  if (login && !saved.hasExpired(login.session)) {
-    await enter(runtime, login, {isResuming: true});
+  const session = (await runtime.logins.findCurrent())?.session;
+  if (!session || hasExpired(session)) {
+    const {hasEnded} = await runtime.logins.read();
+    runtime.account.setState({hasExpired: Boolean(session || hasEnded)});
+    return;
+  }
+  // Only a sign-in, which asks first, may erase another stable's copy.
+  if ([null, session.serial].includes(await readHeldSerial(runtime))) {
+    await openCopy(runtime, session.serial);
+    runtime.account.setState({session});
   }
 };
 
-export const signOut = runtime =>
-  saved
-    .forgetCurrent(runtime.keychain)
-    .finally(() => runtime.account.setState({session: null}));
+/** The serial last used here. The local copy is asked only if the keychain has lost it. */
+export const findLastSerial = async runtime => {
+  const {serial, logins, isNewInstall} = await runtime.logins.read();
+  return isNewInstall
+    ? null
+    : serial ?? logins[0]?.session.serial ?? readHeldSerial(runtime);
+};
+
+export const signOut = async runtime => {
+  await runtime.logins.forgetCurrent();
+  runtime.account.setState({session: null});
+};
 
 /** Back to Login. The local copy and its pending changes stay. */
 export const endSession = async (runtime, session) => {
   if (sessionOf(runtime) === session) {
     runtime.account.setState({session: null, hasExpired: true});
-    await saved.forgetLogin(runtime.keychain, session);
+    await runtime.logins.markEnded(session);
   }
 };
 
 export const endSessionIfExpired = async runtime => {
   const session = sessionOf(runtime);
-  if (session && saved.hasExpired(session)) {
+  if (session && hasExpired(session)) {
     await endSession(runtime, session);
   }
 };
