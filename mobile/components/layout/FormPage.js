@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {showFailure} from '../../src/locales/phrases';
-import {space} from '../../src/theme';
+import {space, useColors} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {Footer, Page} from './ScreenFrame';
 import {Notice} from '../feedback/Notice';
@@ -10,6 +10,11 @@ import {Notice} from '../feedback/Notice';
 /** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
 export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
   const {t} = useTranslation();
+  const {primary, onPrimary} = useColors();
+  // Greyed out, a button at work looks stuck and its spinner is hard to see.
+  const atWork = {
+    colors: {surfaceDisabled: primary, onSurfaceDisabled: onPrimary},
+  };
   return (
     <>
       <Page ref={entry.scroller} style={styles.fields}>
@@ -23,6 +28,7 @@ export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
           label={submitLabel ?? t('common.save')}
           onPress={entry.submit}
           loading={entry.isSaving}
+          theme={entry.isSaving ? atWork : undefined}
           disabled={entry.isSaving || isBlocked}
         />
       </Footer>

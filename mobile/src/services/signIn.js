@@ -143,7 +143,7 @@ export const resumeSession = async runtime => {
 /** The serial last used here. The local copy is asked only if the keychain has lost it. */
 export const findLastSerial = async runtime => {
   const {serial, logins, isNewInstall} = await runtime.logins.read();
-  return isNewInstall
+  return isNewInstall && !runtime.account.getState().hasLostLogins
     ? null
     : serial ?? logins[0]?.session.serial ?? readHeldSerial(runtime);
 };

@@ -240,6 +240,7 @@ describe('the keychain', () => {
     jest.spyOn(device.keychain, 'write').mockImplementationOnce(refuse);
     await tryLogin('admin', {password: 'new'});
     expect([whoIsIn(), hasLostLogins()]).toEqual(['admin', true]);
+    expect(await findLastSerial(device.runtime)).toBe(stable.serial);
     await signOut(device.runtime);
     expect(await tryOffline('admin')).toBe('offline');
 
