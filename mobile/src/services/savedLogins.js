@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 import * as v from 'valibot';
 
 import {hashPassword} from './passwordHash.js';
-import {loginAnswer} from '../../../contract/api.js';
 
 const userFields = {serial: v.string(), username: v.string()};
 
@@ -13,7 +12,11 @@ const keychainItem = v.object({
   hasEnded: v.optional(v.boolean()),
   logins: v.array(
     v.looseObject({
-      session: v.looseObject({...userFields, ...loginAnswer.entries}),
+      session: v.looseObject({
+        ...userFields,
+        token: v.string(),
+        expiresAt: v.string(),
+      }),
     }),
   ),
 });
