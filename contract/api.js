@@ -1,28 +1,15 @@
 import * as v from 'valibot';
 
-import {findEntryProblems, recordId} from './entries.js';
-import {exportedFields} from './merge.js';
-import {problemMessage} from './problems.js';
-import {EDITABLE_FIELDS, EXPORT_LISTS, ROLES} from './records.js';
+import {ROLES} from './accounts.js';
+import {anyText} from './entrySchemas.js';
+import {EXPORTED_KINDS, LISTS} from './fields.js';
+
+/** Goes up whenever a phone starts to send what an earlier relay would not understand. */
+export const PROTOCOL = 2;
 
 const text = v.string();
 const optionalText = v.nullish(text);
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-
-// The envelopes. What users entered inside them is checked by entries.js.
-const shares = v.nullish(v.array(v.looseObject({})));
-const editableRecord = v.looseObject({
-  id: recordId,
-  changeState: v.nullish(v.picklist(['new', 'modified', 'clean'])),
-  ownerships: shares,
-  previous: v.nullish(v.looseObject({ownerships: shares})),
-});
-const chargeRecord = v.looseObject({id: recordId, createdBy: optionalText});
-const noteRecord = v.looseObject({
-  id: recordId,
-  horseName: optionalText,
-  sentAt: optionalText,
-});
 
 export const loginRequest = v.object({
   serial: text,
@@ -37,24 +24,15 @@ export const loginAnswer = v.object({
   expiresAt: text,
 });
 
-export const exportRequest = v.object({
-  packageId: recordId,
-  horses: v.array(editableRecord),
-  owners: v.array(editableRecord),
-  charges: v.array(chargeRecord),
-  notes: v.array(noteRecord),
-});
+export const statusAnswer = v.object({protocol: count});
 
 const recordName = {kind: text, id: text, name: text};
 
 export const exportAnswer = v.object({
   packageId: text,
-  accepted: v.object({
-    horses: count,
-    owners: count,
-    charges: count,
-    notes: count,
-  }),
+  accepted: v.object(
+    Object.fromEntries(EXPORTED_KINDS.map(kind => [LISTS[kind], count])),
+  ),
   overwritten: v.array(
     v.object({...recordName, field: text, lost: v.any(), kept: v.any()}),
   ),
@@ -64,7 +42,7 @@ export const exportAnswer = v.object({
 export const mediaAnswer = v.object({mediaId: text});
 
 export const noteRequest = v.looseObject({
-  noteId: recordId,
+  noteId: anyText,
   horseName: optionalText,
   mediaIds: v.nullish(v.pipe(v.array(text), v.maxLength(2)), []),
 });
@@ -94,25 +72,3 @@ export const errorAnswer = v.object({
     ),
   ),
 });
-
-export const nameOfRecord = record =>
-  String(record.name || record.subject || record.description || record.id);
-
-/** The entry problems of one record, each naming the record and the field. */
-export const findRecordProblems = (kind, record) => {
-  const changedOnly = kind in EDITABLE_FIELDS && record.previous;
-  const fields = changedOnly ? exportedFields(kind, record) : undefined;
-  const name = nameOfRecord(record).slice(0, 100);
-  return findEntryProblems(kind, record, fields).map(problem => ({
-    kind,
-    id: record.id,
-    name,
-    ...problem,
-    message: `${kind} “${name}”, ${problem.field}: ${problemMessage(problem)}`,
-  }));
-};
-
-export const findPackageProblems = exported =>
-  Object.entries(EXPORT_LISTS).flatMap(([kind, list]) =>
-    exported[list].flatMap(record => findRecordProblems(kind, record)),
-  );

@@ -1,33 +1,32 @@
+import {EXPORTED_KINDS} from './fields.js';
+import {RECORDS} from './records.js';
+
 const MEGABYTE = 1024 * 1024;
+
+const limitsOf = (kind, sort) =>
+  Object.entries(RECORDS[kind].fields)
+    .filter(([, {limit}]) => typeof limit === sort)
+    .map(([name, {limit}]) => [name, limit]);
 
 /** The most characters (Unicode code points) that each entry field takes. */
 export const TEXT_LIMITS = {
   login: {serial: 20, username: 40},
-  horse: {name: 40, colour: 20, sire: 40, dam: 40, location: 40},
-  owner: {
-    name: 60,
-    phone: 20,
-    email: 80,
-    noteEmails: 80,
-    address1: 60,
-    address2: 60,
-  },
-  charge: {description: 100},
-  note: {subject: 80, body: 2000},
+  ...Object.fromEntries(
+    EXPORTED_KINDS.map(kind => [
+      kind,
+      Object.fromEntries(limitsOf(kind, 'number')),
+    ]),
+  ),
 };
 
-/** `unit` names the symbols that may stand beside the number. */
-export const NUMBER_LIMITS = {
-  foalYear: {min: 1000, max: 9999, decimals: 0},
-  quantity: {above: 0, max: 9999, decimals: 3},
-  rate: {min: 0, max: 999999, decimals: 4, unit: 'money'},
-  sharePercent: {above: 0, max: 100, decimals: 4, unit: 'percent'},
-};
+/** The range of each number that users enter. `unit` names the symbols that may stand beside it. */
+export const NUMBER_LIMITS = Object.fromEntries(
+  Object.keys(RECORDS).flatMap(kind => limitsOf(kind, 'object')),
+);
 
 export const NUMBER_TEXT_LIMIT = 24;
 export const OLDEST_HORSE_YEARS = 40;
-export const NOTE_EMAILS_PER_OWNER = 5;
-export const RECIPIENTS_PER_NOTE = 200;
+export const NOTE_EMAILS_PER_OWNER = RECORDS.owner.fields.noteEmails.most;
 
 export const BYTE_LIMITS = {
   snapshot: 100 * MEGABYTE,

@@ -1,17 +1,18 @@
-import {EDITABLE_FIELDS, normaliseField} from './records.js';
+import {ENTERED_FIELDS} from './fields.js';
+import {normaliseField} from './fieldTypes.js';
 
-const isSame = (kind, field, first, second) =>
+export const isSame = (kind, field, first, second) =>
   JSON.stringify(normaliseField(kind, field, first)) ===
   JSON.stringify(normaliseField(kind, field, second));
 
 export const changedFields = (kind, before, after) =>
-  EDITABLE_FIELDS[kind].filter(
+  ENTERED_FIELDS[kind].filter(
     field => !isSame(kind, field, before[field], after[field]),
   );
 
 /** The fields of an exported horse or owner that count: without `previous`, all it has. */
 export const exportedFields = (kind, exported) =>
-  EDITABLE_FIELDS[kind].filter(
+  ENTERED_FIELDS[kind].filter(
     field => field in (exported.previous ?? exported),
   );
 

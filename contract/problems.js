@@ -25,6 +25,7 @@ export const PROBLEM_MESSAGES = {
     '“{{typed}}” is not a plain number. Use digits, as in 45.5.',
   sharesTotal: 'Shares must total 100. They total {{total}}.',
   repeatedOwner: 'Each owner can have only one share.',
+  unknownField: 'The relay does not take this field from a phone.',
   noRecipient: 'Choose at least one recipient.',
 };
 

@@ -1,82 +1,117 @@
-export const ROLES = ['admin', 'staff'];
 export const SEXES = ['colt', 'filly', 'gelding', 'mare', 'stallion'];
 export const STATUSES = ['active', 'retired', 'departed'];
 export const HORSE_BIRTHDAYS = ['01-01', '07-01', '08-01'];
 
-/** The list of an export package that holds each kind of record. */
-export const EXPORT_LISTS = {
-  owner: 'owners',
-  horse: 'horses',
-  charge: 'charges',
-  note: 'notes',
-};
+const ENTERED = {from: 'user'};
+const REQUIRED = {from: 'user', isRequired: true};
+const STAMPED = {from: 'app'};
+const PRICE = {type: 'number', isPrice: true};
 
-const text = value => String(value ?? '');
+const YEARS = {min: 1000, max: 9999, decimals: 0};
+const QUANTITIES = {above: 0, max: 9999, decimals: 3};
+const RATES = {min: 0, max: 999999, decimals: 4, unit: 'money'};
+const PERCENTS = {above: 0, max: 100, decimals: 4, unit: 'percent'};
 
-const listedWord = words => value => {
-  const lowered = text(value).trim().toLowerCase();
-  return words.includes(lowered) ? lowered : text(value);
-};
-
-const year = value => (/^\s*\d{4}\s*$/.test(value) ? Number(value) : null);
-
-const textList = value =>
-  (Array.isArray(value) ? value : [value]).map(text).filter(Boolean);
-
-const shareList = shares =>
-  (shares ?? [])
-    .map(({ownerId, sharePercent}) => ({
-      ownerId,
-      sharePercent: typeof sharePercent === 'number' ? sharePercent : null,
-    }))
-    .sort((a, b) => (a.ownerId > b.ownerId) - (a.ownerId < b.ownerId));
-
-// The phone and the relay compare values in this one form, so that a blank
-// spelled another way or a reordered list of shares is never a change.
-const FIELD_FORMS = {
-  horse: {
-    name: text,
-    foalYear: year,
-    sex: listedWord(SEXES),
-    colour: text,
-    sire: text,
-    dam: text,
-    location: text,
-    status: listedWord(STATUSES),
-    ownerships: shareList,
-  },
+/**
+ * Every kind of record, and the one place that lists its fields. A record comes
+ * after those that it refers to.
+ *
+ * A field has a `type` from fieldTypes.js. It is the office's alone unless it
+ * is `from` a user or the app. `limit` and `most` bind what a user enters, in
+ * characters or as a range, and in items of a list. Staff never get a price.
+ * `isTracked` records can be edited after export, and merge field by field.
+ */
+export const RECORDS = {
   owner: {
-    name: text,
-    phone: text,
-    email: text,
-    noteEmails: textList,
-    address1: text,
-    address2: text,
+    list: 'owners',
+    key: 'id',
+    isPublished: true,
+    isExported: true,
+    isTracked: true,
+    fields: {
+      id: {type: 'id'},
+      remoteId: {type: 'reference'},
+      name: {type: 'text', limit: 60, ...REQUIRED},
+      phone: {type: 'text', limit: 20, ...ENTERED},
+      email: {type: 'email', limit: 80, ...ENTERED},
+      noteEmails: {type: 'emails', limit: 80, most: 5, ...ENTERED},
+      address1: {type: 'text', limit: 60, ...ENTERED},
+      address2: {type: 'text', limit: 60, ...ENTERED},
+      balance: PRICE,
+    },
+  },
+  horse: {
+    list: 'horses',
+    key: 'id',
+    isPublished: true,
+    isExported: true,
+    isTracked: true,
+    fields: {
+      id: {type: 'id'},
+      remoteId: {type: 'reference'},
+      name: {type: 'text', limit: 40, ...REQUIRED},
+      foalYear: {type: 'year', limit: YEARS, ...ENTERED},
+      sex: {type: 'choice', choices: SEXES, ...ENTERED},
+      colour: {type: 'text', limit: 20, ...ENTERED},
+      sire: {type: 'text', limit: 40, ...ENTERED},
+      dam: {type: 'text', limit: 40, ...ENTERED},
+      location: {type: 'text', limit: 40, ...ENTERED},
+      status: {type: 'choice', choices: STATUSES, ...REQUIRED},
+      ownerships: {type: 'shares', most: 5000, isOwnList: true, ...ENTERED},
+      balance: PRICE,
+    },
+  },
+  // A snapshot lists shares apart from their horses, several to a key.
+  ownership: {
+    list: 'ownerships',
+    key: 'horseId',
+    isPublished: true,
+    isPartOfHorse: true,
+    fields: {
+      horseId: {type: 'id'},
+      ownerId: {type: 'id', ...REQUIRED},
+      sharePercent: {type: 'number', limit: PERCENTS, ...REQUIRED},
+    },
+  },
+  chargeItem: {
+    list: 'chargeItems',
+    key: 'code',
+    isPublished: true,
+    fields: {
+      code: {type: 'id'},
+      description: {type: 'text'},
+      defaultRate: PRICE,
+    },
+  },
+  charge: {
+    list: 'charges',
+    key: 'id',
+    isPublished: true,
+    isExported: true,
+    fields: {
+      id: {type: 'id'},
+      horseId: {type: 'reference', ...REQUIRED},
+      date: {type: 'date', ...REQUIRED},
+      itemCode: {type: 'reference', ...REQUIRED},
+      quantity: {type: 'number', limit: QUANTITIES, ...REQUIRED},
+      rate: {...PRICE, limit: RATES, ...ENTERED},
+      description: {type: 'text', limit: 100, ...ENTERED},
+      createdBy: {type: 'reference', ...STAMPED},
+      amount: PRICE,
+    },
+  },
+  note: {
+    list: 'notes',
+    key: 'id',
+    isExported: true,
+    fields: {
+      id: {type: 'id'},
+      horseId: {type: 'reference', ...REQUIRED},
+      horseName: {type: 'text', ...STAMPED},
+      subject: {type: 'text', limit: 80, ...REQUIRED},
+      body: {type: 'text', limit: 2000, ...ENTERED},
+      recipients: {type: 'recipients', most: 200, ...REQUIRED},
+      sentAt: {type: 'reference', ...STAMPED},
+    },
   },
 };
-
-/** The fields that a phone can change, by kind of record. */
-export const EDITABLE_FIELDS = {
-  horse: Object.keys(FIELD_FORMS.horse),
-  owner: Object.keys(FIELD_FORMS.owner),
-};
-
-export const normaliseField = (kind, field, value) =>
-  FIELD_FORMS[kind][field](value);
-
-/** Every editable field of a horse or owner, in its comparable form. */
-export const editableValues = (kind, record) =>
-  Object.fromEntries(
-    EDITABLE_FIELDS[kind].map(field => [
-      field,
-      normaliseField(kind, field, record[field]),
-    ]),
-  );
-
-export const pickFields = (record, fields) =>
-  Object.fromEntries(fields.map(field => [field, record[field]]));
-
-// Serials and usernames ignore letter case and outer spaces.
-export const canonicalSerial = serial => serial.trim().toUpperCase();
-export const canonicalUsername = username =>
-  username.trim().normalize('NFC').toLowerCase();

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
-import {HORSE_BIRTHDAYS} from './records.js';
+import {PUBLISHED_KINDS, SERVED_FIELDS} from './fields.js';
+import {FIELDS} from './fieldTypes.js';
+import {HORSE_BIRTHDAYS, RECORDS} from './records.js';
 
 const MOST_PROBLEMS = 20;
 
@@ -8,6 +10,7 @@ const id = v.pipe(v.string('must be text'), v.nonEmpty('is missing'));
 const numberOrBlank = v.nullish(
   v.union([v.number(), v.literal('')], 'must be a number'),
 );
+const STRUCTURE = {id, number: numberOrBlank};
 const shape = entries =>
   v.object(entries, issue =>
     issue.expected === 'Object' ? 'must be an object' : 'is missing',
@@ -17,37 +20,23 @@ const shape = entries =>
  * The lists of a snapshot. Only their structure is checked: whatever else the
  * office holds is taken as it is.
  */
-export const SNAPSHOT_LISTS = {
-  horses: {
-    kind: 'horse',
-    key: 'id',
-    schema: shape({id, balance: numberOrBlank}),
-  },
-  owners: {
-    kind: 'owner',
-    key: 'id',
-    schema: shape({id, balance: numberOrBlank}),
-  },
-  ownerships: {
-    kind: 'ownership',
-    schema: shape({horseId: id, ownerId: id, sharePercent: numberOrBlank}),
-  },
-  chargeItems: {
-    kind: 'chargeItem',
-    key: 'code',
-    schema: shape({code: id, defaultRate: numberOrBlank}),
-  },
-  charges: {
-    kind: 'charge',
-    key: 'id',
-    schema: shape({
-      id,
-      quantity: numberOrBlank,
-      rate: numberOrBlank,
-      amount: numberOrBlank,
-    }),
-  },
-};
+export const SNAPSHOT_LISTS = Object.fromEntries(
+  PUBLISHED_KINDS.map(kind => {
+    const {list, key, isPartOfHorse} = RECORDS[kind];
+    const checked = SERVED_FIELDS[kind]
+      .map(name => [name, STRUCTURE[FIELDS[kind][name].shape]])
+      .filter(([, schema]) => schema);
+    return [
+      list,
+      {
+        kind,
+        key,
+        isUnique: !isPartOfHorse,
+        schema: shape(Object.fromEntries(checked)),
+      },
+    ];
+  }),
+);
 
 const TIMESTAMP_MESSAGE = 'must be a time such as 2027-01-05T18:00:00Z';
 
@@ -88,16 +77,17 @@ export const findSnapshotProblems = snapshot => {
     return problems;
   }
 
-  for (const [list, {kind, key, schema}] of Object.entries(SNAPSHOT_LISTS)) {
+  for (const [list, declared] of Object.entries(SNAPSHOT_LISTS)) {
+    const {kind, key, isUnique, schema} = declared;
     const seen = new Set();
     for (const [index, record] of snapshot[list].entries()) {
       const faults = faultsOf(schema, record);
-      if (key && faults.length === 0 && seen.has(record[key])) {
+      if (isUnique && faults.length === 0 && seen.has(record[key])) {
         faults.push({field: key, fault: `“${record[key]}” is repeated`});
       }
       seen.add(record?.[key]);
       for (const found of faults) {
-        const label = record?.name ?? record?.[key];
+        const label = record?.name ?? (isUnique && record?.[key]);
         const place = `${list}[${index}]${label ? ` (${label})` : ''}`;
         const message = describe(place, found);
         problems.push({kind, id: record?.[key], field: found.field, message});

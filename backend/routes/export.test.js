@@ -121,6 +121,19 @@ test.each([
   ],
   [{owners: [{id: 'o', name: 'A', email: 'not an address'}]}, 'email'],
   [{notes: null}, 'notes'],
+  [{invoices: []}, 'invoices'],
+  [{charges: [chargeOf({discount: 5})]}, 'discount'],
+  [{horses: [{id: 'h', name: 'A', status: 'active', silks: 'Navy'}]}, 'silks'],
+  [{horses: [{id: 'amber', silks: 'Navy', previous: {silks: ''}}]}, 'silks'],
+  [{horses: [{id: 'amber', balance: 0, previous: {balance: 1}}]}, 'balance'],
+  [
+    {
+      horses: [
+        {id: 'h', ownerships: [{ownerId: 'oak', sharePercent: 100, since: 1}]},
+      ],
+    },
+    'horses.0.ownerships.0.since',
+  ],
 ])('%j is refused whole, naming the package and %s', async (lists, field) => {
   const body = packageOf({owners: [{id: 'fine', name: 'Fine'}], ...lists});
   expect(await send(body)).toMatchObject({

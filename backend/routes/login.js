@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 
+import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
 import {loginRequest} from '../../contract/api.js';
-import {canonicalSerial, canonicalUsername} from '../../contract/records.js';
 import {Refusal, parseRequest} from '../services/refusal.js';
 import {hashSecret} from '../services/secrets.js';
 import {logIn} from '../services/sessions.js';

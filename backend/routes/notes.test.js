@@ -153,7 +153,8 @@ test('recipients and daily mail are capped', async () => {
 });
 
 test('exporting a note mails nobody', async () => {
-  const body = packageOf({notes: [{...noteOf(), id: 'n'}]});
+  const {horseId, subject, recipients} = noteOf();
+  const body = packageOf({notes: [{id: 'n', horseId, subject, recipients}]});
   const {json} = await call(relay.url, 'POST /export', {
     token: session.token,
     body,

@@ -2,9 +2,9 @@ import {randomUUID} from 'node:crypto';
 
 import {Refusal, refuseProblems} from './refusal.js';
 import {hashPassword, hashSecret, newSecret} from './secrets.js';
+import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
 import {findEntryProblems} from '../../contract/entries.js';
 import {problemMessage} from '../../contract/problems.js';
-import {canonicalSerial, canonicalUsername} from '../../contract/records.js';
 import * as accounts from '../database/accounts.js';
 
 export const checkLoginFields = values =>

@@ -1,19 +1,18 @@
 import {stableRecords} from './stableRecords.js';
-import {nameOfRecord} from '../../contract/api.js';
-import {exportedFields} from '../../contract/merge.js';
-import {chargeAmount} from '../../contract/money.js';
-import {WARNING_MESSAGES} from '../../contract/problems.js';
 import {
-  EDITABLE_FIELDS,
-  EXPORT_LISTS,
-  editableValues,
+  ENTERED_FIELDS,
+  LISTS,
+  PHONE_SET_FIELDS,
   pickFields,
-} from '../../contract/records.js';
+} from '../../contract/fields.js';
+import {FIELDS, normaliseFields} from '../../contract/fieldTypes.js';
+import {exportedFields, isSame} from '../../contract/merge.js';
+import {chargeAmount} from '../../contract/money.js';
+import {nameOfRecord} from '../../contract/packages.js';
+import {WARNING_MESSAGES} from '../../contract/problems.js';
 import {findEntrySequence, readExportPage} from '../database/exports.js';
 import {findLastRate} from '../database/records.js';
 
-const CHARGE_FIELDS = ['horseId', 'itemCode', 'date', 'quantity'];
-const NOTE_FIELDS = ['horseId', 'horseName', 'subject', 'body', 'recipients'];
 const ONE_EXPORT = {count: 1, characters: Infinity};
 
 /**
@@ -40,20 +39,20 @@ export const createIntake = (db, user) => {
   };
 
   const takeEdit = (kind, sent) => {
-    const held = records.find(EXPORT_LISTS[kind], sent.id);
+    const held = records.find(LISTS[kind], sent.id);
     const wasKnown =
       held || sent.previous || sent.remoteId || sent.changeState === 'modified';
     const changed = exportedFields(kind, sent);
-    const carried = EDITABLE_FIELDS[kind].filter(
+    const carried = ENTERED_FIELDS[kind].filter(
       field => field in sent || changed.includes(field),
     );
     const record = {
       id: sent.id,
       remoteId: held?.remoteId ?? sent.remoteId ?? null,
       changeState: wasKnown ? 'modified' : 'new',
-      ...pickFields(editableValues(kind, sent), carried),
+      ...normaliseFields(kind, sent, carried),
       ...(sent.previous && {
-        previous: pickFields(editableValues(kind, sent.previous), changed),
+        previous: normaliseFields(kind, sent.previous, changed),
       }),
     };
     for (const loss of records.applyEdit(kind, record)) {
@@ -76,11 +75,16 @@ export const createIntake = (db, user) => {
     return exports[0].charges.find(charge => charge.id === id);
   };
 
+  // A blank price asks for the default. For Staff, comparing one would be a way to guess it.
+  const isCompared = (sent, field) =>
+    !FIELDS.charge[field].isPrice ||
+    (user.role === 'admin' && (sent[field] ?? null) !== null);
   const differs = (sent, recorded) =>
-    CHARGE_FIELDS.some(field => sent[field] !== recorded[field]) ||
-    (sent.description ?? '') !== (recorded.description ?? '') ||
-    // For Staff this comparison would be a way to guess a price.
-    (user.role === 'admin' && (sent.rate ?? recorded.rate) !== recorded.rate);
+    ENTERED_FIELDS.charge.some(
+      field =>
+        isCompared(sent, field) &&
+        !isSame('charge', field, sent[field], recorded[field]),
+    );
 
   const takeCharge = sent => {
     const recorded = findRecordedCharge(sent.id);
@@ -96,8 +100,7 @@ export const createIntake = (db, user) => {
       sent.rate ?? (typeof defaultRate === 'number' ? defaultRate : null);
     const charge = {
       id: sent.id,
-      ...pickFields(sent, CHARGE_FIELDS),
-      description: sent.description ?? '',
+      ...normaliseFields('charge', sent, PHONE_SET_FIELDS.charge),
       rate,
       amount: chargeAmount(sent.quantity, rate),
       createdBy: sent.createdBy ?? user.id,
@@ -111,13 +114,13 @@ export const createIntake = (db, user) => {
   };
 
   const takeNote = sent => {
-    const {id, sentAt} = sent;
+    const {id} = sent;
     if (noteIds.has(id) || findEntrySequence(db, stableId, 'notes', id)) {
       return undefined;
     }
     noteIds.add(id);
     warnIf(!records.find('horses', sent.horseId), 'horseRemoved', 'note', sent);
-    return {id, ...pickFields(sent, NOTE_FIELDS), sentAt};
+    return {id, ...pickFields(sent, PHONE_SET_FIELDS.note)};
   };
 
   return {takeEdit, takeCharge, takeNote, overwritten, warnings};

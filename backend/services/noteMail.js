@@ -3,8 +3,10 @@ import pLimit from 'p-limit';
 import {composeMessage} from './noteMessage.js';
 import {Refusal, parseRequest, refuseProblems} from './refusal.js';
 import {stableRecords} from './stableRecords.js';
-import {findRecordProblems, noteRequest} from '../../contract/api.js';
-import {isEmailAddress} from '../../contract/entries.js';
+import {noteRequest} from '../../contract/api.js';
+import {findEntryProblems} from '../../contract/entries.js';
+import {isEmailAddress} from '../../contract/entrySchemas.js';
+import {describeProblem} from '../../contract/packages.js';
 import * as mailRecords from '../database/mail.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -113,7 +115,11 @@ export const createNoteMailer = relay => {
       throw new Refusal(409, 'mail_not_configured', message);
     }
     const note = parseRequest(noteRequest, body);
-    refuseProblems(findRecordProblems('note', {...note, id: note.noteId}));
+    refuseProblems(
+      findEntryProblems('note', note).map(problem =>
+        describeProblem('note', {...note, id: note.noteId}, problem),
+      ),
+    );
 
     if (!queues.has(stableId)) {
       queues.set(stableId, pLimit(1));

@@ -54,7 +54,7 @@ export const publishSnapshot = (db, stableId, snapshot) => {
 
     const records = stableRecords(db, stableId);
     const counts = {};
-    for (const [list, {key = 'horseId'}] of Object.entries(SNAPSHOT_LISTS)) {
+    for (const [list, {key}] of Object.entries(SNAPSHOT_LISTS)) {
       groupBy(snapshot[list], key).forEach((group, groupKey) =>
         records.store(list, groupKey, group),
       );

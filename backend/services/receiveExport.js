@@ -1,6 +1,6 @@
 import {createIntake} from './intake.js';
 import {parseRequest, refuseProblems} from './refusal.js';
-import {exportRequest, findPackageProblems} from '../../contract/api.js';
+import {exportRequest, findPackageProblems} from '../../contract/packages.js';
 import {findResult, insertExport, lastSequence} from '../database/exports.js';
 import {findPublish} from '../database/records.js';
 

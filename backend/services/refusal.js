@@ -21,13 +21,18 @@ export const refuseProblems = (problems, details) => {
   }
 };
 
+const faultOf = ({input, expected}) => {
+  if (expected === 'never') {
+    return 'is not known to this relay';
+  }
+  return input === undefined
+    ? 'is missing'
+    : `is not valid (expected ${expected ?? 'another value'})`;
+};
+
 const describeIssue = issue => {
-  const field = v.getDotPath(issue) ?? undefined;
-  const fault =
-    issue.input === undefined
-      ? 'is missing'
-      : `is not valid (expected ${issue.expected ?? 'another value'})`;
-  return {field, message: `${field ?? 'The body'} ${fault}.`};
+  const field = v.getDotPath(issue)?.slice(0, 100);
+  return {field, message: `${field ?? 'The body'} ${faultOf(issue)}.`};
 };
 
 export const parseRequest = (schema, body, details) => {

@@ -6,8 +6,8 @@ import {
   matchesPassword,
   newSecret,
 } from './secrets.js';
+import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
 import {SESSION_DAYS} from '../../contract/limits.js';
-import {canonicalSerial, canonicalUsername} from '../../contract/records.js';
 import * as accounts from '../database/accounts.js';
 
 const SESSION_MS = SESSION_DAYS * 24 * 60 * 60 * 1000;

@@ -4,7 +4,7 @@ import {gzip} from 'node:zlib';
 import {LRUCache} from 'lru-cache';
 
 import {Refusal} from './refusal.js';
-import {pickFields} from '../../contract/records.js';
+import {pickFields} from '../../contract/fields.js';
 import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
 import {lastSequence} from '../database/exports.js';
 import {findPublish, listBytes} from '../database/records.js';

@@ -1,43 +1,21 @@
+import {LISTS, SERVED_FIELDS} from '../../contract/fields.js';
+import {FIELDS} from '../../contract/fieldTypes.js';
 import {mergeExported} from '../../contract/merge.js';
-import {EDITABLE_FIELDS, EXPORT_LISTS} from '../../contract/records.js';
-import {storeRecords, findRecords} from '../database/records.js';
-
-const HORSE_PROFILE = EDITABLE_FIELDS.horse.filter(f => f !== 'ownerships');
-
-// Only these fields are ever served, and Staff get the first group alone.
-const SERVED_FIELDS = {
-  horses: [['id', 'remoteId', ...HORSE_PROFILE, 'updatedAt'], ['balance']],
-  owners: [
-    ['id', 'remoteId', ...EDITABLE_FIELDS.owner, 'updatedAt'],
-    ['balance'],
-  ],
-  ownerships: [['horseId', 'ownerId', 'sharePercent'], []],
-  chargeItems: [['code', 'description'], ['defaultRate']],
-  charges: [
-    [
-      'id',
-      'horseId',
-      'itemCode',
-      'date',
-      'quantity',
-      'description',
-      'createdBy',
-    ],
-    ['rate', 'amount'],
-  ],
-};
+import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
+import {findRecords, storeRecords} from '../database/records.js';
 
 const isPlain = value => value === null || typeof value !== 'object';
 
-// A nested object could carry a price past the list of allowed fields.
-const plainFields = (record, fields) => {
+// A nested object could carry a price past the declared fields.
+const servedFields = (kind, record, hasPrices) => {
   const picked = {};
-  for (const field of fields) {
-    const value = record[field];
+  for (const name of SERVED_FIELDS[kind]) {
+    const {shape, isPrice} = FIELDS[kind][name];
+    const value = isPrice && !hasPrices ? undefined : record[name];
     if (isPlain(value)) {
-      picked[field] = value;
-    } else if (field === 'noteEmails' && Array.isArray(value)) {
-      picked[field] = value.filter(isPlain);
+      picked[name] = value;
+    } else if (shape === 'list' && Array.isArray(value)) {
+      picked[name] = value.filter(isPlain);
     }
   }
   return picked;
@@ -49,19 +27,16 @@ export const stableRecords = (db, stableId) => {
   const find = (list, key) => findAll(list, key)[0];
 
   const store = (list, key, records) => {
-    const [open, prices] = SERVED_FIELDS[list];
-    const staff = records.map(record => plainFields(record, open));
-    const admin = records.map((record, index) => ({
-      ...staff[index],
-      ...plainFields(record, prices),
-    }));
+    const {kind} = SNAPSHOT_LISTS[list];
+    const staff = records.map(record => servedFields(kind, record, false));
+    const admin = records.map(record => servedFields(kind, record, true));
     storeRecords(db, {stableId, list, key}, {admin, staff});
   };
 
   /** Gives what the edit overwrote. It never revives a removed record. */
   const applyEdit = (kind, exported) => {
     const {id} = exported;
-    const held = find(EXPORT_LISTS[kind], id);
+    const held = find(LISTS[kind], id);
     if (!held && exported.changeState !== 'new') {
       return [];
     }
@@ -71,7 +46,7 @@ export const stableRecords = (db, stableId) => {
       {...held, id, ownerships},
       exported,
     );
-    store(EXPORT_LISTS[kind], id, [merged]);
+    store(LISTS[kind], id, [merged]);
     if (merged.ownerships !== ownerships) {
       const shares = merged.ownerships.map(share => ({horseId: id, ...share}));
       store('ownerships', id, shares);

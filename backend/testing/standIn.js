@@ -5,7 +5,7 @@ import {simpleParser} from 'mailparser';
 
 import {addFaultSwitches} from './faults.js';
 import {makeTempFolder} from './tempFolder.js';
-import {ROLES} from '../../contract/records.js';
+import {ROLES} from '../../contract/accounts.js';
 import {insertUser} from '../database/accounts.js';
 import {startInbox} from '../demo/inbox.js';
 import {applyAndPublish} from '../demo/sampleOffice.js';

@@ -55,6 +55,12 @@ export const OPENAPI = {
     '/auth/login': {
       post: operation('Sign in', {body: json('Login'), answer: 'Session'}),
     },
+    '/status': {
+      get: operation('Read the relay’s protocol number', {
+        auth: 'token',
+        answer: 'Status',
+      }),
+    },
     '/snapshot': {
       get: operation('Download the snapshot; for Staff without prices', {
         auth: 'token',

@@ -3,7 +3,15 @@ import * as v from 'valibot';
 
 import * as api from '../../contract/api.js';
 import {ENTRY_SCHEMAS} from '../../contract/entries.js';
-import {EXPORT_LISTS, pickFields} from '../../contract/records.js';
+import {
+  EXPORTED_KINDS,
+  LISTS,
+  SENT_FIELDS,
+  SERVED_FIELDS,
+  mapValues,
+} from '../../contract/fields.js';
+import {FIELDS} from '../../contract/fieldTypes.js';
+import {exportRequest} from '../../contract/packages.js';
 import {SNAPSHOT_LISTS, snapshotHead} from '../../contract/snapshot.js';
 
 // Checks written as functions have no JSON Schema. A text limit carries its number as metadata.
@@ -17,20 +25,29 @@ const convert = schema =>
         : undefined,
   });
 
-const mapValues = (object, change) =>
+const text = v.nullish(v.string());
+const number = v.nullish(v.number());
+const SHAPES = {
+  id: v.string(),
+  number,
+  year: number,
+  list: v.nullish(v.array(v.string())),
+};
+
+const shapesOf = (kind, names) =>
   Object.fromEntries(
-    Object.entries(object).map(([key, value]) => [key, change(value, key)]),
+    names.map(name => [name, SHAPES[FIELDS[kind][name].shape] ?? text]),
   );
 
 const exportedRecord = kind => {
-  const {id, changeState, previous, ...others} =
-    api.exportRequest.entries[EXPORT_LISTS[kind]].item.entries;
+  const {changeState, previous} =
+    exportRequest.entries[LISTS[kind]].item.entries;
   const fields = ENTRY_SCHEMAS[kind];
   return v.object({
-    id,
-    ...(previous ? {changeState} : others),
+    ...shapesOf(kind, SENT_FIELDS[kind]),
     ...fields,
     ...(previous && {
+      changeState,
       previous: v.optional(
         v.object(mapValues(fields, () => v.optional(v.any()))),
       ),
@@ -39,42 +56,13 @@ const exportedRecord = kind => {
 };
 
 const exportedLists = Object.fromEntries(
-  Object.entries(EXPORT_LISTS).map(([kind, list]) => [
-    list,
-    v.array(exportedRecord(kind)),
-  ]),
+  EXPORTED_KINDS.map(kind => [LISTS[kind], v.array(exportedRecord(kind))]),
 );
 
-const text = v.nullish(v.string());
-const SNAPSHOT_DETAILS = {
-  horses: {
-    ...mapValues(
-      pickFields(ENTRY_SCHEMAS.horse, [
-        'name',
-        'sex',
-        'colour',
-        'sire',
-        'dam',
-        'location',
-        'status',
-      ]),
-      () => text,
-    ),
-    remoteId: text,
-    foalYear: v.nullish(v.number()),
-  },
-  owners: {
-    ...mapValues(ENTRY_SCHEMAS.owner, () => text),
-    remoteId: text,
-    noteEmails: v.nullish(v.array(v.string())),
-  },
-  chargeItems: {description: text},
-  charges: {horseId: text, itemCode: text, date: text, description: text},
-};
 const snapshot = v.object({
   ...snapshotHead.entries,
-  ...mapValues(SNAPSHOT_LISTS, ({schema}, list) =>
-    v.array(v.object({...schema.entries, ...SNAPSHOT_DETAILS[list]})),
+  ...mapValues(SNAPSHOT_LISTS, ({kind}) =>
+    v.array(v.object(shapesOf(kind, SERVED_FIELDS[kind]))),
   ),
 });
 
@@ -87,6 +75,7 @@ export const SCHEMAS = mapValues(
   {
     Login: v.object(ENTRY_SCHEMAS.login),
     Session: api.loginAnswer,
+    Status: api.statusAnswer,
     Snapshot: snapshot,
     Publish: v.object({
       ...snapshot.entries,
@@ -96,7 +85,7 @@ export const SCHEMAS = mapValues(
       snapshotId: v.string(),
       counts: v.object(mapValues(SNAPSHOT_LISTS, () => v.number())),
     }),
-    Package: v.object({...api.exportRequest.entries, ...exportedLists}),
+    Package: v.object({...exportRequest.entries, ...exportedLists}),
     PackageResult: api.exportAnswer,
     Exports: v.object({
       exports: v.array(

@@ -3,7 +3,7 @@ import {text} from 'node:stream/consumers';
 import promptHidden from '@inquirer/password';
 import {Option} from 'commander';
 
-import {ROLES} from '../../../contract/records.js';
+import {ROLES} from '../../../contract/accounts.js';
 import * as accounts from '../../services/accounts.js';
 import {dataCommand, withExistingRelay, withRelay} from '../dataFolder.js';
 

@@ -6,16 +6,18 @@ import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {joinDetails, showCount, showTime} from '../../src/locales/format';
 
+const SHOWN_LISTS = ['horses', 'owners', 'chargeItems', 'charges'];
+
 export const ImportResult = ({lists, snapshotAt, isFirst}) => {
   const {t} = useTranslation();
-  const summaries = Object.entries(lists).map(([list, counts]) => ({
+  const summaries = SHOWN_LISTS.map(list => ({
     label: t(`list.${list}`),
-    count: counts.total,
+    count: lists[list].total,
     differences: joinDetails(
       ...['added', 'changed', 'removed'].map(
         effect =>
-          counts[effect] > 0 &&
-          t(`import.${effect}`, {number: showCount(counts[effect])}),
+          lists[list][effect] > 0 &&
+          t(`import.${effect}`, {number: showCount(lists[list][effect])}),
       ),
     ),
   }));

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RECORD_ROUTES} from './recordRoutes';
-import {EXPORT_LISTS} from '../../../contract/records.js';
+import {LISTS} from '../../../contract/fields.js';
 import {ActionButton} from '../../components/ActionButton';
 import {CountStrip} from '../../components/CountStrip';
 import {Row} from '../../components/Row';
@@ -35,7 +35,7 @@ const PendingSection = ({kind, records}) => {
   const navigation = useNavigation();
   const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
-    <Section label={t(`list.${EXPORT_LISTS[kind]}`)}>
+    <Section label={t(`list.${LISTS[kind]}`)}>
       {records.slice(0, shown).map(record => (
         <Row
           key={record.id}
@@ -58,7 +58,7 @@ const PendingSection = ({kind, records}) => {
 
 export const PendingRecords = ({lists}) => {
   const {t} = useTranslation();
-  const kinds = Object.keys(ROWS).map(kind => [kind, EXPORT_LISTS[kind]]);
+  const kinds = Object.keys(ROWS).map(kind => [kind, LISTS[kind]]);
   const countsByState = records =>
     Object.entries({new: 'import.added', modified: 'import.changed'}).flatMap(
       ([state, words]) => {

@@ -1,13 +1,17 @@
 import {searchKeyOf} from './nameKeys.js';
 import {deleteRow, insertRow, updateRow} from './rows.js';
 import {nextRevision} from './syncMeta.js';
+import {SERVED_FIELDS} from '../../../contract/fields.js';
 import {chargeAmount} from '../../../contract/money.js';
 
 // A charge without a rate of its own is shown at the default that the phone holds.
 const SELECT_CHARGES = `
-  SELECT charges.id, horseId, horses.name AS horseName, itemCode,
-    chargeItems.description AS itemName, date, quantity, charges.description,
-    coalesce(rate, iif(usesDefaultRate, defaultRate, NULL)) AS rate, amount,
+  SELECT ${SERVED_FIELDS.charge.map(name =>
+    name === 'rate'
+      ? 'coalesce(rate, iif(usesDefaultRate, defaultRate, NULL)) AS rate'
+      : `charges.${name}`,
+  )},
+    horses.name AS horseName, chargeItems.description AS itemName,
     exportState, charges.revision
   FROM charges
   LEFT JOIN horses ON horses.id = horseId
@@ -16,7 +20,9 @@ const SELECT_CHARGES = `
 export const selectCharges = async (sql, clauses, ...params) => {
   const rows = await sql.all(`${SELECT_CHARGES} ${clauses}`, ...params);
   for (const row of rows) {
-    row.amount ??= chargeAmount(row.quantity, row.rate);
+    if (row.amount === null) {
+      row.amount = chargeAmount(row.quantity, row.rate);
+    }
   }
   return rows;
 };
@@ -36,7 +42,7 @@ export const listChargesOfHorse = (sql, horseId, limit = -1) =>
   );
 
 export const listChargeItems = async sql => {
-  const items = await sql.all(`SELECT code, defaultRate,
+  const items = await sql.all(`SELECT ${SERVED_FIELDS.chargeItem},
       coalesce(nullif(description, ''), code) AS name
     FROM chargeItems ORDER BY name COLLATE NOCASE, code`);
   return items.map(item => ({

@@ -1,33 +1,23 @@
 import {sortKeyOf} from './nameKeys.js';
+import {recordOfRow} from './recordRows.js';
 import {deleteRow, insertRow, updateRow} from './rows.js';
 import {nextRevision} from './syncMeta.js';
+import {LISTS, pickFields} from '../../../contract/fields.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {changedFields} from '../../../contract/merge.js';
-import {
-  EXPORT_LISTS as TABLES,
-  editableValues,
-  pickFields,
-} from '../../../contract/records.js';
 
 // Horses and owners are edited, tracked and exported alike.
 
-const LIST_COLUMNS = {horse: 'ownerships', owner: 'noteEmails'};
-
-export const asEditable = (kind, row) => {
-  const list = LIST_COLUMNS[kind];
-  return {
-    id: row.id,
-    remoteId: row.remoteId,
-    ...editableValues(kind, {...row, [list]: JSON.parse(row[list])}),
-    balance: row.balance,
-    changeState: row.changeState,
-    isSealed: Boolean(row.isSealed),
-    previous: JSON.parse(row.previous),
-    revision: row.revision,
-  };
-};
+export const asEditable = (kind, row) => ({
+  ...recordOfRow(kind, row),
+  changeState: row.changeState,
+  isSealed: Boolean(row.isSealed),
+  previous: JSON.parse(row.previous),
+  revision: row.revision,
+});
 
 export const findEditable = async (sql, kind, id) => {
-  const row = await sql.get(`SELECT * FROM ${TABLES[kind]} WHERE id = ?`, id);
+  const row = await sql.get(`SELECT * FROM ${LISTS[kind]} WHERE id = ?`, id);
   return row ? asEditable(kind, row) : null;
 };
 
@@ -41,14 +31,13 @@ const stamped = async (sql, changes) => ({
   ...changes,
   ...('name' in changes && {sortKey: sortKeyOf(changes.name)}),
   revision: await nextRevision(sql),
-  updatedAt: new Date().toISOString(),
 });
 
 export const insertEditable = async (sql, kind, id, values) =>
-  insertRow(sql, TABLES[kind], {
+  insertRow(sql, LISTS[kind], {
     id,
     isNew: 1,
-    ...(await stamped(sql, editableValues(kind, values))),
+    ...(await stamped(sql, normaliseFields(kind, values))),
   });
 
 export const changeEditable = async (sql, kind, record, changes) => {
@@ -57,7 +46,7 @@ export const changeEditable = async (sql, kind, record, changes) => {
     record.changeState === 'new'
       ? null
       : previousOf(kind, agreed, {...record, ...changes});
-  await updateRow(sql, TABLES[kind], record.id, {
+  await updateRow(sql, LISTS[kind], record.id, {
     ...(await stamped(sql, changes)),
     previous,
   });
@@ -66,12 +55,12 @@ export const changeEditable = async (sql, kind, record, changes) => {
 /** Takes a record back to what the relay knows of it, which for a new one is nothing. */
 export const revertEditable = (sql, kind, record) =>
   record.changeState === 'new'
-    ? deleteRow(sql, TABLES[kind], record.id)
+    ? deleteRow(sql, LISTS[kind], record.id)
     : changeEditable(sql, kind, record, record.previous ?? {});
 
 /** The sent values become the agreed ones, so an edit made since stays pending. */
 export const agreeEditable = async (sql, kind, sent) =>
-  updateRow(sql, TABLES[kind], sent.id, {
+  updateRow(sql, LISTS[kind], sent.id, {
     isNew: 0,
     isSealed: 0,
     previous: previousOf(kind, sent, await findEditable(sql, kind, sent.id)),

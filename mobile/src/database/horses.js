@@ -1,6 +1,6 @@
 import {SEARCH_KEY, searchKeyOf, sortKeyOf} from './nameKeys.js';
 import {countRows} from './rows.js';
-import {normaliseField} from '../../../contract/records.js';
+import {normaliseField} from '../../../contract/fieldTypes.js';
 
 const IS_ACTIVE = "lower(trim(status)) = 'active'";
 

@@ -92,5 +92,10 @@ const FIRST_RELEASE = [
   'CREATE TABLE exportRemarks (remark TEXT NOT NULL)',
 ];
 
+const SECOND_RELEASE = [
+  'ALTER TABLE horses DROP COLUMN updatedAt',
+  'ALTER TABLE owners DROP COLUMN updatedAt',
+];
+
 /** Step n brings a database from version n to n + 1. A released step never changes. */
-export const MIGRATIONS = [FIRST_RELEASE];
+export const MIGRATIONS = [FIRST_RELEASE, SECOND_RELEASE];

@@ -1,50 +1,24 @@
-import {agreeEditable, asEditable} from './editables.js';
-import {IS_PENDING, selectPendingRows} from './pending.js';
+import {agreeEditable} from './editables.js';
+import {selectPendingRows} from './pending.js';
+import {recordOfRow} from './recordRows.js';
 import {insertRow, newId, updateRows} from './rows.js';
 import {nextRevision, updateSyncMeta} from './syncMeta.js';
 import {
-  EDITABLE_FIELDS,
-  EXPORT_LISTS,
+  EXPORTED_KINDS,
+  LISTS,
+  SENT_FIELDS,
+  TRACKED_KINDS,
   pickFields,
-} from '../../../contract/records.js';
+} from '../../../contract/fields.js';
 
 // Keeps a package of the longest possible notes under the relay's size limit.
 export const RECORDS_PER_PACKAGE = 500;
 
-const exportedEditable = kind => row => {
-  const record = asEditable(kind, row);
-  return {
-    ...pickFields(record, [
-      'id',
-      'remoteId',
-      'changeState',
-      ...EDITABLE_FIELDS[kind],
-    ]),
-    ...(record.previous && {previous: record.previous}),
-  };
-};
-
-const CHARGE_FIELDS = [
-  'id',
-  'horseId',
-  'itemCode',
-  'date',
-  'quantity',
-  'rate',
-  'description',
-  'createdBy',
-];
-const NOTE_FIELDS = ['id', 'horseId', 'horseName', 'subject', 'body', 'sentAt'];
-
-const AS_EXPORTED = {
-  owners: exportedEditable('owner'),
-  horses: exportedEditable('horse'),
-  charges: row => pickFields(row, CHARGE_FIELDS),
-  notes: row => ({
-    ...pickFields(row, NOTE_FIELDS),
-    recipients: JSON.parse(row.recipients),
-  }),
-};
+const asSent = (kind, row) => ({
+  ...pickFields(recordOfRow(kind, row), SENT_FIELDS[kind]),
+  ...(row.changeState && {changeState: row.changeState}),
+  ...(row.previous && {previous: JSON.parse(row.previous)}),
+});
 
 const markRecords = (sql, table, records, values) =>
   updateRows(
@@ -56,8 +30,9 @@ const markRecords = (sql, table, records, values) =>
   );
 
 const markSealed = async (sql, lists, isSealed, values) => {
-  for (const table of Object.keys(IS_PENDING)) {
-    const mark = ['owners', 'horses'].includes(table)
+  for (const kind of EXPORTED_KINDS) {
+    const table = LISTS[kind];
+    const mark = TRACKED_KINDS.includes(kind)
       ? {isSealed: Number(isSealed)}
       : {exportState: isSealed ? 'sealed' : 'pending'};
     await markRecords(sql, table, lists[table], {...mark, ...values});
@@ -73,9 +48,9 @@ export const sealPackage = async sql => {
   const lists = {};
   let room = RECORDS_PER_PACKAGE;
   // In this order, no record travels ahead of one that it refers to.
-  for (const table of Object.values(EXPORT_LISTS)) {
-    const rows = await selectPendingRows(sql, table, room);
-    lists[table] = rows.map(AS_EXPORTED[table]);
+  for (const kind of EXPORTED_KINDS) {
+    const rows = await selectPendingRows(sql, LISTS[kind], room);
+    lists[LISTS[kind]] = rows.map(row => asSent(kind, row));
     room -= rows.length;
   }
   if (room === RECORDS_PER_PACKAGE) {
@@ -102,8 +77,8 @@ export const unsealPackage = async (sql, {body}) => {
 
 export const settlePackage = async (sql, {body}) => {
   const sent = JSON.parse(body);
-  for (const kind of Object.keys(EDITABLE_FIELDS)) {
-    for (const record of sent[EXPORT_LISTS[kind]]) {
+  for (const kind of TRACKED_KINDS) {
+    for (const record of sent[LISTS[kind]]) {
       await agreeEditable(sql, kind, record);
     }
   }

@@ -1,110 +1,42 @@
+import {COPY_TABLES} from './copyTables.js';
 import {sortKeyOf} from './nameKeys.js';
 import {countRows} from './rows.js';
-import {countStaged, field, stagedList} from './snapshotStage.js';
-
-const fromFields = (read, ...names) =>
-  Object.fromEntries(names.map(name => [name, read(name)]));
-
-const SHARES_OF_HORSE = `(
-  SELECT json_group_array(json_object('ownerId', ownerId, 'sharePercent', sharePercent))
-  FROM temp.shares WHERE horseId = ${field.id('id')})`;
-
-// A difference in `compared` makes a row "changed"; one in `carried` does not.
-// A price counts only when both copies have it, since a Staff import has none.
-const TABLES = {
-  horses: {
-    key: 'id',
-    compared: {
-      ...fromFields(
-        field.text,
-        'name',
-        'sex',
-        'colour',
-        'sire',
-        'dam',
-        'location',
-        'status',
-      ),
-      foalYear: `nullif(${field.plain('foalYear')}, '')`,
-      ownerships: SHARES_OF_HORSE,
-    },
-    carried: {
-      ...fromFields(field.plain, 'remoteId', 'updatedAt'),
-      balance: field.number('balance'),
-    },
-  },
-  owners: {
-    key: 'id',
-    compared: {
-      ...fromFields(
-        field.text,
-        'name',
-        'phone',
-        'email',
-        'address1',
-        'address2',
-      ),
-      noteEmails: field.list('noteEmails'),
-    },
-    carried: {
-      ...fromFields(field.plain, 'remoteId', 'updatedAt'),
-      balance: field.number('balance'),
-    },
-  },
-  chargeItems: {
-    key: 'code',
-    compared: fromFields(field.text, 'description'),
-    prices: fromFields(field.number, 'defaultRate'),
-  },
-  charges: {
-    key: 'id',
-    compared: {
-      ...fromFields(field.plain, 'horseId', 'itemCode', 'date'),
-      quantity: field.number('quantity'),
-      description: field.text('description'),
-    },
-    prices: fromFields(field.number, 'rate', 'amount'),
-  },
-};
+import {countStaged, stagedList, withStagedShares} from './snapshotStage.js';
 
 const differs = (columns, operator, before, after) =>
-  Object.keys(columns).map(
-    name => `${before}.${name} ${operator} ${after}.${name}`,
-  );
+  columns.map(name => `${before}.${name} ${operator} ${after}.${name}`);
 
 // Rows that are already right are not written, which is most of them on most days.
-const upsertRows = (sql, table, keepsPrices) => {
-  const {key, compared, carried, prices} = TABLES[table];
-  const inserted = {...compared, ...carried, ...prices};
-  const updated = keepsPrices ? compared : inserted;
-  const assignments = Object.keys(updated).map(
-    name => `${name} = excluded.${name}`,
-  );
-  if ('name' in updated) {
+const upsertRows = (sql, {table, key, read, open, prices}, keepsPrices) => {
+  const inserted = [key, ...open, ...prices];
+  const updated = keepsPrices ? open : [...open, ...prices];
+  const assignments = updated.map(name => `${name} = excluded.${name}`);
+  if (updated.includes('name')) {
     assignments.push('sortKey = iif(name = excluded.name, sortKey, NULL)');
   }
   // OR ROLLBACK spares SQLite the journal for undoing this one statement.
   return sql.run(`
-    INSERT OR ROLLBACK INTO ${table} (${key}, ${Object.keys(inserted)})
-    SELECT ${field.id(key)}, ${Object.values(inserted)}
-    FROM ${stagedList(table)} WHERE true
+    INSERT OR ROLLBACK INTO ${table} (${inserted})
+    SELECT ${inserted.map(read)} FROM ${stagedList(table)} WHERE true
     ON CONFLICT (${key}) DO UPDATE SET ${assignments}
     WHERE ${differs(updated, 'IS NOT', table, 'excluded').join(' OR ')}`);
 };
 
-const deleteMissingRows = (sql, table) => {
-  const {key} = TABLES[table];
-  return sql.run(`
+const deleteMissingRows = (sql, {table, key, read}) =>
+  sql.run(`
     DELETE FROM ${table} WHERE rowid NOT IN (
       SELECT held.rowid FROM ${stagedList(table)}
-      CROSS JOIN ${table} AS held ON held.${key} = ${field.id(key)})`);
-};
+      CROSS JOIN ${table} AS held ON held.${key} = ${read(key)})`);
 
-const countChangedRows = async (sql, table, work) => {
-  const {compared, prices = {}} = TABLES[table];
+// A price counts only when both copies have it, since a Staff import has none.
+const countChangedRows = async (
+  sql,
+  {table, compared, comparedPrices},
+  work,
+) => {
   const differences = [
     ...differs(compared, 'IS NOT', 'old', 'new'),
-    ...differs(prices, '<>', 'old', 'new'),
+    ...differs(comparedPrices, '<>', 'old', 'new'),
   ];
   await sql.run('CREATE TEMP TABLE changedRows (row)');
   await sql.run(`CREATE TEMP TRIGGER noteChange AFTER UPDATE ON ${table}
@@ -133,20 +65,6 @@ const withoutIndexes = async (sql, table, work) => {
   }
 };
 
-const stageShares = async sql => {
-  await sql.run(`CREATE TEMP TABLE shares (
-    horseId CHECK (typeof(horseId) = 'text' AND horseId <> ''),
-    ownerId CHECK (typeof(ownerId) = 'text' AND ownerId <> ''),
-    sharePercent NUMERIC CHECK (typeof(sharePercent) <> 'text'),
-    position,
-    PRIMARY KEY (horseId, ownerId, position)) WITHOUT ROWID`);
-  await sql.run(`INSERT INTO temp.shares
-    SELECT ${field.id('horseId')}, ${field.id('ownerId')}, ${field.number(
-    'sharePercent',
-  )}, key
-    FROM ${stagedList('ownerships')}`);
-};
-
 const fillSortKeys = async (sql, table) => {
   const {names} = await sql.get(
     `SELECT json_group_array(json_array(rowid, name)) AS names
@@ -163,15 +81,16 @@ const fillSortKeys = async (sql, table) => {
   );
 };
 
-const loadTable = async (sql, table, {hasPrices}) => {
+const loadTable = async (sql, described, {hasPrices}) => {
+  const {table} = described;
   const held = await countRows(sql, table);
-  await deleteMissingRows(sql, table);
+  await deleteMissingRows(sql, described);
   const kept = await countRows(sql, table);
   const upsert = () =>
-    upsertRows(sql, table, table === 'chargeItems' && !hasPrices);
+    upsertRows(sql, described, table === 'chargeItems' && !hasPrices);
   let changed = 0;
   if (kept > 0) {
-    changed = await countChangedRows(sql, table, upsert);
+    changed = await countChangedRows(sql, described, upsert);
   } else {
     await withoutIndexes(sql, table, upsert);
   }
@@ -184,12 +103,12 @@ const loadTable = async (sql, table, {hasPrices}) => {
 
 /** Makes the copy match the staged snapshot, and counts the differences by list. */
 export const loadStagedSnapshot = async (sql, options) => {
-  await stageShares(sql);
   const lists = {};
-  for (const table of Object.keys(TABLES)) {
-    lists[table] = await loadTable(sql, table, options);
-  }
-  await sql.run('DROP TABLE temp.shares');
+  await withStagedShares(sql, async () => {
+    for (const described of COPY_TABLES) {
+      lists[described.table] = await loadTable(sql, described, options);
+    }
+  });
   await fillSortKeys(sql, 'horses');
   await fillSortKeys(sql, 'owners');
   return lists;
@@ -197,7 +116,7 @@ export const loadStagedSnapshot = async (sql, options) => {
 
 export const countCopy = async sql => {
   const lists = {};
-  for (const table of Object.keys(TABLES)) {
+  for (const {table} of COPY_TABLES) {
     lists[table] = {total: await countRows(sql, table)};
   }
   return lists;

@@ -1,26 +1,13 @@
-import {field, stagedList} from './snapshotStage.js';
-
-const PRICES = {
-  horses: {key: 'id', columns: ['balance']},
-  owners: {key: 'id', columns: ['balance']},
-  chargeItems: {key: 'code', columns: ['defaultRate']},
-  charges: {
-    key: 'id',
-    columns: ['rate', 'amount'],
-    condition: "exportState = 'exported'",
-  },
-};
+import {COPY_TABLES} from './copyTables.js';
+import {stagedList} from './snapshotStage.js';
 
 /** Copies the staged snapshot's prices, and nothing else, into the rows held. */
 export const loadStagedPrices = async sql => {
-  for (const [table, {key, columns, condition = 'true'}] of Object.entries(
-    PRICES,
-  )) {
+  for (const {table, key, read, prices} of COPY_TABLES) {
+    const condition = table === 'charges' ? "exportState = 'exported'" : 'true';
     await sql.run(`
-      UPDATE ${table} SET ${columns.map(
-      name => `${name} = ${field.number(name)}`,
-    )}
+      UPDATE ${table} SET ${prices.map(name => `${name} = ${read(name)}`)}
       FROM ${stagedList(table)}
-      WHERE ${table}.${key} = ${field.id(key)} AND ${condition}`);
+      WHERE ${table}.${key} = ${read(key)} AND ${condition}`);
   }
 };

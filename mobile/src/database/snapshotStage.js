@@ -1,16 +1,45 @@
+import {SERVED_FIELDS} from '../../../contract/fields.js';
+import {FIELDS} from '../../../contract/fieldTypes.js';
 import {SNAPSHOT_LISTS} from '../../../contract/snapshot.js';
 
 // SQLite parses and loads the snapshot itself. That is as fast as prepared
 // inserts, needs no JIT, and keeps the work off the JavaScript thread.
 
-/** SQL that reads a field of the list element `value`. */
-export const field = {
+// As JSON text, a number keeps every digit, and `true` or "5" fails a column's check.
+const numberText = name => `nullif(nullif(value -> '$.${name}', 'null'), '""')`;
+
+const READERS = {
   id: name => `jsonb_extract(value, '$.${name}')`,
   plain: name => `value ->> '$.${name}'`,
+  year: name => `nullif(value ->> '$.${name}', '')`,
   text: name => `coalesce(value ->> '$.${name}', '')`,
   list: name => `coalesce(nullif(value -> '$.${name}', 'null'), '[]')`,
-  // As JSON text, only a number turns into one; `true` and "5" fail the column's check.
-  number: name => `nullif(nullif(value -> '$.${name}', 'null'), '""')`,
+  number: numberText,
+  shares: () => `(
+    SELECT json_group_array(json_object('ownerId', ownerId, 'sharePercent', json(sharePercent)))
+    FROM temp.shares WHERE horseId = ${READERS.id('id')})`,
+};
+
+/** SQL that reads a field of the list element `value`. */
+export const stagedField = (kind, name) =>
+  READERS[FIELDS[kind][name].shape](name);
+
+/** Runs `work` with the shares sorted by horse, where `stagedField` finds them. */
+export const withStagedShares = async (sql, work) => {
+  // The share stays text, since some versions of SQLite print only 15 digits.
+  await sql.run(`CREATE TEMP TABLE shares (
+    horseId CHECK (typeof(horseId) = 'text' AND horseId <> ''),
+    ownerId CHECK (typeof(ownerId) = 'text' AND ownerId <> ''),
+    sharePercent CHECK (sharePercent GLOB '[-0-9]*'),
+    position,
+    PRIMARY KEY (horseId, ownerId, position)) WITHOUT ROWID`);
+  const names = SERVED_FIELDS.ownership;
+  await sql.run(`INSERT INTO temp.shares (${names}, position)
+    SELECT ${names.map(name => stagedField('ownership', name))}, key
+    FROM ${stagedList('ownerships')}`);
+  const result = await work();
+  await sql.run('DROP TABLE temp.shares');
+  return result;
 };
 
 export const stagedList = list =>

@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 
 import {keyOf, useFieldPlaces} from './fieldPlaces';
-import {pickFields} from '../../../contract/records.js';
+import {pickFields} from '../../../contract/fields.js';
 import {readNumber} from '../rules/typedNumbers';
 
 /** Reads the typed numbers among `values`, and collects what is wrong with them. */

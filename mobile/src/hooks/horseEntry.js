@@ -6,8 +6,9 @@ import {confirm, postToast} from './feedback';
 import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useRead} from './localQuery';
 import {useRuntime} from './runtime';
+import {pickFields} from '../../../contract/fields.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {changedFields} from '../../../contract/merge.js';
-import {editableValues, pickFields} from '../../../contract/records.js';
 import {findEditable} from '../database/editables';
 import {hasOtherHorseNamed, listSharesOfHorse} from '../database/horses';
 import {newId} from '../database/rows';
@@ -21,7 +22,7 @@ export const useHorseSeed = ({id, name}) =>
   useFormSeed(async sql => {
     const horse = id
       ? await findEditable(sql, 'horse', id)
-      : editableValues('horse', {name, status: 'active'});
+      : normaliseFields('horse', {name, status: 'active'});
     return (
       horse && {
         horse,
@@ -32,7 +33,7 @@ export const useHorseSeed = ({id, name}) =>
   });
 
 const asTyped = ({horse, shares}) => ({
-  ...editableValues('horse', horse),
+  ...normaliseFields('horse', horse),
   foalYear: String(horse.foalYear ?? ''),
   ownerships: shares.map(({ownerId, name, sharePercent}) => ({
     ownerId,

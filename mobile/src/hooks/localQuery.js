@@ -3,37 +3,14 @@ import {QueryClient, useQuery} from '@tanstack/react-query';
 import {useCallback, useEffect, useId, useState} from 'react';
 
 import {useRuntime, useSeesPrices} from './runtime';
+import {withoutPrices} from '../database/withoutPrices';
 
-const PRICE_FIELDS = ['rate', 'defaultRate', 'amount', 'balance'];
-
-const withoutPrices = value => {
-  if (Array.isArray(value)) {
-    return value.map(withoutPrices);
-  }
-  if (value === null || typeof value !== 'object') {
-    return value;
-  }
-  const kept = {};
-  for (const field in value) {
-    if (!PRICE_FIELDS.includes(field)) {
-      kept[field] = withoutPrices(value[field]);
-    }
-  }
-  return kept;
-};
-
-/**
- * The one way from the local copy to a view model. For Staff the prices are
- * left out here, before anything is cached or shown.
- */
+/** The one way from the local copy to a view model. For Staff it leads past every price. */
 export const useRead = () => {
   const {db} = useRuntime();
   const seesPrices = useSeesPrices();
   return useCallback(
-    async read => {
-      const data = await db.read(read);
-      return seesPrices ? data : withoutPrices(data);
-    },
+    read => db.read(sql => read(seesPrices ? sql : withoutPrices(sql))),
     [db, seesPrices],
   );
 };

@@ -6,7 +6,7 @@ import {useEntry} from './entry';
 import {confirmAndRun, postToast} from './feedback';
 import {useFormSeed, useLocalQuery, useRead} from './localQuery';
 import {useRuntime} from './runtime';
-import {pickFields} from '../../../contract/records.js';
+import {pickFields} from '../../../contract/fields.js';
 import {findNote, listNotes} from '../database/notes';
 import {listOwnersOfHorse} from '../database/owners';
 import {newId} from '../database/rows';

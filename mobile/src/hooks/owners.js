@@ -6,8 +6,9 @@ import {postToast} from './feedback';
 import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useLocalQuery} from './localQuery';
 import {useRuntime} from './runtime';
+import {pickFields} from '../../../contract/fields.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
-import {editableValues, pickFields} from '../../../contract/records.js';
 import {findEditable} from '../database/editables';
 import {listHorsesOfOwner, listOwners} from '../database/owners';
 import {readSyncMeta} from '../database/syncMeta';
@@ -38,7 +39,7 @@ export const useOwnerDetail = id =>
 
 export const useOwnerSeed = id =>
   useFormSeed(sql =>
-    id ? findEditable(sql, 'owner', id) : editableValues('owner', {}),
+    id ? findEditable(sql, 'owner', id) : normaliseFields('owner', {}),
   );
 
 // A cut address can look valid, and would then send an owner's mail to a stranger.

@@ -7,6 +7,8 @@ export const enFailures = {
   notRelay:
     'Something other than the relay answered, probably a Wi-Fi login page. Log in to the Wi-Fi or switch it off, then try again.',
   relayDown: 'The relay has a problem. Try again in a few minutes.',
+  relayTooOld:
+    'The relay is too old for this version of the app. Ask whoever runs it to upgrade it.',
   notPublished:
     'The office has not published any data yet. Ask it to publish from the accounting program, then try again.',
   throttled: '{{reason}}',

@@ -24,7 +24,7 @@ const requireUnexported = async (sql, id) => {
 export const saveCharge = (runtime, {id, changes}) =>
   runtime.db.write(async sql => {
     const {role, userId} = sessionOf(runtime);
-    const {rate, ...values} = trimValues(changes);
+    const {rate, ...values} = trimValues('charge', changes);
     const held = id ? await requireUnexported(sql, id) : null;
     if (role === 'admin' && rate !== undefined) {
       values.rate = rate;

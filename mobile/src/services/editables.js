@@ -1,7 +1,9 @@
+import {refuseProblems, trimValues} from './validation.js';
 import {findEntryProblems} from '../../../contract/entries.js';
+import {pickFields} from '../../../contract/fields.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {OLDEST_HORSE_YEARS} from '../../../contract/limits.js';
 import {changedFields} from '../../../contract/merge.js';
-import {editableValues, pickFields} from '../../../contract/records.js';
 import {
   changeEditable,
   findEditable,
@@ -11,7 +13,6 @@ import {
 import {isHorseReferredTo} from '../database/horses.js';
 import {newId} from '../database/rows.js';
 import {Failure} from '../failure.js';
-import {refuseProblems, trimValues} from './validation.js';
 
 // The relay leaves this rule to the phone: a package may wait over New Year.
 const findFoalYearProblems = ({foalYear}) => {
@@ -24,7 +25,7 @@ const findFoalYearProblems = ({foalYear}) => {
 
 /** The problems of `changes`, or of the whole record if it is new. */
 export const findEditableProblems = (kind, changes, {isNew}) => {
-  const values = trimValues(changes);
+  const values = trimValues(kind, changes);
   return [
     ...findEntryProblems(kind, values, isNew ? undefined : Object.keys(values)),
     ...findFoalYearProblems(values),
@@ -33,7 +34,7 @@ export const findEditableProblems = (kind, changes, {isNew}) => {
 
 const add = async (sql, kind, id, values) => {
   refuseProblems(findEditableProblems(kind, values, {isNew: true}));
-  await insertEditable(sql, kind, id, trimValues(values));
+  await insertEditable(sql, kind, id, trimValues(kind, values));
   return id;
 };
 
@@ -48,7 +49,7 @@ const requireEditable = async (sql, kind, id) => {
 // Only the given fields are touched, so the rest stays as the office has it.
 const change = async (sql, kind, id, changes) => {
   const record = await requireEditable(sql, kind, id);
-  const entered = trimValues(changes);
+  const entered = trimValues(kind, changes);
   const next = {...record, ...entered};
   const fields = changedFields(kind, record, next);
   refuseProblems(
@@ -59,7 +60,7 @@ const change = async (sql, kind, id, changes) => {
       sql,
       kind,
       record,
-      pickFields(editableValues(kind, next), fields),
+      normaliseFields(kind, next, fields),
     );
   }
   return id;

@@ -1,4 +1,5 @@
 import {postPackage} from '../api/exports.js';
+import {getStatus} from '../api/status.js';
 import {addExportRemarks} from '../database/exportRemarks.js';
 import {
   findSealedPackage,
@@ -40,15 +41,11 @@ export const finishPackage = async (task, sealed) => {
 };
 
 /** Sends package after package until nothing is pending, and counts what went. */
-export const sendPending = async (runtime, task) => {
-  const nextPackage = async sql => {
-    const sealed = (await findSealedPackage(sql)) ?? (await sealPackage(sql));
-    // Rolls the sealing back, so that charges stay editable while there is no signal.
-    if (sealed && !runtime.isOnline()) {
-      throw new Failure('offline');
-    }
-    return sealed;
-  };
+export const sendPending = async task => {
+  // Sealing waits for an answer, so that charges stay editable without a signal.
+  await getStatus(task.request);
+  const nextPackage = async sql =>
+    (await findSealedPackage(sql)) ?? sealPackage(sql);
 
   const sent = {horses: 0, owners: 0, charges: 0, notes: 0};
   for (let sealed; (sealed = await task.write(nextPackage)); ) {
@@ -59,4 +56,4 @@ export const sendPending = async (runtime, task) => {
 };
 
 export const exportChanges = runtime =>
-  runTransfer(runtime, 'export', task => sendPending(runtime, task));
+  runTransfer(runtime, 'export', sendPending);

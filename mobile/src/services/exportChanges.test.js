@@ -129,6 +129,26 @@ describe('sealing', () => {
     expect(await device.editCharge(id, {quantity: 5})).toBe(id);
   });
 
+  test.each([
+    [
+      'an earlier protocol',
+      {body: JSON.stringify({protocol: 1})},
+      'relayTooOld',
+    ],
+    ['no such call', 404, 'relayTooOld'],
+    ['a Wi-Fi login page', 'portal', 'notRelay'],
+    ['nothing', 'loseRequest', 'offline'],
+  ])(
+    'nothing is sealed when the relay answers with %s',
+    async (_, fault, code) => {
+      await device.addCharge();
+      relay.failNext('GET /status', fault);
+      expect(await failureOf(device.export())).toBe(code);
+      expect(await device.read(findSealedPackage)).toBeNull();
+      expect(relay.requestsTo(EXPORT)).toEqual([]);
+    },
+  );
+
   const otherResult = JSON.stringify({
     packageId: 'another',
     accepted: {horses: 0, owners: 0, charges: 1, notes: 0},

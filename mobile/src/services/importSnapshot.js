@@ -64,7 +64,7 @@ export const importSnapshot = (runtime, {exportFirst, discardThrough} = {}) =>
   runTransfer(runtime, 'import', async task => {
     const isDiscarding = discardThrough !== undefined;
     if (exportFirst) {
-      await sendPending(runtime, task);
+      await sendPending(task);
     }
     // It may be at the office already, so it can only be finished, not dropped.
     const sealed = isDiscarding && (await task.read(findSealedPackage));

@@ -1,4 +1,4 @@
-import {pickFields} from '../../../contract/records.js';
+import {pickFields} from '../../../contract/fields.js';
 import {postMedia, postNote} from '../api/notes.js';
 import {listNotesIn, updateNote} from '../database/notes.js';
 import {Failure} from '../failure.js';

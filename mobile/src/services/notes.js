@@ -45,7 +45,7 @@ export const saveDraft = async (runtime, id, values) => {
 };
 
 export const queueNote = async (runtime, id, values) => {
-  const note = trimValues(values);
+  const note = trimValues('note', values);
   requireValid('note', note);
   await saveDraft(runtime, id, {...note, ...FRESHLY_QUEUED});
 };

@@ -1,4 +1,7 @@
-import {canonicalSerial, canonicalUsername} from '../../../contract/records.js';
+import {
+  canonicalSerial,
+  canonicalUsername,
+} from '../../../contract/accounts.js';
 import {postLogin} from '../api/login.js';
 import {listUnsentNotes} from '../database/notes.js';
 import {countPending} from '../database/pending.js';

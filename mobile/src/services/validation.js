@@ -1,4 +1,6 @@
 import {findEntryProblems} from '../../../contract/entries.js';
+import {mapValues} from '../../../contract/fields.js';
+import {FIELDS} from '../../../contract/fieldTypes.js';
 import {Failure} from '../failure.js';
 
 export const refuseProblems = problems => {
@@ -17,7 +19,7 @@ const trimValue = value => {
   return typeof value === 'string' ? value.trim() : value;
 };
 
-export const trimValues = values =>
-  Object.fromEntries(
-    Object.entries(values).map(([field, value]) => [field, trimValue(value)]),
+export const trimValues = (kind, values) =>
+  mapValues(values, (value, name) =>
+    FIELDS[kind][name]?.isTrimmed ? trimValue(value) : value,
   );

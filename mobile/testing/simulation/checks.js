@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 
 import {applyExport, sharesOf} from '../../../backend/demo/officeBook.js';
-import {editableValues} from '../../../contract/records.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
 
 // Through JSON, since Jest's own Object and Array fail a strict comparison.
 const assertSame = (actual, expected, what) =>
@@ -10,8 +10,14 @@ const assertSame = (actual, expected, what) =>
 const byId = records => records.toSorted((a, b) => (a.id < b.id ? -1 : 1));
 
 const comparable = ({horses, owners, charges}, hasPrices) => ({
-  horses: byId(horses).map(horse => [horse.id, editableValues('horse', horse)]),
-  owners: byId(owners).map(owner => [owner.id, editableValues('owner', owner)]),
+  horses: byId(horses).map(horse => [
+    horse.id,
+    normaliseFields('horse', horse),
+  ]),
+  owners: byId(owners).map(owner => [
+    owner.id,
+    normaliseFields('owner', owner),
+  ]),
   charges: byId(charges).map(({id, quantity, amount}) => [
     id,
     quantity,
@@ -75,7 +81,9 @@ export const checkNoEditLostUnreported = async ({devices, office, ledger}) => {
     ...book.owners.map(owner => ['owner', owner]),
   ];
   for (const [kind, record] of finals) {
-    for (const [field, value] of Object.entries(editableValues(kind, record))) {
+    for (const [field, value] of Object.entries(
+      normaliseFields(kind, record),
+    )) {
       ledger.account(record.id, field, value);
     }
   }

@@ -3,7 +3,7 @@ import assert from 'node:assert';
 import {HORSE_FIELDS, choose, freshValue} from './phoneActions.js';
 import {applyExport} from '../../../backend/demo/officeBook.js';
 import {call} from '../../../backend/testing/http.js';
-import {normaliseField} from '../../../contract/records.js';
+import {normaliseField} from '../../../contract/fieldTypes.js';
 
 const officeCall = async ({relay, stable}, route, body) => {
   const answer = await call(relay.url, route, {token: stable.officeKey, body});
