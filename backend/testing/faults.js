@@ -5,7 +5,7 @@ const hangUp = (request, reply) => {
 
 const answerWith = status => (request, reply) =>
   reply.code(status).send({
-    error: status === 401 ? 'unauthorised' : 'fault',
+    error: {401: 'unauthorised', 404: 'not_found'}[status] ?? 'fault',
     message: `Fault ${status}`,
   });
 
