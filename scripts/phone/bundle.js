@@ -48,12 +48,26 @@ const compileToBytecode = (bundle, scratch) =>
     scratch,
   );
 
+// Metro writes an index map, with a section for each module.
+const sourcesOf = map =>
+  map.sources ?? map.sections.flatMap(section => sourcesOf(section.map));
+
+const sourceMapProblems = map => {
+  const sources = sourcesOf(map).map(source =>
+    fromRoot(path.resolve(MOBILE, source)),
+  );
+  // A map that is misread would otherwise pass.
+  if (!sources.includes('mobile/index.js')) {
+    return ['The source map does not list mobile/index.js'];
+  }
+  return sources
+    .filter(source => NOT_FOR_PHONES.some(pattern => pattern.test(source)))
+    .map(source => `${source} does not belong in a phone bundle`);
+};
+
 export const checkBundle = async (platform, scratch) => {
   const bundle = path.join(scratch, `${platform}.bundle.js`);
   await buildBundle(platform, bundle, scratch);
   await compileToBytecode(bundle, scratch);
-  return readJson(`${bundle}.map`)
-    .sources.map(source => fromRoot(path.resolve(MOBILE, source)))
-    .filter(source => NOT_FOR_PHONES.some(pattern => pattern.test(source)))
-    .map(source => `${source} does not belong in a phone bundle`);
+  return sourceMapProblems(readJson(`${bundle}.map`));
 };
