@@ -1,3 +1,5 @@
+const {join} = require('node:path');
+
 // Each layer may import only from the layers after it.
 const importsPointDown = (base, layers) =>
   layers.slice(1).map((layer, index) => ({
@@ -5,6 +7,8 @@ const importsPointDown = (base, layers) =>
     from: layers.slice(0, index + 1).map(above => `${base}/${above}`),
     message: 'Imports point down the layers, never up.',
   }));
+
+const TESTS = ['*.test.js', '**/testing/**'];
 
 const zones = [
   {target: './contract', from: ['./mobile', './backend']},
@@ -61,6 +65,17 @@ const rawInputs = [
   },
 ];
 
+// npm hoists every package to the root, so an undeclared import still resolves.
+const declaredIn = (folders, {devDependencies}) => ({
+  'import/no-extraneous-dependencies': [
+    'error',
+    {
+      packageDir: folders.map(folder => join(__dirname, folder)),
+      devDependencies,
+    },
+  ],
+});
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -70,6 +85,7 @@ module.exports = {
   rules: {
     'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
     'import/named': 'error',
+    ...declaredIn(['.', 'mobile'], {devDependencies: true}),
     'import/order': [
       'error',
       {
@@ -110,7 +126,23 @@ module.exports = {
       rules: {'no-restricted-imports': ['error', 'react', 'react-native']},
     },
     {
-      files: ['*.test.js', '**/testing/**'],
+      files: ['mobile/**'],
+      excludedFiles: TESTS,
+      rules: declaredIn(['mobile'], {
+        devDependencies: [
+          '**/*.config.{js,mjs}',
+          '**/*.web.js',
+          '**/mobile/web/**',
+        ],
+      }),
+    },
+    {
+      files: ['backend/**', 'contract/**'],
+      excludedFiles: TESTS,
+      rules: declaredIn(['.'], {devDependencies: false}),
+    },
+    {
+      files: TESTS,
       env: {node: true, jest: true},
       rules: {'import/no-restricted-paths': 'off'},
     },
