@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 
+import {tapOnce} from './testing/finger.js';
 import {shareBrowser} from './testing/suite.js';
 import {sampleStable} from '../backend/demo/sampleStable.js';
 
@@ -63,7 +64,7 @@ for (const role of ['admin', 'staff']) {
     await row.click({trial: true});
     const {y} = await row.boundingBox();
     assert.ok((await rows(user).count()) < 40);
-    await row.click();
+    await tapOnce(row);
     await user.tap('Edit');
     await user.fill('Colour', 'Grey');
     await user.tap('Save');

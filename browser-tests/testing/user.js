@@ -1,3 +1,5 @@
+import {prepareFinger, tapOnce} from './finger.js';
+
 const PHONE = {width: 390, height: 844};
 
 /** A user with a phone-sized browser, who finds each control by its role and name. */
@@ -17,6 +19,7 @@ export const openApp = async (browser, url, options) => {
   );
   page.on('pageerror', error => errors.push(error.message));
   context.on('request', request => origins.add(new URL(request.url()).origin));
+  await prepareFinger(page);
   await page.goto(url);
 
   const control = (role, name) =>
@@ -35,7 +38,7 @@ export const openApp = async (browser, url, options) => {
     control,
     text,
     field: name => control('textbox', name),
-    tap: (name, role = 'button') => control(role, name).click(),
+    tap: (name, role = 'button') => tapOnce(control(role, name)),
     fill: (name, value) => user.field(name).fill(value),
     choose: (name, label) => control('combobox', name).selectOption({label}),
     sees: words => text(words).first().waitFor(),
@@ -52,7 +55,7 @@ export const openApp = async (browser, url, options) => {
       await home.or(back).first().waitFor();
       while (!(await home.isVisible())) {
         const shown = await back.elementHandle();
-        await shown.click();
+        await tapOnce(shown);
         await shown.waitForElementState('hidden');
       }
     },
@@ -82,12 +85,12 @@ export const openApp = async (browser, url, options) => {
       await user.visit('Export', 'Send');
       await user.sees('Export complete');
     },
-    tapRow: title =>
+    row: title =>
       page
         .getByRole('button')
         .filter({has: page.getByText(title, {exact: true})})
-        .first()
-        .click(),
+        .first(),
+    tapRow: title => tapOnce(user.row(title)),
     open: async (tile, name) => {
       await user.visit(tile);
       await user.fill('Search by name', name);
@@ -96,7 +99,7 @@ export const openApp = async (browser, url, options) => {
     addShare: async (owner, share) => {
       await user.tap('Add owner');
       await user.fill('Find or name an owner', owner);
-      await page.getByRole('dialog').getByText(owner, {exact: true}).click();
+      await tapOnce(page.getByRole('dialog').getByText(owner, {exact: true}));
       await user.fill(`Share of ${owner}`, share);
     },
   };

@@ -1,5 +1,6 @@
 import {Button, IconButton} from 'react-native-paper';
 
+import {useTapGuard} from './useTapGuard';
 import {
   FIELD_HEIGHT,
   TOUCH_SIZE,
@@ -24,6 +25,7 @@ export const ActionButton = ({
   look = 'primary',
   icon,
   style,
+  onPress,
   ...props
 }) => {
   const styles = useStyles();
@@ -35,6 +37,7 @@ export const ActionButton = ({
       compact={!isLarge && look !== 'pill'}
       textColor={useColors()[text]}
       accessibilityLabel={label}
+      onPress={useTapGuard(onPress, label)}
       maxFontSizeMultiplier={1.5}
       style={[styles.button, styles[mode], styles[look], style]}
       contentStyle={isLarge ? styles.large : styles.small}
@@ -50,7 +53,7 @@ export const IconOnlyButton = ({icon, label, color = 'secondary', onPress}) => (
     icon={icon}
     iconColor={useColors()[color]}
     accessibilityLabel={label}
-    onPress={onPress}
+    onPress={useTapGuard(onPress, label)}
     style={useStyles().iconOnly}
   />
 );

@@ -1,24 +1,5 @@
-import {View} from 'react-native';
-import {TouchableRipple} from 'react-native-paper';
-
+import {Tappable} from './Tappable';
 import {radius, themed} from '../src/theme';
-
-/** A button around any content, or plain content without `onPress`. */
-export const Tappable = ({onPress, style, children, ...props}) =>
-  onPress ? (
-    <TouchableRipple
-      accessibilityRole="button"
-      borderless
-      onPress={onPress}
-      style={style}
-      {...props}>
-      {children}
-    </TouchableRipple>
-  ) : (
-    <View style={style} {...props}>
-      {children}
-    </View>
-  );
 
 export const Card = ({style, ...props}) => (
   <Tappable style={[useStyles().card, style]} {...props} />

@@ -1,14 +1,13 @@
-import {TouchableRipple} from 'react-native-paper';
-
 import {AppText} from './AppText';
+import {Tappable} from './Tappable';
 import {TOUCH_SIZE, radius, space, themed} from '../src/theme';
 
 /** A suggestion to tap or, given `isSelected`, one choice of a filter. */
 export const Chip = ({label, isSelected, onPress}) => {
   const styles = useStyles();
   return (
-    <TouchableRipple
-      borderless
+    <Tappable
+      name={label}
       accessibilityRole={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
@@ -16,7 +15,7 @@ export const Chip = ({label, isSelected, onPress}) => {
       <AppText variant="action" color={isSelected ? 'primary' : 'secondary'}>
         {label}
       </AppText>
-    </TouchableRipple>
+    </Tappable>
   );
 };
 

@@ -1,10 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from './AppText';
-import {Card, Tappable} from './Card';
+import {Card} from './Card';
 import {Icon} from './Icon';
 import {InitialsDisc} from './InitialsDisc';
 import {StatePill} from './StatePill';
+import {Tappable} from './Tappable';
 import {FIELD_HEIGHT, space, useIsCramped} from '../src/theme';
 
 const RowContent = ({
@@ -53,9 +54,11 @@ const RowContent = ({
   );
 };
 
+const nameOf = ({title, details}) => `${title} ${details}`;
+
 /** A line of a Section: a title with its state and details, and a value on the right. */
 export const Row = ({onPress, ...content}) => (
-  <Tappable onPress={onPress}>
+  <Tappable name={nameOf(content)} onPress={onPress}>
     <RowContent {...content} hasChevron={Boolean(onPress)} />
   </Tappable>
 );
@@ -63,7 +66,7 @@ export const Row = ({onPress, ...content}) => (
 /** The same as a card of its own, for long lists. */
 export const CardRow = ({onPress, ...content}) => (
   <View style={styles.cardGap}>
-    <Card onPress={onPress}>
+    <Card name={nameOf(content)} onPress={onPress}>
       <RowContent
         {...content}
         titleVariant="strong"

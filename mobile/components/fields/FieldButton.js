@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {radius, space} from '../../src/theme';
 import {AppText} from '../AppText';
-import {Tappable} from '../Card';
 import {Icon} from '../Icon';
+import {Tappable} from '../Tappable';
 
 /** The inside of a field whose value is chosen in a dialog. */
 export const FieldButton = ({label, text, icon, onPress}) => (

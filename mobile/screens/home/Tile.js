@@ -1,9 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Card, Tappable} from '../../components/Card';
+import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/StatePill';
+import {Tappable} from '../../components/Tappable';
 import {radius, space, themed} from '../../src/theme';
 
 export const Tile = ({

@@ -2,16 +2,17 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Tappable} from '../../components/Card';
 import {FieldFrame} from '../../components/fields/FieldFrame';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
+import {Tappable} from '../../components/Tappable';
 import {useAddressees} from '../../src/hooks/notes';
 import {space} from '../../src/theme';
 
 const Recipient = ({name, address, isChosen, onToggle}) => (
   <Tappable
+    name={address}
     accessibilityRole="checkbox"
     aria-checked={isChosen}
     onPress={onToggle}>

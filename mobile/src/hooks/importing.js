@@ -17,8 +17,6 @@ import {
 } from '../locales/phrases';
 import {importSnapshot, peekSnapshot} from '../services/importSnapshot';
 
-const DOUBLE_TAP_MS = 350;
-
 export const useImportTimes = () => {
   const runtime = useRuntime();
   const {data: held} = useLocalQuery(['syncMeta'], readSyncMeta);
@@ -95,8 +93,6 @@ const chooseOptions = async (t, atStake) => {
   if (choice !== 'discard') {
     return choice && {exportFirst: true};
   }
-  // Otherwise the second half of a double tap could confirm the discard unread.
-  await new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
   const isSure = await confirm({
     title: t('import.discardTitle'),
     message: describeDiscard(t, atStake),
