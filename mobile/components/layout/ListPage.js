@@ -2,6 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {ListCell} from './ListCell';
 import {space, useIsCramped} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {AppText} from '../AppText';
@@ -51,6 +52,7 @@ export const ListPage = ({
           data={records}
           keyExtractor={keyOf}
           renderItem={({item}) => renderRow(item)}
+          CellRendererComponent={ListCell}
           contentContainerStyle={styles.rows}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
