@@ -5,10 +5,12 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {CrashBoundary} from './components/feedback/CrashBoundary';
 import {FeedbackHost} from './components/feedback/FeedbackHost';
 import {Icon} from './components/Icon';
 import {AppNavigator} from './navigation/AppNavigator';
 import {useHasResumed} from './src/hooks/account';
+import {useUncaughtLogging} from './src/hooks/failureLog';
 import {RuntimeContext, startRuntime} from './src/hooks/runtime';
 import {i18n} from './src/locales/i18n';
 import {themed, useLibraryThemes, useScheme} from './src/theme';
@@ -16,6 +18,7 @@ import {themed, useLibraryThemes, useScheme} from './src/theme';
 const PAPER_SETTINGS = {icon: props => <Icon {...props} />};
 
 const App = () => {
+  useUncaughtLogging();
   const [runtime] = useState(startRuntime);
   const hasResumed = useHasResumed(runtime);
   return (
@@ -29,8 +32,10 @@ const App = () => {
             theme={useLibraryThemes().paper}
             settings={PAPER_SETTINGS}>
             <RuntimeContext value={runtime}>
-              {hasResumed && <AppNavigator />}
-              <FeedbackHost />
+              <CrashBoundary>
+                {hasResumed && <AppNavigator />}
+                <FeedbackHost />
+              </CrashBoundary>
             </RuntimeContext>
           </PaperProvider>
         </I18nextProvider>

@@ -48,6 +48,7 @@ const EVERY_SCREEN = [
   [['Notes', /Worked well/], 'Recipients'],
   [['Export'], 'Training day'],
   [['Import'], 'Your last import'],
+  [['Menu', 'Failure log'], /Nothing has failed|stays on the phone/],
 ];
 
 const walkEveryScreen = async () => {

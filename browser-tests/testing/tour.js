@@ -56,7 +56,8 @@ export const tourApp = async (user, role, look) => {
   await stop('home', '3 unexported changes');
   await user.tap('Menu');
   await stop('menu', 'Version 1.');
-  await user.tap('Cancel');
+  await user.tap('Failure log');
+  await stop('no-failures', 'Nothing has failed');
 
   await user.visit('Import', 'Import now');
   await stop('import-warning', 'Export first');
@@ -69,4 +70,6 @@ export const tourApp = async (user, role, look) => {
   await user.context.setOffline(false);
   await user.tap('Retry');
   await stop('exported', 'Export complete');
+  await user.visit('Menu', 'Failure log');
+  await stop('failures', 'Share log');
 };

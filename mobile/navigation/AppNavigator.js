@@ -7,6 +7,7 @@ import {Platform} from 'react-native';
 import {Login} from '../screens/account/Login';
 import {ChargeEdit} from '../screens/charges/ChargeEdit';
 import {ChargeList} from '../screens/charges/ChargeList';
+import {FailureLog} from '../screens/home/FailureLog';
 import {Home} from '../screens/home/Home';
 import {HorseCharges} from '../screens/horses/HorseCharges';
 import {HorseDetail} from '../screens/horses/HorseDetail';
@@ -44,6 +45,7 @@ export const SIGNED_IN_SCREENS = {
   NoteList,
   NoteCompose,
   NoteDetail,
+  FailureLog,
 };
 
 // Without the flex, a browser lets a screen grow instead of scroll.

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,8 +13,13 @@ export const AccountMenu = () => {
   const {t} = useTranslation();
   const {username, role, serial} = useSession();
   const {version, signOut} = useAccountMenu();
+  const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
+  const openLog = () => {
+    close();
+    navigation.navigate('FailureLog');
+  };
 
   return (
     <>
@@ -29,6 +35,11 @@ export const AccountMenu = () => {
           onClose={close}
           buttons={
             <>
+              <ActionButton
+                look="outline"
+                label={t('log.title')}
+                onPress={openLog}
+              />
               <ActionButton
                 look="outline"
                 label={t('home.signOut')}

@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import {appVersion} from '../device/appVersion';
 import {Failure} from '../failure';
 import {useEntry} from './entry';
+import {logFailure} from './failureLog';
 import {ask, confirm} from './feedback';
 import {useRuntime} from './runtime';
 import {
@@ -22,7 +23,7 @@ export const useHasResumed = runtime => {
   useEffect(() => {
     // If it fails, Login shows, and signing in there reports the cause.
     resumeSession(runtime)
-      .catch(() => {})
+      .catch(failure => logFailure('signIn', failure))
       .then(() => setHasResumed(true));
   }, [runtime]);
   return hasResumed;
@@ -48,10 +49,11 @@ export const useLoginEntry = () => {
   const entry = useEntry({
     initial: {serial: '', username: '', password: ''},
     isNew: true,
+    stage: 'signIn',
     save: typed =>
       signIn(runtime, typed, confirmWipe).catch(failure => {
         throw NO_ANSWER.includes(failure.code)
-          ? new Failure('noConnection')
+          ? new Failure('noConnection', {cause: failure})
           : failure;
       }),
   });

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 
+import {logFailure} from './failureLog';
 import {keyOf, useFieldPlaces} from './fieldPlaces';
 import {pickFields} from '../../../contract/fields.js';
 import {readNumber} from '../rules/typedNumbers';
@@ -22,8 +23,9 @@ export const readNumbers = (values, fields) => {
  * The state of a form, whose fields come in the order of `initial`.
  * `save(entered)` gets the changed values, or all of them when `isNew`. It
  * resolves to `{problems}`, to `{saved}`, or to nothing if the user backed out.
+ * A failure is logged under `stage`.
  */
-export const useEntry = ({initial, isNew, save, onSaved}) => {
+export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
   const [start] = useState(initial);
   const [values, setValues] = useState(start);
   const [status, setStatus] = useState({problems: []});
@@ -69,6 +71,8 @@ export const useEntry = ({initial, isNew, save, onSaved}) => {
     setStatus({problems: [], ...outcome});
     if (outcome?.problems) {
       places.revealFirst(outcome.problems);
+    } else if (outcome?.failure) {
+      logFailure(stage, outcome.failure);
     } else if (outcome?.saved) {
       finish(outcome.saved);
     }

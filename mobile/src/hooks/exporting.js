@@ -1,4 +1,4 @@
-import {postToast} from './feedback';
+import {postFailure} from './feedback';
 import {useLocalQuery} from './localQuery';
 import {useRuntime} from './runtime';
 import {useTransfer} from './transfer';
@@ -9,7 +9,6 @@ import {
 import {listEdits, listPending} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
-import {showFailure} from '../locales/phrases';
 import {exportChanges} from '../services/exportChanges';
 
 export const useExport = () => useTransfer('export', exportChanges);
@@ -39,6 +38,6 @@ export const useExportRemarks = () => {
       .write(sql =>
         deleteExportRemarks(sql, remarks[remarks.length - 1].number),
       )
-      .catch(failure => postToast(showFailure(failure)));
+      .catch(failure => postFailure('save', failure));
   return {remarks, markRead};
 };

@@ -1,5 +1,6 @@
 import {create} from 'zustand';
 
+import {logFailure} from './failureLog';
 import {i18n} from '../locales/i18n';
 import {showFailure} from '../locales/phrases';
 
@@ -9,6 +10,12 @@ let toastsShown = 0;
 
 export const postToast = text =>
   useFeedback.setState({toast: {text, number: ++toastsShown}});
+
+/** For a failure that has no place of its own on the screen. */
+export const postFailure = (stage, failure) => {
+  logFailure(stage, failure);
+  postToast(showFailure(failure));
+};
 
 export const dismissToast = () => useFeedback.setState({toast: null});
 
@@ -38,6 +45,7 @@ export const confirmAndRun = async ({done, ...question}, run) => {
   try {
     await run();
   } catch (failure) {
+    logFailure('save', failure);
     await ask({
       title: question.action,
       message: showFailure(failure),

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
-import {ask, confirm, postToast} from './feedback';
+import {ask, confirm, postFailure} from './feedback';
 import {useLocalQuery, useRead} from './localQuery';
 import {useRuntime} from './runtime';
 import {useTransfer} from './transfer';
@@ -9,12 +9,7 @@ import {countPending, listPending} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
 import {capitalise} from '../locales/format';
-import {
-  showChargeName,
-  showCounts,
-  showFailure,
-  showHorseOf,
-} from '../locales/phrases';
+import {showChargeName, showCounts, showHorseOf} from '../locales/phrases';
 import {importSnapshot, peekSnapshot} from '../services/importSnapshot';
 
 export const useImportTimes = () => {
@@ -113,7 +108,7 @@ export const useImport = () => {
         transfer.start(options);
       }
     } catch (failure) {
-      postToast(showFailure(failure));
+      postFailure('import', failure);
     }
   };
   return {...transfer, start};

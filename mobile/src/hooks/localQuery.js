@@ -1,7 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
-import {QueryClient, useQuery} from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  useQuery,
+} from '@tanstack/react-query';
 import {useCallback, useEffect, useId, useState} from 'react';
 
+import {logFailure} from './failureLog';
 import {useRuntime, useSeesPrices} from './runtime';
 import {withoutPrices} from '../database/withoutPrices';
 
@@ -41,6 +47,25 @@ export const useFormSeed = read => {
   });
 };
 
+const QUERY_STAGES = {
+  noteQueue: 'note',
+  officeSnapshot: 'peek',
+  prices: 'prices',
+};
+
+const loggingCaches = () => ({
+  queryCache: new QueryCache({
+    onError: (error, {queryKey: [name]}) => {
+      logFailure(QUERY_STAGES[name] ?? 'read', error);
+    },
+  }),
+  mutationCache: new MutationCache({
+    onError: (error, variables, context, {options}) => {
+      logFailure(options.mutationKey[0], error);
+    },
+  }),
+});
+
 /** A query cache that lives and dies with one user's session. */
 export const useSessionQueryClient = () => {
   const {db} = useRuntime();
@@ -48,6 +73,7 @@ export const useSessionQueryClient = () => {
     // The default mode would silently pause work while offline.
     const defaults = {networkMode: 'always', retry: false, gcTime: 0};
     return new QueryClient({
+      ...loggingCaches(),
       defaultOptions: {queries: defaults, mutations: defaults},
     });
   });

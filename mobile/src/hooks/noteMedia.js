@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 
+import {logFailure} from './failureLog';
 import {useRuntime} from './runtime';
 import * as audio from '../device/audio';
 import {fileUri} from '../device/mediaFiles';
@@ -20,9 +21,10 @@ const useTrouble = () => {
     try {
       setTrouble((await step()) ?? null);
     } catch (cause) {
-      setTrouble({
-        failure: cause instanceof Failure ? cause : new Failure(code, {cause}),
-      });
+      const failure =
+        cause instanceof Failure ? cause : new Failure(code, {cause});
+      logFailure('media', failure);
+      setTrouble({failure});
     }
   };
   return [trouble, attempt];

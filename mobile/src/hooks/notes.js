@@ -3,14 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {useWakeNoteQueue} from './background';
 import {useEntry} from './entry';
-import {confirmAndRun, postToast} from './feedback';
+import {confirmAndRun, postFailure, postToast} from './feedback';
 import {useFormSeed, useLocalQuery, useRead} from './localQuery';
 import {useRuntime} from './runtime';
 import {pickFields} from '../../../contract/fields.js';
 import {findNote, listNotes} from '../database/notes';
 import {listOwnersOfHorse} from '../database/owners';
 import {newId} from '../database/rows';
-import {showFailure} from '../locales/phrases';
 import {queueNote, removeNote, retryNote, saveDraft} from '../services/notes';
 
 export {isNoteEditable} from '../services/notes';
@@ -52,7 +51,7 @@ export const useRetryNote = () => {
   const wakeQueue = useWakeNoteQueue();
   return id =>
     retryNote(runtime, id).then(wakeQueue, failure =>
-      postToast(showFailure(failure)),
+      postFailure('note', failure),
     );
 };
 
@@ -111,7 +110,7 @@ export const useNoteEntry = (note, onDone) => {
     if (!draft.isClosed && (hasContent || draft.isStored)) {
       draft.isStored = true;
       await saveDraft(runtime, id, values).catch(failure =>
-        postToast(showFailure(failure)),
+        postFailure('save', failure),
       );
     }
   }).current;

@@ -3,6 +3,7 @@ import {createContext, useContext} from 'react';
 import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 
+import {logFailure} from './failureLog';
 import {RELAY_URL} from '../config';
 import * as keychain from '../device/keychain';
 import * as files from '../device/mediaFiles';
@@ -28,6 +29,7 @@ export const startRuntime = () => {
     connect,
     keychain,
     files,
+    logFailure,
     isOnline: () => onlineManager.isOnline(),
   });
 };

@@ -1,4 +1,5 @@
 import {enFailures} from './enFailures';
+import {enLog} from './enLog';
 import {enNotes} from './enNotes';
 import {enSync} from './enSync';
 import {
@@ -7,6 +8,7 @@ import {
 } from '../../../contract/problems.js';
 
 export const en = {
+  ...enLog,
   ...enNotes,
   ...enSync,
   failure: enFailures,

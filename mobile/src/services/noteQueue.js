@@ -98,6 +98,7 @@ const drain = async (runtime, task) => {
       if (failure.code === 'unauthorised') {
         throw failure;
       }
+      runtime.logFailure('note', failure);
       if (!outcome.attempts) {
         // A reconnection during this run starts no other.
         return !wasOnline && runtime.isOnline() ? 1 : UNREACHABLE_PAUSE_MS;

@@ -16,6 +16,7 @@ export const createRuntime = ({
   files,
   isOnline,
   stallMs,
+  logFailure = () => {},
 }) => {
   const account = createStore(() => ({
     session: null,
@@ -25,10 +26,12 @@ export const createRuntime = ({
   return {
     db: createDatabase(connect),
     request: createRelayClient({url: relayUrl, stallMs}),
-    logins: createSavedLogins(keychain, () =>
-      account.setState({hasLostLogins: true}),
-    ),
+    logins: createSavedLogins(keychain, cause => {
+      logFailure('keychain', cause);
+      account.setState({hasLostLogins: true});
+    }),
     files,
+    logFailure,
     isOnline,
     account,
     transfer: createStore(() => ({running: null, progress: null})),

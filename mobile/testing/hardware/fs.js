@@ -34,6 +34,8 @@ export const moveFile = async (from, into) => {
 export const writeFile = async (file, text) =>
   fs.writeFileSync(bare(file), text);
 
+export const readFile = async file => fs.readFileSync(bare(file), 'utf8');
+
 export const readdir = async folder => fs.readdirSync(bare(folder));
 
 export const stat = async file => {
