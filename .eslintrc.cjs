@@ -65,6 +65,13 @@ const rawInputs = [
   },
 ];
 
+const RAW_CONTROL =
+  /Pressable|Touchable|Button|^(Appbar|Card|Checkbox|Chip|FAB|List|Menu|Switch)$/;
+const rawControls = {
+  selector: `ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=${RAW_CONTROL}]`,
+  message: 'Use ActionButton or Tappable, which ignore a stray second tap.',
+};
+
 // npm hoists every package to the root, so an undeclared import still resolves.
 const declaredIn = (folders, {devDependencies}) => ({
   'import/no-extraneous-dependencies': [
@@ -120,6 +127,11 @@ module.exports = {
       files: ['mobile/{screens,components,navigation}/**'],
       excludedFiles: ['mobile/components/fields/InputBox.js', '*.test.js'],
       rules: {'no-restricted-imports': ['error', {paths: rawInputs}]},
+    },
+    {
+      files: ['mobile/{screens,components,navigation}/**'],
+      excludedFiles: ['mobile/components/{ActionButton,Tappable}.js'],
+      rules: {'no-restricted-syntax': ['error', rawControls]},
     },
     {
       files: ['mobile/src/{services,api,database}/**'],
