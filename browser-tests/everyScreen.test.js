@@ -48,7 +48,10 @@ for (const [role, colorScheme, width] of [
       }
     });
     assert.deepEqual(findings, []);
-    assert.deepEqual(user.errors, []);
+    // The tour sends one export without a signal, and the browser remarks on it.
+    assert.deepEqual(user.errors, [
+      'Failed to load resource: net::ERR_INTERNET_DISCONNECTED',
+    ]);
     assert.deepEqual([...user.origins], [suite.demo.url]);
   });
 }

@@ -13,6 +13,7 @@ export const prepareFinger = page =>
   );
 
 const findPauseMs = (element, [ms, points]) => {
+  element.scrollIntoViewIfNeeded();
   const {clientX: x, clientY: y, timeStamp} = window.lastClick ?? {};
   const {left, right, top, bottom} = element.getBoundingClientRect();
   const isUnderFinger =
@@ -22,7 +23,6 @@ const findPauseMs = (element, [ms, points]) => {
 
 /** A person reads what has appeared under their finger before tapping it. */
 export const readBeforeTapping = async target => {
-  await target.scrollIntoViewIfNeeded();
   await sleep(
     await target.evaluate(findPauseMs, [DOUBLE_TAP_MS + 5, DOUBLE_TAP_POINTS]),
   );
