@@ -138,10 +138,10 @@ describe.each(COPIED_KINDS)('a published %s', kind => {
 
   test.each(PRICE_FIELDS[kind])('gives Staff no total of %s', async name => {
     const total = sql =>
-      sql.get(`SELECT sum(${name}) AS total FROM ${LISTS[kind]}`);
-    expect(await admin.read(total)).toEqual({total: PRICE_DIGITS});
+      sql.get(`SELECT sum(${name}) AS sum FROM ${LISTS[kind]}`);
+    expect(await admin.read(total)).toEqual({sum: PRICE_DIGITS});
     expect(await admin.read(sql => total(withoutPrices(sql)))).toEqual({
-      total: null,
+      sum: null,
     });
   });
 });
