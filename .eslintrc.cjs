@@ -18,6 +18,7 @@ const zones = [
     'bin',
     'demo',
     'routes',
+    'threads',
     'services',
     'database',
   ]),

@@ -11,6 +11,8 @@ const text = v.string();
 const optionalText = v.nullish(text);
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 
+export const sequence = v.pipe(count, v.maxValue(Number.MAX_SAFE_INTEGER / 2));
+
 export const loginRequest = v.object({
   serial: text,
   username: text,
@@ -22,21 +24,61 @@ export const loginAnswer = v.object({
   role: v.picklist(ROLES),
   token: text,
   expiresAt: text,
+  rateKey: v.optional(text),
 });
 
-export const statusAnswer = v.object({protocol: count});
+export const snapshotQuery = v.object({since: v.optional(text)});
 
-const recordName = {kind: text, id: text, name: text};
+export const statusQuery = v.object({
+  ...snapshotQuery.entries,
+  mark: v.optional(text),
+});
+
+export const statusAnswer = v.object({
+  protocol: count,
+  knowsMark: v.optional(v.boolean()),
+  snapshot: v.nullish(
+    v.object({
+      createdAt: text,
+      hasChanges: v.boolean(),
+      hasOfficeChanges: v.boolean(),
+    }),
+  ),
+});
+
+export const missingRequest = v.object({packageIds: v.array(text)});
+
+export const missingAnswer = v.object({missing: v.array(text), mark: text});
+
+const recordName = {
+  kind: text,
+  id: text,
+  name: text,
+  owners: v.optional(v.array(v.object({id: text, name: optionalText}))),
+};
 
 export const exportAnswer = v.object({
   packageId: text,
+  // A result from before these existed is given again as it was.
+  sequence: v.optional(sequence),
+  follows: v.optional(sequence),
+  mark: v.optional(text),
   accepted: v.object(
     Object.fromEntries(EXPORTED_KINDS.map(kind => [LISTS[kind], count])),
   ),
   overwritten: v.array(
     v.object({...recordName, field: text, lost: v.any(), kept: v.any()}),
   ),
-  warnings: v.array(v.object({...recordName, code: text, message: text})),
+  warnings: v.array(
+    v.object({
+      ...recordName,
+      code: text,
+      message: text,
+      field: v.optional(text),
+      lost: v.optional(v.any()),
+      kept: v.optional(v.any()),
+    }),
+  ),
 });
 
 export const mediaAnswer = v.object({mediaId: text});
@@ -53,9 +95,7 @@ export const noteAnswer = v.object({
   refused: v.array(v.object({address: text, reason: text})),
 });
 
-export const appliedThrough = v.nullish(
-  v.pipe(count, v.maxValue(Number.MAX_SAFE_INTEGER / 2)),
-);
+export const appliedThrough = v.nullish(sequence);
 
 export const errorAnswer = v.object({
   error: text,

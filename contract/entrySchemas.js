@@ -18,6 +18,14 @@ const string = v.string(wrongType('notText'));
 
 export const anyText = v.pipe(string, v.nonEmpty(problem('required')));
 
+/** Half a surrogate pair would not survive storage, and would become another id. */
+export const isWellFormed = value => !/\p{Cs}/u.test(value);
+
+export const opaqueId = v.pipe(
+  anyText,
+  v.check(isWellFormed, problem('notText')),
+);
+
 export const text = ({limit, isRequired}) =>
   v.pipe(
     string,

@@ -38,8 +38,8 @@ const TEXT_LIST = {shape: 'list', normalise: asTextList, isTrimmed: true};
  * - `isTrimmed` text loses its outer spaces on saving. Ids and codes never do.
  */
 const FIELD_TYPES = {
-  id: {shape: 'id', normalise: asIs, entry: () => entry.anyText},
-  reference: {shape: 'plain', normalise: asIs, entry: () => entry.anyText},
+  id: {shape: 'id', normalise: asIs, entry: () => entry.opaqueId},
+  reference: {shape: 'plain', normalise: asIs, entry: () => entry.opaqueId},
   text: {...TEXT, entry: entry.text},
   email: {...TEXT, entry: entry.email},
   emails: {...TEXT_LIST, entry: entry.emails},

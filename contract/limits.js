@@ -38,4 +38,12 @@ export const BYTE_LIMITS = {
 export const SECONDS_LIMITS = {video: 60, audio: 5 * 60};
 export const SESSION_DAYS = 30;
 
+/** How long the relay can work out a difference, and a phone keeps what it sent. */
+export const HISTORY_DAYS = 90;
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const RECORDS_PER_EXPORT = 5000;
+export const DEEPEST_NESTING = 8;
+export const LARGEST_NUMBER = 1e15;
+
 export const inMegabytes = bytes => bytes / MEGABYTE;

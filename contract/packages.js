@@ -1,8 +1,15 @@
 import * as v from 'valibot';
 
+import {sequence} from './api.js';
 import {findEntryProblems} from './entries.js';
-import {anyText} from './entrySchemas.js';
-import {ENTERED_FIELDS, EXPORTED_KINDS, LISTS, SENT_FIELDS} from './fields.js';
+import {opaqueId} from './entrySchemas.js';
+import {
+  ENTERED_FIELDS,
+  EXPORTED_KINDS,
+  LISTS,
+  SENT_FIELDS,
+  mapValues,
+} from './fields.js';
 import {FIELDS} from './fieldTypes.js';
 import {exportedFields} from './merge.js';
 import {problemMessage} from './problems.js';
@@ -11,7 +18,6 @@ import {RECORDS} from './records.js';
 // What a phone may keep about a record for itself. It means nothing to an office.
 const BOOKKEEPING = [
   'changeState',
-  'previous',
   'updatedAt',
   'exportState',
   'state',
@@ -41,19 +47,34 @@ const shapesOf = (kind, names) =>
     names.map(name => [name, SHAPES[FIELDS[kind][name].shape] ?? plain]),
   );
 
+// What travels beside a record's fields, and is meant for the relay.
+const envelopeOf = kind => ({
+  ...(RECORDS[kind].isTracked && {
+    changeState: v.nullish(v.picklist(['new', 'modified', 'clean'])),
+    previous: v.nullish(v.looseObject(shapesOf(kind, ENTERED_FIELDS[kind]))),
+  }),
+  ...(kind === 'charge' && {
+    rateSignature: v.nullish(v.string()),
+    wasDefaultRate: v.nullish(v.boolean()),
+  }),
+});
+
+const KNOWN_NAMES = mapValues(FIELDS, (fields, kind) => [
+  ...Object.keys({...fields, ...envelopeOf(kind)}),
+  ...BOOKKEEPING,
+]);
+
 const sentRecord = kind =>
   v.looseObject({
     ...shapesOf(kind, SENT_FIELDS[kind]),
-    id: anyText,
-    ...(RECORDS[kind].isTracked && {
-      changeState: v.nullish(v.picklist(['new', 'modified', 'clean'])),
-      previous: v.nullish(v.looseObject(shapesOf(kind, ENTERED_FIELDS[kind]))),
-    }),
+    id: opaqueId,
+    ...envelopeOf(kind),
   });
 
 /** The structure of a package. `findPackageProblems` checks what is in it. */
 export const exportRequest = v.strictObject({
-  packageId: anyText,
+  packageId: opaqueId,
+  resent: v.optional(v.strictObject({sequence, follows: sequence})),
   ...Object.fromEntries(
     EXPORTED_KINDS.map(kind => [LISTS[kind], v.array(sentRecord(kind))]),
   ),
@@ -76,11 +97,9 @@ export const describeProblem = (kind, record, problem) => {
   };
 };
 
-const findRecordProblems = (kind, record) => {
+export const findRecordProblems = (kind, record) => {
   const isEdit = RECORDS[kind].isTracked && record.previous;
-  const known = isEdit
-    ? ENTERED_FIELDS[kind]
-    : [...Object.keys(FIELDS[kind]), ...BOOKKEEPING];
+  const known = isEdit ? ENTERED_FIELDS[kind] : KNOWN_NAMES[kind];
   // Taking the rest and dropping this would lose what someone entered.
   const unknown = Object.keys(isEdit ? record.previous : record).find(
     field => !known.includes(field),
@@ -95,8 +114,3 @@ const findRecordProblems = (kind, record) => {
       : [{field: unknown.slice(0, 100), code: 'unknownField'}];
   return problems.map(problem => describeProblem(kind, record, problem));
 };
-
-export const findPackageProblems = sent =>
-  EXPORTED_KINDS.flatMap(kind =>
-    sent[LISTS[kind]].flatMap(record => findRecordProblems(kind, record)),
-  );

@@ -26,6 +26,7 @@ export const PROBLEM_MESSAGES = {
   sharesTotal: 'Shares must total 100. They total {{total}}.',
   repeatedOwner: 'Each owner can have only one share.',
   unknownField: 'The relay does not take this field from a phone.',
+  unsignedRate: 'Only an Admin can export this charge.',
   noRecipient: 'Choose at least one recipient.',
 };
 
@@ -41,6 +42,10 @@ export const WARNING_MESSAGES = {
     'The office no longer lists this charge item. The charge was passed on for the office to check.',
   itemUnpriced:
     'This charge item has no default. The charge was passed on for the office to complete.',
+  defaultChanged:
+    'The office has changed this item’s default. The charge went as it was saved.',
+  laterEditStands:
+    'This change was sent again, but someone has made a later one, which stands.',
   chargeDiffers:
     'The office already has this charge with other values, and keeps those.',
 };

@@ -91,8 +91,8 @@ export const RECORDS = {
     fields: {
       id: {type: 'id'},
       horseId: {type: 'reference', ...REQUIRED},
-      date: {type: 'date', ...REQUIRED},
       itemCode: {type: 'reference', ...REQUIRED},
+      date: {type: 'date', ...REQUIRED},
       quantity: {type: 'number', limit: QUANTITIES, ...REQUIRED},
       rate: {...PRICE, limit: RATES, ...ENTERED},
       description: {type: 'text', limit: 100, ...ENTERED},

@@ -1,15 +1,43 @@
 import * as v from 'valibot';
 
+import {isWellFormed} from './entrySchemas.js';
 import {PUBLISHED_KINDS, SERVED_FIELDS} from './fields.js';
 import {FIELDS} from './fieldTypes.js';
+import {DEEPEST_NESTING, LARGEST_NUMBER} from './limits.js';
 import {HORSE_BIRTHDAYS, RECORDS} from './records.js';
 
 const MOST_PROBLEMS = 20;
 
-const id = v.pipe(v.string('must be text'), v.nonEmpty('is missing'));
-const numberOrBlank = v.nullish(
-  v.union([v.number(), v.literal('')], 'must be a number'),
+const id = v.pipe(
+  v.string('must be text'),
+  v.nonEmpty('is missing'),
+  v.check(isWellFormed, 'must be text'),
 );
+
+const isInRange = value =>
+  typeof value !== 'number' || Math.abs(value) <= LARGEST_NUMBER;
+const numberOrBlank = v.nullish(
+  v.pipe(
+    v.union([v.number(), v.literal('')], 'must be a number'),
+    v.check(isInRange, 'is too large a number'),
+  ),
+);
+
+const isShallow = (value, depth = 0) =>
+  value === null ||
+  typeof value !== 'object' ||
+  (depth < DEEPEST_NESTING &&
+    Object.values(value).every(inner => isShallow(inner, depth + 1)));
+const anyValue = v.optional(
+  v.pipe(
+    v.custom(isShallow, 'is nested too deeply'),
+    v.check(
+      value => value !== Infinity && value !== -Infinity,
+      'is too large a number',
+    ),
+  ),
+);
+
 const STRUCTURE = {id, number: numberOrBlank};
 const shape = entries =>
   v.object(entries, issue =>
@@ -23,9 +51,10 @@ const shape = entries =>
 export const SNAPSHOT_LISTS = Object.fromEntries(
   PUBLISHED_KINDS.map(kind => {
     const {list, key, isPartOfHorse} = RECORDS[kind];
-    const checked = SERVED_FIELDS[kind]
-      .map(name => [name, STRUCTURE[FIELDS[kind][name].shape]])
-      .filter(([, schema]) => schema);
+    const checked = SERVED_FIELDS[kind].map(name => [
+      name,
+      STRUCTURE[FIELDS[kind][name].shape] ?? anyValue,
+    ]);
     return [
       list,
       {
@@ -63,6 +92,11 @@ const faultsOf = (schema, value) =>
     ({path, message}) => ({field: path?.[0].key, fault: message}),
   );
 
+const asLabel = value =>
+  ['string', 'number'].includes(typeof value)
+    ? String(value).slice(0, 100)
+    : undefined;
+
 const describe = (place, {field, fault}) =>
   field ? `${place}: ${field} ${fault}.` : `${place} ${fault}.`;
 
@@ -87,10 +121,11 @@ export const findSnapshotProblems = snapshot => {
       }
       seen.add(record?.[key]);
       for (const found of faults) {
-        const label = record?.name ?? (isUnique && record?.[key]);
+        const recordId = asLabel(record?.[key]);
+        const label = asLabel(record?.name) ?? (isUnique && recordId);
         const place = `${list}[${index}]${label ? ` (${label})` : ''}`;
         const message = describe(place, found);
-        problems.push({kind, id: record?.[key], field: found.field, message});
+        problems.push({kind, id: recordId, field: found.field, message});
       }
       if (problems.length >= MOST_PROBLEMS) {
         return problems;

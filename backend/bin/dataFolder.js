@@ -1,4 +1,5 @@
-import {hasRelayData, openRelay} from '../services/relay.js';
+import {hasRelayData} from '../services/dataFolder.js';
+import {openRelay} from '../services/relay.js';
 
 const RELAY_FOLDER = 'horse-trainer-data';
 export const DEMO_FOLDER = 'horse-trainer-demo';

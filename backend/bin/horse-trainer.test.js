@@ -66,10 +66,10 @@ test('serve logs no secret, and stops cleanly on SIGTERM', async () => {
   }
 });
 
-test('a backup of a running relay restores whole, and sequences carry on', async () => {
+test('a backup of a running relay restores whole, with nobody signed in, and sequences carry on', async () => {
   const restored = ['--data', inFolder('backup')];
   const relay = await startCli(['serve', ...data]);
-  const token = await logIn(relay.url);
+  let token = await logIn(relay.url);
   await call(relay.url, 'POST /media', {token, body: uploadOf(jpegBytes())});
   await exportCharge(relay.url, token, 'before');
   await runCli(['backup', inFolder('backup'), ...data]);
@@ -78,12 +78,20 @@ test('a backup of a running relay restores whole, and sequences carry on', async
   const collectedThrough = (await collect('OAK1', ...data)).at(-1).sequence;
 
   const again = await startCli(['serve', ...restored]);
+  expect((await call(again.url, 'GET /snapshot', {token})).status).toBe(401);
+  token = await logIn(again.url);
   const {json} = await call(again.url, 'GET /snapshot', {token});
   const fileName = readdirSync(inFolder('data/media')).at(-1);
   const media = await call(again.url, `GET /media/${fileName}`);
   await exportCharge(again.url, token, 'restored');
   await again.stop();
+  const later = await startCli(['serve', ...restored]);
+  await later.stop();
 
+  expect(again.output()).toMatch(
+    /is a backup of 20\d\d-.*removed.*passwords and office keys/,
+  );
+  expect(later.output()).not.toContain('backup');
   expect(json.charges.map(({id}) => id)).toEqual(['december', 'before']);
   expect(media.status).toBe(200);
   expect(

@@ -1,9 +1,14 @@
-export const insertStable = (db, serial, officeKeyHash) =>
+export const insertStable = (db, stable) =>
   db.run(
-    'INSERT INTO stables (serial, officeKeyHash) VALUES (?, ?)',
-    serial,
-    officeKeyHash,
+    'INSERT INTO stables (serial, officeKeyHash, rateKey) VALUES (:serial, :officeKeyHash, :rateKey)',
+    stable,
   ).lastInsertRowid;
+
+export const listSerials = db =>
+  db.all('SELECT serial FROM stables').map(({serial}) => serial);
+
+export const findRateKey = (db, stableId) =>
+  db.get('SELECT rateKey FROM stables WHERE id = ?', stableId).rateKey;
 
 export const updateOfficeKey = (db, stableId, officeKeyHash) =>
   db.run(
@@ -15,8 +20,8 @@ export const updateOfficeKey = (db, stableId, officeKeyHash) =>
 export const findStableId = (db, serial) =>
   db.get('SELECT id FROM stables WHERE serial = ?', serial)?.id;
 
-export const findStableIdByOfficeKey = (db, hash) =>
-  db.get('SELECT id FROM stables WHERE officeKeyHash = ?', hash)?.id;
+export const findSerialByOfficeKey = (db, hash) =>
+  db.get('SELECT serial FROM stables WHERE officeKeyHash = ?', hash)?.serial;
 
 export const insertUser = (db, user) =>
   db.run(
@@ -57,8 +62,8 @@ export const insertToken = (db, token, now) =>
 
 export const findUserByToken = (db, hash, now) =>
   db.get(
-    `SELECT users.id, stableId, username, role
-     FROM tokens JOIN users ON users.id = userId
+    `SELECT users.id, stableId, serial, rateKey, username, role
+     FROM tokens JOIN users ON users.id = userId JOIN stables ON stables.id = stableId
      WHERE hash = ? AND expiresAt > ?`,
     hash,
     now,

@@ -1,28 +1,8 @@
 import Sqlite from 'better-sqlite3';
 
-import {MIGRATIONS} from './migrations.js';
+const LONGEST_WAIT_MS = 60 * 1000;
 
-const migrate = sqlite => {
-  const version = sqlite.pragma('user_version', {simple: true});
-  if (version > MIGRATIONS.length) {
-    throw new Error(
-      'This data was written by a newer relay. Upgrade this one.',
-    );
-  }
-  if (version < MIGRATIONS.length) {
-    MIGRATIONS.slice(version).forEach(step => sqlite.exec(step));
-    sqlite.pragma(`user_version = ${MIGRATIONS.length}`);
-  }
-};
-
-export const openDatabase = file => {
-  const sqlite = new Sqlite(file, {timeout: 20000});
-  sqlite.pragma('journal_mode = WAL');
-  // An accepted export has to survive a power cut, not only a crash.
-  sqlite.pragma('synchronous = FULL');
-  sqlite.pragma('foreign_keys = ON');
-  sqlite.transaction(migrate).immediate(sqlite);
-
+const wrap = sqlite => {
   const statements = new Map();
   const prepared = sql => {
     if (!statements.has(sql)) {
@@ -30,16 +10,56 @@ export const openDatabase = file => {
     }
     return statements.get(sql);
   };
+  const transaction = sqlite.transaction(work => work());
 
   return {
     run: (sql, ...params) => prepared(sql).run(...params),
     get: (sql, ...params) => prepared(sql).get(...params),
     all: (sql, ...params) => prepared(sql).all(...params),
     iterate: (sql, ...params) => prepared(sql).iterate(...params),
-    read: work => sqlite.transaction(work).deferred(),
-    write: work => sqlite.transaction(work).immediate(),
-    ping: () => prepared('SELECT 1 FROM stables LIMIT 1').get(),
+    exec: script => sqlite.exec(script),
+    read: transaction.deferred,
+    write: transaction.immediate,
     copyTo: destination => sqlite.prepare('VACUUM INTO ?').run(destination),
     close: () => sqlite.close(),
   };
+};
+
+const migrate = (db, migrations) => {
+  const readVersion = () => db.get('PRAGMA user_version').user_version;
+  if (readVersion() > migrations.length) {
+    throw new Error(
+      'This data was written by a newer relay. Upgrade this one.',
+    );
+  }
+  if (readVersion() < migrations.length) {
+    // Asked again under the lock, since another thread may have got there first.
+    db.write(() => {
+      migrations.slice(readVersion()).forEach(step => step(db));
+      db.exec(`PRAGMA user_version = ${migrations.length}`);
+    });
+  }
+};
+
+/** Each of `migrations` is a function of the database. `waitMs` is for another writer's lock. */
+export const openDatabase = (
+  file,
+  migrations,
+  {waitMs = LONGEST_WAIT_MS, cacheKilobytes = 16000} = {},
+) => {
+  const db = wrap(new Sqlite(file, {timeout: waitMs}));
+  try {
+    // With FULL, an accepted export survives a power cut, not only a crash.
+    db.exec(`
+      PRAGMA journal_mode = WAL;
+      PRAGMA synchronous = FULL;
+      PRAGMA journal_size_limit = 4194304;
+      PRAGMA foreign_keys = ON;
+      PRAGMA cache_size = -${cacheKilobytes}`);
+    migrate(db, migrations);
+  } catch (error) {
+    db.close();
+    throw error;
+  }
+  return db;
 };

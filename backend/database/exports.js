@@ -1,62 +1,78 @@
-export const lastSequence = (db, stableId) =>
-  db.get(
-    'SELECT max(sequence) AS last FROM exports WHERE stableId = ?',
-    stableId,
-  ).last ?? 0;
+export const lastSequence = db =>
+  db.get('SELECT max(sequence) AS last FROM exports').last ?? 0;
 
-export const findResult = (db, stableId, packageId) => {
+export const lastOfferedSequence = db =>
+  db.get(
+    "SELECT sequence FROM exports WHERE standing = 'offered' ORDER BY sequence DESC LIMIT 1",
+  )?.sequence ?? 0;
+
+export const findResult = (db, packageId) => {
   const row = db.get(
-    'SELECT result FROM exports WHERE stableId = ? AND packageId = ?',
-    stableId,
+    'SELECT result FROM exports WHERE packageId = ?',
     packageId,
   );
   return row && JSON.parse(row.result);
 };
 
-export const insertExport = (db, stableId, exported, result) => {
+export const hasPackage = (db, packageId) =>
+  Boolean(db.get('SELECT 1 FROM exports WHERE packageId = ?', packageId));
+
+export const insertExport = (db, exported, result, {standing, resent}) =>
   db.run(
-    'INSERT INTO exports VALUES (?, ?, ?, ?, ?)',
-    stableId,
+    'INSERT INTO exports VALUES (?, ?, ?, ?, ?, ?, ?)',
     exported.sequence,
     exported.packageId,
+    standing,
+    resent?.sequence,
+    resent?.follows,
     JSON.stringify(result),
     JSON.stringify(exported),
   );
-  for (const list of ['charges', 'notes']) {
-    for (const {id} of exported[list]) {
-      db.run(
-        'INSERT INTO recordedEntries VALUES (?, ?, ?, ?)',
-        stableId,
-        list,
-        id,
-        exported.sequence,
-      );
-    }
-  }
-};
 
-/** The sequence of the export that brought a charge or note, if one did. */
-export const findEntrySequence = (db, stableId, list, id) =>
-  db.get(
-    'SELECT sequence FROM recordedEntries WHERE stableId = ? AND list = ? AND id = ?',
-    stableId,
+export const recordEntry = (db, list, id, charge) =>
+  db.run(
+    'INSERT INTO recordedEntries VALUES (?, ?, ?)',
     list,
     id,
-  )?.sequence;
+    charge && JSON.stringify(charge),
+  );
 
-export const readExportPage = (db, stableId, after, {count, characters}) => {
-  const exports = [];
+/** Gives `{charge}` for an exported charge, and an empty object for an exported note. */
+export const findEntry = (db, list, id) => {
+  const row = db.get(
+    'SELECT charge FROM recordedEntries WHERE list = ? AND id = ?',
+    list,
+    id,
+  );
+  return row && (row.charge ? {charge: JSON.parse(row.charge)} : {});
+};
+
+/** The next exports for the office, each as `{sequence, body}` with its body as JSON. */
+export const readOfferedPage = (db, after, {count, characters}) => {
+  const rows = [];
   let size = 0;
-  for (const {body} of db.iterate(
-    'SELECT body FROM exports WHERE stableId = ? AND sequence > ? ORDER BY sequence',
-    stableId,
+  for (const row of db.iterate(
+    `SELECT sequence, body FROM exports
+     WHERE sequence > ? AND standing = 'offered' ORDER BY sequence`,
     after,
   )) {
-    if (exports.length >= count || size >= characters) {
-      return {exports, more: true};
+    if (rows.length >= count || size >= characters) {
+      return {rows, more: true};
     }
-    exports.push(JSON.parse(body));
-    size += body.length;
+    rows.push(row);
+    size += row.body.length;
   }
-  return {exports, more: false};
+  return {rows, more: false};
 };
+
+/** The exports that a snapshot with this `appliedThrough` does not contain, oldest first. */
+export const listUnapplied = (db, appliedThrough) =>
+  db
+    .all(
+      `SELECT body FROM exports
+       WHERE sequence > :appliedThrough
+         AND (standing = 'offered' OR firstSequence > :appliedThrough)
+       ORDER BY sequence`,
+      {appliedThrough},
+    )
+    .map(({body}) => JSON.parse(body));

@@ -1,6 +1,6 @@
-/** Step n brings a database from version n to n + 1. A released step never changes. */
-export const MIGRATIONS = [
-  `
+import {splitStables} from './splitStables.js';
+
+const FIRST_RELEASE = `
   CREATE TABLE stables (
     id INTEGER PRIMARY KEY,
     serial TEXT NOT NULL UNIQUE,
@@ -87,5 +87,30 @@ export const MIGRATIONS = [
     PRIMARY KEY (stableId, noteId, address)
   ) WITHOUT ROWID;
   CREATE INDEX deliveriesByTime ON deliveries (stableId, sentAt);
-  `,
+`;
+
+const SECOND_RELEASE = `
+  DROP TABLE publishes;
+  DROP TABLE records;
+  DROP TABLE lastRates;
+  DROP TABLE exports;
+  DROP TABLE recordedEntries;
+
+  ALTER TABLE stables ADD COLUMN rateKey TEXT;
+  UPDATE stables SET rateKey = lower(hex(randomblob(24)));
+
+  -- Has a row only in a backup that no relay has started on yet.
+  CREATE TABLE backups (takenAt TEXT NOT NULL);
+`;
+
+/**
+ * For the database of accounts and mail. Step n brings it from version n to
+ * n + 1. A released step never changes.
+ */
+export const relayMigrations = stablesDir => [
+  db => db.exec(FIRST_RELEASE),
+  db => {
+    splitStables(db, stablesDir);
+    db.exec(SECOND_RELEASE);
+  },
 ];

@@ -3,7 +3,8 @@ import {join} from 'node:path';
 
 import {listDeliveredAddresses, listMediaFileNames} from './mail.js';
 import {findLastRate} from './records.js';
-import {collectAll} from '../services/collect.js';
+import {listExports} from '../services/collect.js';
+import {publishSnapshot} from '../services/publish.js';
 import {receiveExport} from '../services/receiveExport.js';
 import {openRelay} from '../services/relay.js';
 import {authenticateUser, logIn} from '../services/sessions.js';
@@ -15,17 +16,19 @@ import {unpackFixture} from '../testing/storedFixture.js';
 import {makeTempFolder} from '../testing/tempFolder.js';
 
 let dataDir;
-beforeEach(() => {
-  dataDir = makeTempFolder();
+const unpackRelease = () =>
   unpackFixture(
     'backend/testing/fixtures/relay-1.0.0.sqlite.gz',
     join(dataDir, 'relay.sqlite'),
   );
+beforeEach(() => {
+  dataDir = makeTempFolder();
+  unpackRelease();
 });
 afterEach(() => rmSync(dataDir, {recursive: true}));
 
 test('a 1.0.0 database opens whole', async () => {
-  const {db, close} = openRelay({dataDir});
+  const {db, stableDb, close} = openRelay({dataDir});
   const {token} = await logIn(db, {
     serial: 'OAK1',
     username: 'admin',
@@ -33,7 +36,8 @@ test('a 1.0.0 database opens whole', async () => {
   });
   const user = authenticateUser(db, token);
 
-  const [exported] = collectAll(db, user.stableId);
+  const records = stableDb('OAK1');
+  const [exported] = listExports(records);
   expect(exported).toMatchObject({
     horses: [{id: 'amber', previous: {location: 'Barn A'}}],
     charges: [{amount: 5}],
@@ -42,20 +46,47 @@ test('a 1.0.0 database opens whole', async () => {
   const expected = smallStable({horseBirthday: '01-01'});
   expected.horses[0].location = 'Paddock';
   expected.charges.push(...exported.charges);
-  expect(JSON.parse(buildSnapshot(db, user))).toEqual(expected);
+  expect(JSON.parse(buildSnapshot(records, user))).toEqual({
+    ...expected,
+    version: expect.any(String),
+  });
 
   expect(
-    receiveExport(db, user, {packageId: exported.packageId}).accepted.charges,
+    receiveExport(records, user, {packageId: exported.packageId}).accepted
+      .charges,
   ).toBe(1);
   expect(
-    receiveExport(db, user, packageOf({charges: exported.charges})).accepted
-      .charges,
+    receiveExport(records, user, packageOf({charges: exported.charges}))
+      .accepted.charges,
   ).toBe(0);
-  expect(findLastRate(db, user.stableId, 'DAY')).toBe(77.25);
+  expect(findLastRate(records, 'DAY')).toBe(77.25);
   expect(listDeliveredAddresses(db, user.stableId, 'sent')).toEqual([
     'ann@example.com',
   ]);
   expect(listMediaFileNames(db)).toHaveLength(1);
+  close();
+});
+
+test('what was exported before the upgrade counts as collected, and its data as unchanged', () => {
+  const {stableDb, close} = openRelay({dataDir});
+  const db = stableDb('OAK1');
+  const versionNow = () =>
+    JSON.parse(buildSnapshot(db, {role: 'admin'})).version;
+  const before = versionNow();
+  publishSnapshot(db, smallStable({appliedThrough: 0}));
+  expect(versionNow()).toBe(before);
+  const [{sequence}] = listExports(db);
+  expect(() =>
+    publishSnapshot(db, smallStable({appliedThrough: sequence})),
+  ).not.toThrow();
+  close();
+});
+
+test('an upgrade that was cut short starts again', () => {
+  openRelay({dataDir}).close();
+  unpackRelease();
+  const {stableDb, close} = openRelay({dataDir});
+  expect(listExports(stableDb('OAK1'))).toHaveLength(1);
   close();
 });
 

@@ -1,57 +1,55 @@
-const JSON_COLUMNS = {admin: 'adminJson', staff: 'staffJson'};
+export const findPublish = db => db.get('SELECT * FROM publish');
 
-export const findPublish = (db, stableId) =>
-  db.get('SELECT * FROM publishes WHERE stableId = ?', stableId);
-
-/** Starts a stable's records afresh. */
-export const replacePublish = (db, publish) => {
-  db.run('DELETE FROM records WHERE stableId = ?', publish.stableId);
+export const replacePublish = (db, publish) =>
   db.run(
-    `REPLACE INTO publishes VALUES (:stableId, :publishId, :snapshotId,
-       :createdAt, :horseBirthday, :appliedThrough)`,
+    'REPLACE INTO publish VALUES (1, :snapshotId, :createdAt, :horseBirthday, :appliedThrough)',
     publish,
   );
-};
 
-// A row holds its records without the list's brackets, ready to be joined.
-const asFragment = records => JSON.stringify(records).slice(1, -1);
+export const findRow = (db, list, key) =>
+  db.get(
+    'SELECT open, prices FROM records WHERE list = ? AND key = ? AND open IS NOT NULL',
+    list,
+    key,
+  );
 
-export const storeRecords = (db, {stableId, list, key}, {admin, staff}) =>
+export const iterateRows = (db, list) =>
+  db.iterate(
+    `SELECT key, open, prices FROM records INDEXED BY recordsInOrder
+     WHERE list = ? AND open IS NOT NULL`,
+    list,
+  );
+
+/** Without an `open` part, the row says that the record was removed. */
+export const storeRow = (db, revision, {list, key, open = null, prices = ''}) =>
   db.run(
-    `INSERT INTO records VALUES (?, ?, ?, ?, ?) ON CONFLICT DO UPDATE
-     SET adminJson = excluded.adminJson, staffJson = excluded.staffJson`,
-    stableId,
+    `INSERT INTO records VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO UPDATE
+     SET open = excluded.open, prices = excluded.prices,
+       changedAt = excluded.changedAt, touchedAt = excluded.touchedAt`,
     list,
     key,
-    asFragment(admin),
-    asFragment(staff),
+    open,
+    prices,
+    revision,
+    revision,
   );
 
-export const findRecords = (db, {stableId, list, key}) => {
-  const row = db.get(
-    'SELECT adminJson FROM records WHERE stableId = ? AND list = ? AND key = ?',
-    stableId,
+export const storePrices = (db, revision, {list, key, prices}) =>
+  db.run(
+    'UPDATE records SET prices = ?, touchedAt = ? WHERE list = ? AND key = ?',
+    prices,
+    revision,
     list,
     key,
   );
-  return JSON.parse(`[${row?.adminJson ?? ''}]`);
-};
 
-/** One whole list as UTF-8, without its brackets. */
-export const listBytes = (db, stableId, list, role) =>
-  db.get(
-    `SELECT CAST(group_concat(nullif(${JSON_COLUMNS[role]}, '')) AS BLOB) AS bytes
-     FROM records INDEXED BY recordsInOrder WHERE stableId = ? AND list = ?`,
-    stableId,
-    list,
-  ).bytes ?? Buffer.alloc(0);
-
-export const rememberRate = (db, stableId, code, rate) =>
-  db.run('REPLACE INTO lastRates VALUES (?, ?, ?)', stableId, code, rate);
-
-export const findLastRate = (db, stableId, code) =>
-  db.get(
-    'SELECT rate FROM lastRates WHERE stableId = ? AND code = ?',
-    stableId,
+export const rememberRate = (db, code, rate) =>
+  db.run(
+    `INSERT INTO lastRates VALUES (?, ?) ON CONFLICT DO UPDATE
+     SET rate = excluded.rate WHERE rate <> excluded.rate`,
     code,
-  )?.rate;
+    rate,
+  );
+
+export const findLastRate = (db, code) =>
+  db.get('SELECT rate FROM lastRates WHERE code = ?', code)?.rate;

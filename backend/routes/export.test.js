@@ -1,6 +1,7 @@
 import {request} from 'node:http';
 
-import {BYTE_LIMITS} from '../../contract/limits.js';
+import {BYTE_LIMITS, RECORDS_PER_EXPORT} from '../../contract/limits.js';
+import {signRate} from '../../contract/rateSignature.js';
 import {call, chargeOf, packageOf} from '../testing/http.js';
 import {smallStable} from '../testing/smallStable.js';
 import {shareStandIn} from '../testing/standIn.js';
@@ -23,6 +24,9 @@ test('a known package id gets its first result, before any validation', async ()
   const first = await send(body);
   expect(first.json).toEqual({
     packageId: body.packageId,
+    sequence: stable.offered()[0].sequence,
+    follows: 0,
+    mark: expect.any(String),
     accepted: {horses: 0, owners: 0, charges: 1, notes: 0},
     overwritten: [],
     warnings: [],
@@ -53,9 +57,79 @@ test.each([
   [{quantity: 1, rate: 1.005}, 1.005, 1.01],
   [{quantity: 8.33, rate: 49.5, amount: 1}, 49.5, 412.34],
 ])('%j is billed at %d for %d', async (details, rate, amount) => {
-  await sendLists({charges: [chargeOf(details)]}, stable.session('staff'));
+  await sendLists({charges: [chargeOf(details)]});
   expect(stable.received('charges')).toMatchObject([{rate, amount}]);
 });
+
+test('from Staff, a rate counts only with an Admin’s signature of that very charge', async () => {
+  const staff = stable.session('staff');
+  expect(staff).not.toHaveProperty('rateKey');
+  const charge = chargeOf({id: 'c', rate: 0});
+  const rateSignature = signRate(admin.rateKey, charge);
+  const otherKey = relay.addStable().session('admin').rateKey;
+
+  for (const changes of [
+    {},
+    {rateSignature: signRate(otherKey, charge)},
+    {rateSignature, rate: 1},
+    {rateSignature, itemCode: 'DAY'},
+    {rateSignature, id: 'another'},
+  ]) {
+    const sent = {...charge, ...changes};
+    expect(await sendLists({charges: [sent]}, staff)).toMatchObject({
+      status: 422,
+      json: {problems: [{id: sent.id, name: 'Wormer', code: 'unsignedRate'}]},
+    });
+  }
+  await sendLists({charges: [{...charge, rateSignature, quantity: 5}]}, staff);
+  expect(stable.received('charges')).toEqual([
+    {...charge, quantity: 5, amount: 0, createdBy: staff.userId},
+  ]);
+});
+
+test('a package over the limit on records is refused unread', async () => {
+  const body = packageOf({charges: Array(RECORDS_PER_EXPORT + 1).fill({})});
+  expect((await send(body)).json).toMatchObject({
+    packageId: body.packageId,
+    message: 'A package can hold 5000 records. This one has 5001.',
+  });
+});
+
+test('known charges under a new package id cost the same work each', async () => {
+  const db = relay.relay.stableDb(stable.serial);
+  const charactersRead = async count => {
+    const charges = Array.from({length: count}, () => chargeOf());
+    await sendLists({charges});
+    const spies = ['get', 'all', 'iterate'].map(read => jest.spyOn(db, read));
+    expect((await sendLists({charges})).json.accepted.charges).toBe(0);
+    const read = JSON.stringify(spies.map(({mock}) => mock.results)).length;
+    expect(spies[2]).not.toHaveBeenCalled();
+    spies.forEach(spy => spy.mockRestore());
+    return read;
+  };
+  expect(await charactersRead(1000)).toBeLessThan(
+    11 * (await charactersRead(100)),
+  );
+});
+
+test.each([
+  ['remoteId', '['.repeat(1500) + ']'.repeat(1500)],
+  ['name', '['.repeat(1500) + ']'.repeat(1500)],
+  ['foalYear', '1e999'],
+])(
+  'a monstrous %s is refused, even where it is not a change',
+  async (field, value) => {
+    const horses = [{id: 'amber', [field]: 'MONSTER', previous: {dam: ''}}];
+    const body = JSON.stringify(packageOf({horses})).replace(
+      '"MONSTER"',
+      value,
+    );
+    expect(await send(body)).toMatchObject({
+      status: 422,
+      json: {problems: [{field: `horses.0.${field}`}]},
+    });
+  },
+);
 
 test('a removed item is priced at its last rate, and the answer has no price', async () => {
   stable.publish(smallStable({chargeItems: []}));

@@ -28,7 +28,5 @@ export const noteRoutes = async (app, {relay}) => {
     return storeMedia(relay, request.user.stableId, upload);
   });
 
-  app.post('/notes/send', async ({user, body}) =>
-    mailNote(user.stableId, body),
-  );
+  app.post('/notes/send', async ({user, body}) => mailNote(user, body));
 };

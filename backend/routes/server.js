@@ -1,11 +1,11 @@
-import Fastify from 'fastify';
+import Fastify, {LogController} from 'fastify';
 
 import {answerErrors} from './errors.js';
+import {acceptJsonBodies} from './jsonBodies.js';
 import {loginRoutes} from './login.js';
 import {mediaLinkRoutes} from './mediaLinks.js';
 import {officeRoutes} from './office.js';
 import {signedInRoutes} from './signedIn.js';
-import {parseJson} from '../services/refusal.js';
 
 const IDLE_CONNECTION_MS = 120 * 1000;
 
@@ -16,19 +16,26 @@ const describeRequest = ({method, routeOptions, ip}) => ({
   ip,
 });
 
+class OneLineLog extends LogController {
+  incomingRequest() {}
+
+  requestCompleted(err, req, res) {
+    const line = {req, res, responseTime: res.elapsedTime};
+    return err
+      ? res.log.error({...line, err}, 'request failed')
+      : res.log.info(line, 'request completed');
+  }
+}
+
 export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
   const app = Fastify({
     logger: {level: logLevel, serializers: {req: describeRequest}},
+    logController: new OneLineLog(),
     trustProxy,
     connectionTimeout: IDLE_CONNECTION_MS,
   });
 
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser(
-    'application/json',
-    {parseAs: 'buffer'},
-    async (request, bytes) => parseJson(bytes, 'The body'),
-  );
+  acceptJsonBodies(app);
   // Roles share a phone, so nothing may stay in its HTTP cache.
   app.addHook('onRequest', async (request, reply) => {
     reply.headers({
@@ -39,7 +46,7 @@ export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
   answerErrors(app);
 
   app.get('/health', {logLevel: 'warn'}, async () => {
-    relay.db.ping();
+    relay.db.get('SELECT 1 FROM stables LIMIT 1');
     return {status: 'ok'};
   });
   app.register(loginRoutes, {relay});

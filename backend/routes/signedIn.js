@@ -1,9 +1,10 @@
 import {bearerOf} from './bearer.js';
+import {UNPARSED} from './jsonBodies.js';
 import {noteRoutes} from './notes.js';
 import {snapshotRoutes} from './snapshot.js';
-import {PROTOCOL} from '../../contract/api.js';
+import {missingRequest, statusQuery} from '../../contract/api.js';
 import {BYTE_LIMITS} from '../../contract/limits.js';
-import {receiveExport} from '../services/receiveExport.js';
+import {parseRequest} from '../services/refusal.js';
 import {authenticateUser} from '../services/sessions.js';
 
 /** The calls that need a user's token, which is checked before a body is read. */
@@ -13,10 +14,21 @@ export const signedInRoutes = async (app, {relay}) => {
     request.user = authenticateUser(relay.db, bearerOf(request));
   });
 
-  app.get('/status', async () => ({protocol: PROTOCOL}));
+  app.get('/status', async ({user: {serial, role}, query}) =>
+    relay.run(serial, 'readStatus', {
+      role,
+      ...parseRequest(statusQuery, query),
+    }),
+  );
+  app.post(
+    '/export',
+    {bodyLimit: BYTE_LIMITS.export, config: UNPARSED},
+    ({user, body}) =>
+      relay.run(user.serial, 'receiveExport', {user, bytes: body}),
+  );
+  app.post('/export/missing', async ({user, body}) =>
+    relay.run(user.serial, 'findMissing', parseRequest(missingRequest, body)),
+  );
   app.register(snapshotRoutes, {relay});
   app.register(noteRoutes, {relay});
-  app.post('/export', {bodyLimit: BYTE_LIMITS.export}, async ({user, body}) =>
-    receiveExport(relay.db, user, body),
-  );
 };

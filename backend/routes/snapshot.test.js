@@ -1,4 +1,3 @@
-import {createSnapshotCache} from '../services/snapshot.js';
 import {BROKEN_SNAPSHOTS} from '../testing/brokenSnapshots.js';
 import {call, chargeOf, packageOf} from '../testing/http.js';
 import {smallStable} from '../testing/smallStable.js';
@@ -22,7 +21,11 @@ test('it is 404 until the office publishes, then served whole and compressed', a
 
   expect((await publish(stable, smallStable())).json.counts.horses).toBe(3);
   const {json, headers} = await get(admin);
-  expect(json).toEqual({...smallStable(), horseBirthday: '01-01'});
+  expect(json).toEqual({
+    ...smallStable(),
+    horseBirthday: '01-01',
+    version: expect.any(String),
+  });
   expect(Object.fromEntries(headers)).toMatchObject({
     'content-encoding': 'gzip',
     'cache-control': 'no-store',
@@ -40,7 +43,7 @@ test('Staff get no price, however the office names or nests it', async () => {
   snapshot.owners[0].noteEmails.push({fee: 77});
   const {text, json} = await get(relay.addStable(snapshot).session('staff'));
   expect(json.charges).toHaveLength(1);
-  expect(text).not.toMatch(/77|rate|amount|balance/i);
+  expect(text.replace(json.version, '')).not.toMatch(/77|rate|amount|balance/i);
 });
 
 test('the ETag covers the publish, the last export and the role', async () => {
@@ -62,12 +65,16 @@ test('the ETag covers the publish, the last export and the role', async () => {
 
 test('an unchanged snapshot is built and compressed once', async () => {
   const stable = relay.addStable(smallStable());
-  const getSnapshot = createSnapshotCache(relay.relay.db);
-  const reader = {stableId: stable.stableId, role: 'admin'};
-  const first = getSnapshot(reader).gzipped;
-  expect(getSnapshot(reader).gzipped).toBe(first);
-  await exportCharge(stable.session('staff'));
-  expect(getSnapshot(reader).gzipped).not.toBe(first);
+  const admin = stable.session('admin');
+  const run = jest.spyOn(relay.relay, 'run');
+  const builds = () =>
+    run.mock.calls.filter(([, job]) => job === 'buildSnapshot');
+  await get(admin);
+  await get(admin);
+  expect(builds()).toHaveLength(1);
+  await exportCharge(admin);
+  expect((await get(admin)).json.charges).toHaveLength(2);
+  run.mockRestore();
 });
 
 test('tokens and keys reach only their own stable and their own calls', async () => {
@@ -104,3 +111,48 @@ test('appliedThrough is required once there are exports', async () => {
   );
   expect((await get(stable.session('admin'))).json.charges).toHaveLength(2);
 });
+
+test('appliedThrough may cover only what the office has collected', async () => {
+  const stable = relay.addStable(smallStable());
+  const admin = stable.session('admin');
+  const refusalOf = async appliedThrough =>
+    (await publish(stable, smallStable({appliedThrough}))).json.message;
+  await exportCharge(admin);
+  const [{sequence}] = stable.offered();
+
+  expect(await refusalOf(Date.now())).toMatch(
+    `covers export ${sequence}, which has never been collected`,
+  );
+  expect(await refusalOf(Date.now() + 60000)).toMatch('lies in the future');
+  stable.exports(Date.now() * 1000);
+  expect(await refusalOf(sequence)).toMatch('never been collected');
+  expect((await get(admin)).json.charges).toHaveLength(2);
+
+  stable.exports();
+  expect(await refusalOf(sequence)).toBeUndefined();
+});
+
+const NESTED = '['.repeat(1500) + ']'.repeat(1500);
+
+test.each([
+  [
+    '"remoteId":"AMBER"',
+    `"remoteId":${NESTED}`,
+    'remoteId is nested too deeply',
+  ],
+  ['"name":"Amber Meridian"', `"name":${NESTED}`, 'name is nested too deeply'],
+  ['"id":"amber"', `"id":${NESTED}`, 'id must be text'],
+  ['"id":"amber"', '"id":"\\ud800"', 'id must be text'],
+  ['"defaultRate":20', '"defaultRate":1e999', 'defaultRate is too large'],
+  ['"defaultRate":20', '"defaultRate":-1e308', 'defaultRate is too large'],
+  ['"foalYear":2022', '"foalYear":1e999', 'foalYear is too large'],
+])(
+  'a monstrous value in place of %s is refused: %#',
+  async (sound, monstrous, message) => {
+    const body = JSON.stringify(smallStable()).replace(sound, monstrous);
+    expect(await publish(relay.addStable(), body)).toMatchObject({
+      status: 422,
+      json: {message: expect.stringContaining(message)},
+    });
+  },
+);

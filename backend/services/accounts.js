@@ -41,7 +41,11 @@ export const addStable = (db, typedSerial) => {
     throw new Refusal(409, 'exists', `Stable ${serial} already exists.`);
   }
   const officeKey = newSecret();
-  const stableId = accounts.insertStable(db, serial, hashSecret(officeKey));
+  const stableId = accounts.insertStable(db, {
+    serial,
+    officeKeyHash: hashSecret(officeKey),
+    rateKey: newSecret(),
+  });
   return {stableId, serial, officeKey};
 };
 

@@ -2,14 +2,12 @@ import pLimit from 'p-limit';
 
 import {composeMessage} from './noteMessage.js';
 import {Refusal, parseRequest, refuseProblems} from './refusal.js';
-import {stableRecords} from './stableRecords.js';
 import {noteRequest} from '../../contract/api.js';
 import {findEntryProblems} from '../../contract/entries.js';
 import {isEmailAddress} from '../../contract/entrySchemas.js';
+import {DAY_MS} from '../../contract/limits.js';
 import {describeProblem} from '../../contract/packages.js';
 import * as mailRecords from '../database/mail.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const keyOf = address => address.toLowerCase();
 
@@ -62,7 +60,7 @@ const mailOne = async ({db, mail}, {stableId, noteId, message}, address) => {
   return {address};
 };
 
-const deliver = async (relay, stableId, note) => {
+const deliver = async (relay, {stableId, serial}, note) => {
   const {db} = relay;
   const {noteId} = note;
   const addresses = distinctAddresses(note.recipients);
@@ -72,7 +70,7 @@ const deliver = async (relay, stableId, note) => {
 
   const horseName =
     note.horseName ??
-    stableRecords(db, stableId).find('horses', note.horseId)?.name;
+    (await relay.run(serial, 'findHorse', {id: note.horseId}))?.name;
   const message = composeMessage(
     relay,
     {...note, horseName: String(horseName ?? '')},
@@ -108,7 +106,8 @@ export const createNoteMailer = relay => {
   // notes take queues. That also keeps the daily cap exact.
   const queues = new Map();
 
-  return (stableId, body) => {
+  return (user, body) => {
+    const {stableId} = user;
     if (!relay.mail) {
       const message =
         'This relay has no mail server set up, so it cannot send notes.';
@@ -124,6 +123,6 @@ export const createNoteMailer = relay => {
     if (!queues.has(stableId)) {
       queues.set(stableId, pLimit(1));
     }
-    return queues.get(stableId)(() => deliver(relay, stableId, note));
+    return queues.get(stableId)(() => deliver(relay, user, note));
   };
 };

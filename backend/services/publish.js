@@ -1,23 +1,24 @@
-import {randomUUID} from 'node:crypto';
-
 import * as v from 'valibot';
 
-import {collectAll} from './collect.js';
+import {checkAppliedThrough} from './collect.js';
+import {storeDifferences} from './recordDifferences.js';
 import {refuseProblems} from './refusal.js';
+import {reviewPresumed} from './resends.js';
 import {stableRecords} from './stableRecords.js';
 import {appliedThrough as sequenceSchema} from '../../contract/api.js';
+import {LISTS, TRACKED_KINDS, mapValues} from '../../contract/fields.js';
+import {DAY_MS, HISTORY_DAYS} from '../../contract/limits.js';
 import {HORSE_BIRTHDAYS} from '../../contract/records.js';
 import {SNAPSHOT_LISTS, findSnapshotProblems} from '../../contract/snapshot.js';
-import {lastSequence} from '../database/exports.js';
+import {listUnapplied} from '../database/exports.js';
 import {rememberRate, replacePublish} from '../database/records.js';
-
-const refuseAppliedThrough = message =>
-  refuseProblems([{kind: 'snapshot', field: 'appliedThrough', message}]);
+import {forgetHistoryBefore} from '../database/revisions.js';
 
 export const checkSnapshot = snapshot => {
   refuseProblems(findSnapshotProblems(snapshot));
   if (!v.is(sequenceSchema, snapshot.appliedThrough)) {
-    refuseAppliedThrough('appliedThrough must be an export’s sequence, or 0.');
+    const message = 'appliedThrough must be an export’s sequence, or 0.';
+    refuseProblems([{kind: 'snapshot', field: 'appliedThrough', message}]);
   }
 };
 
@@ -32,45 +33,45 @@ const groupBy = (records, field) => {
   return groups;
 };
 
-export const publishSnapshot = (db, stableId, snapshot) => {
+const layOver = (records, exported) => {
+  for (const kind of TRACKED_KINDS) {
+    exported[LISTS[kind]].forEach(record => records.applyEdit(kind, record));
+  }
+  exported.charges.forEach(records.addCharge);
+};
+
+export const publishSnapshot = (db, snapshot) => {
   checkSnapshot(snapshot);
   const {snapshotId, createdAt} = snapshot;
-  const appliedThrough = snapshot.appliedThrough ?? null;
+  const appliedThrough = snapshot.appliedThrough ?? 0;
+  const lists = mapValues(SNAPSHOT_LISTS, ({key}, list) =>
+    groupBy(snapshot[list], key),
+  );
+  const records = stableRecords({
+    findAll: (list, key) => lists[list].get(key) ?? [],
+    store: (list, key, group) => lists[list].set(key, group),
+  });
 
-  return db.write(() => {
-    if (appliedThrough === null && lastSequence(db, stableId) > 0) {
-      refuseAppliedThrough(
-        'appliedThrough is required, since this stable has exports. Give the last sequence that the snapshot contains, or 0 for none.',
-      );
-    }
+  db.write(() => {
+    checkAppliedThrough(db, snapshot.appliedThrough ?? null);
     replacePublish(db, {
-      stableId,
-      publishId: randomUUID(),
       snapshotId,
       createdAt,
       horseBirthday: snapshot.horseBirthday ?? HORSE_BIRTHDAYS[0],
-      appliedThrough: appliedThrough ?? 0,
+      appliedThrough,
     });
-
-    const records = stableRecords(db, stableId);
-    const counts = {};
-    for (const [list, {key}] of Object.entries(SNAPSHOT_LISTS)) {
-      groupBy(snapshot[list], key).forEach((group, groupKey) =>
-        records.store(list, groupKey, group),
-      );
-      counts[list] = snapshot[list].length;
-    }
     for (const {code, defaultRate} of snapshot.chargeItems) {
       if (typeof defaultRate === 'number') {
-        rememberRate(db, stableId, code, defaultRate);
+        rememberRate(db, code, defaultRate);
       }
     }
-
-    for (const exported of collectAll(db, stableId, appliedThrough ?? 0)) {
-      exported.owners.forEach(owner => records.applyEdit('owner', owner));
-      exported.horses.forEach(horse => records.applyEdit('horse', horse));
-      exported.charges.forEach(records.addCharge);
-    }
-    return {snapshotId, counts};
+    reviewPresumed(db, records, appliedThrough);
+    listUnapplied(db, appliedThrough).forEach(sent => layOver(records, sent));
+    storeDifferences(db, lists);
+    forgetHistoryBefore(db, Date.now() - HISTORY_DAYS * DAY_MS);
   });
+  return {
+    snapshotId,
+    counts: mapValues(SNAPSHOT_LISTS, (_, list) => snapshot[list].length),
+  };
 };

@@ -1,47 +1,90 @@
-import {createIntake} from './intake.js';
-import {parseRequest, refuseProblems} from './refusal.js';
-import {exportRequest, findPackageProblems} from '../../contract/packages.js';
-import {findResult, insertExport, lastSequence} from '../database/exports.js';
+import {nextSequence} from './collect.js';
+import {takeCharge} from './intake/charges.js';
+import {takeEdit} from './intake/edits.js';
+import {takeNote} from './intake/notes.js';
+import {createRemarks} from './intake/remarks.js';
+import {checkPackage} from './packageCheck.js';
+import {standingOf} from './resends.js';
+import {storedRecords} from './stableRecords.js';
+import {
+  EXPORTED_KINDS,
+  LISTS,
+  PUBLISHED_KINDS,
+  mapValues,
+} from '../../contract/fields.js';
+import {
+  findResult,
+  insertExport,
+  lastOfferedSequence,
+} from '../database/exports.js';
 import {findPublish} from '../database/records.js';
+import {addRevision} from '../database/revisions.js';
 
-// Following the clock keeps sequences from repeating after a backup is restored.
-const nextSequence = (db, stableId) =>
-  Math.max(
-    lastSequence(db, stableId) + 1,
-    (findPublish(db, stableId)?.appliedThrough ?? 0) + 1,
-    Date.now(),
+// Each gives the record as the office will collect it, or nothing for one that it has.
+const TAKE = {
+  owner: takeEdit,
+  horse: takeEdit,
+  charge: takeCharge,
+  note: takeNote,
+};
+
+// In the declared order, each record finds those of the same package that it refers to.
+const takeLists = (intake, sent) =>
+  Object.fromEntries(
+    EXPORTED_KINDS.map(kind => [
+      LISTS[kind],
+      sent[LISTS[kind]].flatMap(record => {
+        // Even if the record is ignored, the next import must set the phone's copy right.
+        if (PUBLISHED_KINDS.includes(kind)) {
+          intake.records.touch(LISTS[kind], record.id);
+        }
+        return TAKE[kind](intake, record, kind) ?? [];
+      }),
+    ]),
   );
 
 const recordPackage = (db, user, sent) => {
-  const intake = createIntake(db, user);
-  // In this order, each record finds those of the same package that it refers to.
-  const owners = sent.owners.map(owner => intake.takeEdit('owner', owner));
-  const horses = sent.horses.map(horse => intake.takeEdit('horse', horse));
-  const charges = sent.charges.map(intake.takeCharge).filter(Boolean);
-  const notes = sent.notes.map(intake.takeNote).filter(Boolean);
+  const {packageId} = sent;
+  const sequence = nextSequence(db);
+  const resent = sent.resent && {
+    ...sent.resent,
+    sequence: Math.min(sent.resent.sequence, sequence),
+  };
+  const revision = addRevision(db, {isOpen: true, isPublish: false});
+  const records = storedRecords(db, revision.number);
+  const standing = standingOf(db, records, sent);
+  const remarks = createRemarks(records, {isResent: Boolean(resent)});
 
-  const result = {
-    packageId: sent.packageId,
-    accepted: {
-      horses: horses.length,
-      owners: owners.length,
-      charges: charges.length,
-      notes: notes.length,
+  const lists = takeLists(
+    {
+      db,
+      user,
+      records,
+      remarks,
+      firstSequence: resent?.sequence ?? sequence,
+      isInSnapshot:
+        standing !== 'offered' &&
+        resent.sequence <= findPublish(db)?.appliedThrough,
     },
-    overwritten: intake.overwritten,
-    warnings: intake.warnings,
+    sent,
+  );
+  const result = {
+    packageId,
+    sequence,
+    follows: lastOfferedSequence(db),
+    mark: revision.token,
+    accepted: mapValues(lists, list => list.length),
+    overwritten: remarks.overwritten,
+    warnings: remarks.warnings,
   };
   const exported = {
-    sequence: nextSequence(db, user.stableId),
-    packageId: sent.packageId,
+    sequence,
+    packageId,
     receivedAt: new Date().toISOString(),
     exportedBy: user.username,
-    horses,
-    owners,
-    charges,
-    notes,
+    ...lists,
   };
-  insertExport(db, user.stableId, exported, result);
+  insertExport(db, exported, result, {standing, resent});
   return result;
 };
 
@@ -50,12 +93,8 @@ export const receiveExport = (db, user, body) =>
   db.write(() => {
     const packageId =
       typeof body?.packageId === 'string' ? body.packageId : undefined;
-    const firstResult = packageId && findResult(db, user.stableId, packageId);
-    if (firstResult) {
-      return firstResult;
-    }
-    // A refusal names the package, which tells the phone that it may unseal it.
-    const sent = parseRequest(exportRequest, body, {packageId});
-    refuseProblems(findPackageProblems(sent), {packageId});
-    return recordPackage(db, user, sent);
+    return (
+      (packageId && findResult(db, packageId)) ||
+      recordPackage(db, user, checkPackage(user, body, packageId))
+    );
   });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-const MOST_PROBLEMS = 50;
+export const MOST_PROBLEMS = 50;
 
 /** A request that the relay turns down, with a message fit to show a user. */
 export class Refusal extends Error {

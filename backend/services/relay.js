@@ -1,23 +1,11 @@
-import {copyFileSync, existsSync, mkdirSync, readdirSync} from 'node:fs';
-import {join, resolve} from 'node:path';
-
 import nodemailer from 'nodemailer';
 
-import {openDatabase} from '../database/connection.js';
-import {listMediaFileNames} from '../database/mail.js';
+import {makeDataFolder, openAccounts} from './dataFolder.js';
+import {STABLE_JOBS} from './stableJobs.js';
+import {openStableFiles} from '../database/stableFiles.js';
 
-const DATABASE_FILE = 'relay.sqlite';
-const MEDIA_FOLDER = 'media';
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 export const DEFAULT_DAILY_MAIL_CAP = 2000;
-
-export const hasRelayData = dataDir => existsSync(join(dataDir, DATABASE_FILE));
-
-const makeDataFolder = dataDir => {
-  const mediaDir = resolve(dataDir, MEDIA_FOLDER);
-  mkdirSync(mediaDir, {recursive: true, mode: 0o700});
-  return mediaDir;
-};
 
 // Without this, anyone on the way could hide STARTTLS and read the password.
 const needsTls = smtpUrl => {
@@ -39,30 +27,30 @@ const openMail = ({smtpUrl, dailyCap = DEFAULT_DAILY_MAIL_CAP, ...sender}) => ({
   }),
 });
 
-/** What the routes and commands work on. Without `mail`, notes are refused. */
-export const openRelay = ({dataDir, inMemory = false, mail}) => {
-  const mediaDir = makeDataFolder(dataDir);
+/**
+ * What the routes and commands work on. Without `mail`, notes are refused.
+ * `run` does one of STABLE_JOBS, in this thread unless given `startThreads`.
+ */
+export const openRelay = ({dataDir, inMemory = false, mail, startThreads}) => {
+  const folders = makeDataFolder(dataDir);
+  const db = openAccounts(folders, {inMemory});
+  const stables = openStableFiles({folder: !inMemory && folders.stablesDir});
+  const threads = startThreads?.(folders.stablesDir);
   const relay = {
-    mediaDir,
-    db: openDatabase(inMemory ? ':memory:' : join(dataDir, DATABASE_FILE)),
+    mediaDir: folders.mediaDir,
+    db,
+    stableDb: stables.get,
+    run:
+      threads?.run ??
+      (async (serial, job, input) =>
+        STABLE_JOBS[job].run(stables.get(serial), input)),
     mail: mail && openMail(mail),
     close: () => {
       relay.mail?.transport.close();
-      relay.db.close();
+      db.close();
+      stables.close();
+      return threads?.close();
     },
   };
   return relay;
-};
-
-/** Writes a folder that `--data` can use as it is. */
-export const backUpRelay = ({db, mediaDir}, targetDir) => {
-  if (existsSync(targetDir) && readdirSync(targetDir).length > 0) {
-    throw new Error(`${targetDir} is not empty. Name a new folder.`);
-  }
-  const targetMediaDir = makeDataFolder(targetDir);
-  db.copyTo(join(targetDir, DATABASE_FILE));
-  // Files never change and precede their rows, so all that the copy names exist.
-  for (const fileName of listMediaFileNames(db)) {
-    copyFileSync(join(mediaDir, fileName), join(targetMediaDir, fileName));
-  }
 };

@@ -16,6 +16,12 @@ export const newSecret = () => randomBytes(24).toString('hex');
 export const hashSecret = secret =>
   createHash('sha256').update(secret).digest('hex');
 
+export const isSameSecret = (first, second) =>
+  timingSafeEqual(
+    Buffer.from(hashSecret(first)),
+    Buffer.from(hashSecret(second)),
+  );
+
 // The cost is stored with each hash, so that it can be raised later.
 export const hashPassword = async password => {
   const salt = newSecret();

@@ -7,10 +7,10 @@ import {
   newSecret,
 } from './secrets.js';
 import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
-import {SESSION_DAYS} from '../../contract/limits.js';
+import {DAY_MS, SESSION_DAYS} from '../../contract/limits.js';
 import * as accounts from '../database/accounts.js';
 
-const SESSION_MS = SESSION_DAYS * 24 * 60 * 60 * 1000;
+const SESSION_MS = SESSION_DAYS * DAY_MS;
 
 const unauthorised = message => new Refusal(401, 'unauthorised', message);
 
@@ -24,6 +24,9 @@ export const startSession = (db, user) => {
     role: user.role,
     token,
     expiresAt: new Date(expiresAt).toISOString(),
+    ...(user.role === 'admin' && {
+      rateKey: accounts.findRateKey(db, user.stableId),
+    }),
   };
 };
 
@@ -55,10 +58,11 @@ export const authenticateUser = (db, token) => {
   return user;
 };
 
+/** Gives the serial of the office's stable. */
 export const authenticateOffice = (db, officeKey) => {
-  const stableId = accounts.findStableIdByOfficeKey(db, hashSecret(officeKey));
-  if (!stableId) {
+  const serial = accounts.findSerialByOfficeKey(db, hashSecret(officeKey));
+  if (!serial) {
     throw unauthorised('The office key is missing or wrong.');
   }
-  return stableId;
+  return serial;
 };

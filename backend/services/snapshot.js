@@ -1,65 +1,106 @@
-import {promisify} from 'node:util';
-import {gzip} from 'node:zlib';
-
-import {LRUCache} from 'lru-cache';
+import {gzipSync} from 'node:zlib';
 
 import {Refusal} from './refusal.js';
+import {hashSecret} from './secrets.js';
+import {readVersion, versionsAfter} from './versions.js';
 import {pickFields} from '../../contract/fields.js';
 import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
-import {lastSequence} from '../database/exports.js';
-import {findPublish, listBytes} from '../database/records.js';
+import {findPublish} from '../database/records.js';
+import * as served from '../database/servedLists.js';
 
-const CACHE_BYTES = 128 * 1024 * 1024;
+// Speed counts for more than the last bytes, since most of them are random ids.
+const GZIP_LEVEL = 3;
+const MOST_RECORDS_IN_SMALL_LIST = 2500;
 
-// Each export outdates the answer, so speed counts for more than the last bytes.
-const GZIP_OPTIONS = {level: 3, chunkSize: 256 * 1024};
+const LISTS = Object.entries(SNAPSHOT_LISTS);
+const OWN_LISTS = LISTS.filter(([, {isUnique}]) => isUnique);
 
-/** Names the version of the snapshot that a role would get now. */
-export const describeSnapshot = (db, {stableId, role}) => {
-  const publish = findPublish(db, stableId);
+const readHead = db => {
+  const publish = findPublish(db);
   if (!publish) {
     const message = 'The office has not published any data yet.';
     throw new Refusal(404, 'not_published', message);
   }
-  const version = [publish.publishId, lastSequence(db, stableId), role];
-  return {...publish, etag: `W/"${version.join('.')}"`};
+  return pickFields(publish, ['snapshotId', 'createdAt', 'horseBirthday']);
 };
 
-export const buildSnapshot = (db, {stableId, role}) =>
+const describe = (db, hasPrices) => {
+  const head = readHead(db);
+  const state = JSON.stringify([head, versionsAfter(db, null, hasPrices)]);
+  return {
+    createdAt: head.createdAt,
+    etag: `W/"${hashSecret(state).slice(0, 32)}"`,
+  };
+};
+
+const members = (lists, itemsOf) =>
+  lists.flatMap(([list, declared], index) => [
+    `${index > 0 ? ',' : ''}"${list}":[`,
+    itemsOf(list, declared),
+    ']',
+  ]);
+
+const changesSince = (db, held, hasPrices) => [
+  ...members(LISTS, (list, {isUnique}) =>
+    isUnique
+      ? served.changedRecords(db, list, held, hasPrices)
+      : served.partsOfChangedHorses(db, list, held),
+  ),
+  ',"removed":{',
+  ...members(OWN_LISTS, list => served.removedKeys(db, list, held)),
+  '}',
+  ...(hasPrices
+    ? [
+        ',"prices":{',
+        ...members(OWN_LISTS, (list, {key}) =>
+          served.changedPrices(db, list, held, key),
+        ),
+        '}',
+      ]
+    : []),
+];
+
+/** The changes since a version, or the whole snapshot, as JSON in UTF-8. */
+export const buildSnapshot = (db, {role, since}) =>
   db.read(() => {
-    const head = pickFields(findPublish(db, stableId), [
-      'snapshotId',
-      'createdAt',
-      'horseBirthday',
-    ]);
-    return Buffer.concat([
-      Buffer.from(JSON.stringify(head).slice(0, -1)),
-      ...Object.keys(SNAPSHOT_LISTS).flatMap(list => [
-        Buffer.from(`,"${list}":[`),
-        listBytes(db, stableId, list, role),
-        Buffer.from(']'),
-      ]),
-      Buffer.from('}'),
-    ]);
+    const hasPrices = role === 'admin';
+    const held = readVersion(db, since);
+    const head = {...readHead(db), ...versionsAfter(db, held, hasPrices)};
+    const pieces = [
+      `${JSON.stringify(head).slice(0, -1)},`,
+      ...(held
+        ? changesSince(db, held, hasPrices)
+        : members(LISTS, list => served.wholeList(db, list, hasPrices))),
+      '}',
+    ];
+    return Buffer.concat(
+      pieces.map(piece =>
+        typeof piece === 'string' ? Buffer.from(piece) : piece,
+      ),
+    );
   });
 
-/** Gives the gzipped snapshot, building each version once however many ask. */
-export const createSnapshotCache = db => {
-  const cache = new LRUCache({maxSize: CACHE_BYTES});
-
-  return reader =>
-    db.read(() => {
-      const described = describeSnapshot(db, reader);
-      const key = `${reader.stableId} ${reader.role}`;
-      const cached = cache.get(key);
-      if (cached?.etag === described.etag) {
-        return cached;
-      }
-      const plain = buildSnapshot(db, reader);
-      const gzipped = promisify(gzip)(plain, GZIP_OPTIONS);
-      const entry = {...described, gzipped};
-      // The compressed size is not known yet; a quarter is a fair estimate.
-      cache.set(key, entry, {size: Math.ceil(plain.length / 4)});
-      return entry;
-    });
+export const buildGzippedSnapshot = (db, reader) => {
+  const {plain, ...described} = db.read(() => ({
+    ...describe(db, reader.role === 'admin'),
+    plain: buildSnapshot(db, reader),
+  }));
+  return {...described, gzipped: gzipSync(plain, {level: GZIP_LEVEL})};
 };
+
+/**
+ * Describes what a reader of `{role, since}` would get. A few changes, the usual
+ * case, come built already; the rest is left for a cache or a heavier thread.
+ */
+export const prepareSnapshot = (db, reader) =>
+  db.read(() => {
+    const hasPrices = reader.role === 'admin';
+    const held = readVersion(db, reader.since);
+    const oldest = (hasPrices ? held?.pricedCopy : held?.copy) ?? 0;
+    const isLarge = LISTS.some(([list]) =>
+      served.hasMoreTouchedThan(db, list, oldest, MOST_RECORDS_IN_SMALL_LIST),
+    );
+    return held && !isLarge
+      ? buildGzippedSnapshot(db, reader)
+      : {...describe(db, hasPrices), isWhole: !held, isLarge};
+  });

@@ -1,53 +1,30 @@
-import {LISTS, SERVED_FIELDS} from '../../contract/fields.js';
-import {FIELDS} from '../../contract/fieldTypes.js';
+import {fromRow, toRow} from './recordRows.js';
+import {LISTS} from '../../contract/fields.js';
 import {mergeExported} from '../../contract/merge.js';
-import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
-import {findRecords, storeRecords} from '../database/records.js';
+import {findRow, storeRow} from '../database/records.js';
 
-const isPlain = value => value === null || typeof value !== 'object';
-
-// A nested object could carry a price past the declared fields.
-const servedFields = (kind, record, hasPrices) => {
-  const picked = {};
-  for (const name of SERVED_FIELDS[kind]) {
-    const {shape, isPrice} = FIELDS[kind][name];
-    const value = isPrice && !hasPrices ? undefined : record[name];
-    if (isPlain(value)) {
-      picked[name] = value;
-    } else if (shape === 'list' && Array.isArray(value)) {
-      picked[name] = value.filter(isPlain);
-    }
-  }
-  return picked;
-};
-
-/** One stable's present records: what was published, with later exports over it. */
-export const stableRecords = (db, stableId) => {
-  const findAll = (list, key) => findRecords(db, {stableId, list, key});
+/** What can be done with a stable's records, whether in its database or in a new snapshot. */
+export const stableRecords = ({findAll, store}) => {
   const find = (list, key) => findAll(list, key)[0];
 
-  const store = (list, key, records) => {
-    const {kind} = SNAPSHOT_LISTS[list];
-    const staff = records.map(record => servedFields(kind, record, false));
-    const admin = records.map(record => servedFields(kind, record, true));
-    storeRecords(db, {stableId, list, key}, {admin, staff});
+  /** A horse or owner with every field that a phone can change. */
+  const findTracked = (kind, id) => {
+    const held = find(LISTS[kind], id);
+    return held && kind === 'horse'
+      ? {...held, ownerships: findAll('ownerships', id)}
+      : held;
   };
 
   /** Gives what the edit overwrote. It never revives a removed record. */
   const applyEdit = (kind, exported) => {
     const {id} = exported;
-    const held = find(LISTS[kind], id);
+    const held = findTracked(kind, id);
     if (!held && exported.changeState !== 'new') {
       return [];
     }
-    const ownerships = kind === 'horse' ? findAll('ownerships', id) : [];
-    const {merged, overwritten} = mergeExported(
-      kind,
-      {...held, id, ownerships},
-      exported,
-    );
+    const {merged, overwritten} = mergeExported(kind, held ?? {id}, exported);
     store(LISTS[kind], id, [merged]);
-    if (merged.ownerships !== ownerships) {
+    if (merged.ownerships !== held?.ownerships) {
       const shares = merged.ownerships.map(share => ({horseId: id, ...share}));
       store('ownerships', id, shares);
     }
@@ -60,5 +37,17 @@ export const stableRecords = (db, stableId) => {
     }
   };
 
-  return {find, store, applyEdit, addCharge};
+  return {find, findTracked, applyEdit, addCharge};
 };
+
+/** The records as they are served. What is stored counts as changed at `revision`. */
+export const storedRecords = (db, revision) => ({
+  ...stableRecords({
+    findAll: (list, key) => fromRow(findRow(db, list, key)),
+    store: (list, key, records) =>
+      storeRow(db, revision, toRow(list, key, records)),
+  }),
+  /** Makes the next import bring this record, or say that there is none. */
+  touch: (list, key) =>
+    storeRow(db, revision, {list, key, ...findRow(db, list, key)}),
+});

@@ -49,7 +49,13 @@ export const addFaultSwitches = app => {
   app.decorateRequest('fault', null);
   app.addHook('preHandler', async (request, reply) => {
     const route = `${request.method} ${request.routeOptions.url}`;
-    requests.push({route, body: request.body, headers: request.headers});
+    const {body, headers, query} = request;
+    requests.push({
+      route,
+      headers,
+      query,
+      body: Buffer.isBuffer(body) ? String(body) : body,
+    });
     const index = armed.findIndex(entry => entry.route === route);
     const fault = index < 0 ? null : armed.splice(index, 1)[0].fault;
     request.fault = fault;

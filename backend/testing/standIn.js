@@ -3,6 +3,7 @@ import {rmSync} from 'node:fs';
 
 import {simpleParser} from 'mailparser';
 
+import {copyInMemory} from './copyInMemory.js';
 import {addFaultSwitches} from './faults.js';
 import {makeTempFolder} from './tempFolder.js';
 import {ROLES} from '../../contract/accounts.js';
@@ -11,7 +12,7 @@ import {startInbox} from '../demo/inbox.js';
 import {applyAndPublish} from '../demo/sampleOffice.js';
 import {buildServer} from '../routes/server.js';
 import {addStable} from '../services/accounts.js';
-import {collectAll} from '../services/collect.js';
+import {collectAll, listExports} from '../services/collect.js';
 import {publishSnapshot} from '../services/publish.js';
 import {openRelay} from '../services/relay.js';
 import {hashPassword} from '../services/secrets.js';
@@ -20,7 +21,8 @@ import {startSession} from '../services/sessions.js';
 export const PASSWORD = 'correct horse ';
 
 /** Adds stables with users `admin` and `staff`, sparing each the slow hash. */
-export const createStableMaker = async db => {
+export const createStableMaker = async relay => {
+  const {db} = relay;
   const passwordHash = await hashPassword(PASSWORD);
 
   return snapshot => {
@@ -31,8 +33,9 @@ export const createStableMaker = async db => {
       users[role] = {id: randomUUID(), stableId, username: role, role};
       insertUser(db, {...users[role], passwordHash});
     }
+    const stableDb = () => relay.stableDb(serial);
     if (snapshot) {
-      publishSnapshot(db, stableId, snapshot);
+      publishSnapshot(stableDb(), snapshot);
     }
     return {
       ...stable,
@@ -42,10 +45,15 @@ export const createStableMaker = async db => {
         username: role,
         ...startSession(db, users[role]),
       }),
-      publish: book => publishSnapshot(db, stableId, book),
-      applyAndPublish: () => applyAndPublish(db, stableId),
-      exports: after => collectAll(db, stableId, after),
-      received: list => collectAll(db, stableId).flatMap(sent => sent[list]),
+      publish: book => publishSnapshot(stableDb(), book),
+      applyAndPublish: () => applyAndPublish(stableDb()),
+      /** Collects them, as the office would. */
+      exports: after => collectAll(stableDb(), after),
+      /** These two only look. */
+      offered: () => listExports(stableDb()),
+      received: list => listExports(stableDb()).flatMap(sent => sent[list]),
+      /** Gives a function that puts the stable's data back as it is now. */
+      backUp: () => copyInMemory(stableDb()),
     };
   };
 };
@@ -91,7 +99,7 @@ export const startStandIn = async ({
     relay,
     mails,
     smtpRefusals,
-    addStable: await createStableMaker(relay.db),
+    addStable: await createStableMaker(relay),
     heal: () => {
       faults.heal();
       mails.length = 0;

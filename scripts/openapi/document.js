@@ -56,18 +56,30 @@ export const OPENAPI = {
       post: operation('Sign in', {body: json('Login'), answer: 'Session'}),
     },
     '/status': {
-      get: operation('Read the relay’s protocol number', {
-        auth: 'token',
-        answer: 'Status',
-      }),
+      get: operation(
+        'Read the protocol number, and how a phone stands with the relay',
+        {
+          auth: 'token',
+          parameters: ['since', 'mark'].map(name =>
+            parameter('query', name, 'string'),
+          ),
+          answer: 'Status',
+        },
+      ),
     },
     '/snapshot': {
-      get: operation('Download the snapshot; for Staff without prices', {
-        auth: 'token',
-        parameters: [parameter('header', 'If-None-Match', 'string')],
-        answer: 'Snapshot',
-        responses: {304: {description: 'Unchanged'}},
-      }),
+      get: operation(
+        'Download the snapshot, or its changes since a version; for Staff without prices',
+        {
+          auth: 'token',
+          parameters: [
+            parameter('query', 'since', 'string'),
+            parameter('header', 'If-None-Match', 'string'),
+          ],
+          answer: 'Snapshot',
+          responses: {304: {description: 'Unchanged'}},
+        },
+      ),
       head: operation('Read the snapshot’s Last-Modified and ETag', {
         auth: 'token',
       }),
@@ -81,6 +93,13 @@ export const OPENAPI = {
           answer: 'PackageResult',
         },
       ),
+    },
+    '/export/missing': {
+      post: operation('Ask which packages a restored relay lacks', {
+        auth: 'token',
+        body: json('Missing'),
+        answer: 'MissingResult',
+      }),
     },
     '/media': {
       post: operation('Upload a photo, video or recording', {

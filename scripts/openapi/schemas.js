@@ -6,6 +6,7 @@ import {ENTRY_SCHEMAS} from '../../contract/entries.js';
 import {
   EXPORTED_KINDS,
   LISTS,
+  PRICE_FIELDS,
   SENT_FIELDS,
   SERVED_FIELDS,
   mapValues,
@@ -39,13 +40,14 @@ const shapesOf = (kind, names) =>
     names.map(name => [name, SHAPES[FIELDS[kind][name].shape] ?? text]),
   );
 
-const exportedRecord = kind => {
-  const {changeState, previous} =
+const exportedRecord = (kind, isSent) => {
+  const {changeState, previous, rateSignature, wasDefaultRate} =
     exportRequest.entries[LISTS[kind]].item.entries;
   const fields = ENTRY_SCHEMAS[kind];
   return v.object({
     ...shapesOf(kind, SENT_FIELDS[kind]),
     ...fields,
+    ...(isSent && rateSignature && {rateSignature, wasDefaultRate}),
     ...(previous && {
       changeState,
       previous: v.optional(
@@ -55,14 +57,39 @@ const exportedRecord = kind => {
   });
 };
 
-const exportedLists = Object.fromEntries(
-  EXPORTED_KINDS.map(kind => [LISTS[kind], v.array(exportedRecord(kind))]),
-);
+const listsOf = ({isSent}) =>
+  Object.fromEntries(
+    EXPORTED_KINDS.map(kind => [
+      LISTS[kind],
+      v.array(exportedRecord(kind, isSent)),
+    ]),
+  );
+const exportedLists = listsOf({isSent: false});
 
 const snapshot = v.object({
   ...snapshotHead.entries,
   ...mapValues(SNAPSHOT_LISTS, ({kind}) =>
     v.array(v.object(shapesOf(kind, SERVED_FIELDS[kind]))),
+  ),
+});
+
+const byOwnList = itemOf =>
+  v.optional(
+    v.object(
+      Object.fromEntries(
+        Object.entries(SNAPSHOT_LISTS)
+          .filter(([, {isUnique}]) => isUnique)
+          .map(([list, declared]) => [list, v.array(itemOf(declared))]),
+      ),
+    ),
+  );
+const servedSnapshot = v.object({
+  ...snapshot.entries,
+  version: v.string(),
+  pricesVersion: v.optional(v.string()),
+  removed: byOwnList(() => v.string()),
+  prices: byOwnList(({kind, key}) =>
+    v.object(shapesOf(kind, [key, ...PRICE_FIELDS[kind]])),
   ),
 });
 
@@ -76,7 +103,9 @@ export const SCHEMAS = mapValues(
     Login: v.object(ENTRY_SCHEMAS.login),
     Session: api.loginAnswer,
     Status: api.statusAnswer,
-    Snapshot: snapshot,
+    Snapshot: servedSnapshot,
+    Missing: api.missingRequest,
+    MissingResult: api.missingAnswer,
     Publish: v.object({
       ...snapshot.entries,
       appliedThrough: api.appliedThrough,
@@ -85,7 +114,7 @@ export const SCHEMAS = mapValues(
       snapshotId: v.string(),
       counts: v.object(mapValues(SNAPSHOT_LISTS, () => v.number())),
     }),
-    Package: v.object({...exportRequest.entries, ...exportedLists}),
+    Package: v.object({...exportRequest.entries, ...listsOf({isSent: true})}),
     PackageResult: api.exportAnswer,
     Exports: v.object({
       exports: v.array(

@@ -1,11 +1,18 @@
+import {canonicalSerial} from '../../../contract/accounts.js';
 import {requireStableId} from '../../services/accounts.js';
+import {backUpRelay} from '../../services/backup.js';
 import {collectAll, parseSequence} from '../../services/collect.js';
 import {publishSnapshot} from '../../services/publish.js';
-import {backUpRelay} from '../../services/relay.js';
 import {dataCommand, withExistingRelay} from '../dataFolder.js';
 import {readSnapshotFile} from '../snapshotFile.js';
 
 const printJson = value => console.log(JSON.stringify(value, null, 2));
+
+const withStableDb = (dataDir, serial, work) =>
+  withExistingRelay(dataDir, relay => {
+    requireStableId(relay.db, serial);
+    return work(relay.stableDb(canonicalSerial(serial)));
+  });
 
 export const defineDataCommands = program => {
   dataCommand(
@@ -13,20 +20,17 @@ export const defineDataCommands = program => {
     'publish <serial> <file>',
     'publish the office’s snapshot from a JSON file',
   ).action((serial, file, {data}) =>
-    withExistingRelay(data, ({db}) => {
-      const stableId = requireStableId(db, serial);
-      printJson(publishSnapshot(db, stableId, readSnapshotFile(file)));
-    }),
+    withStableDb(data, serial, db =>
+      printJson(publishSnapshot(db, readSnapshotFile(file))),
+    ),
   );
 
   dataCommand(program, 'collect <serial>', 'print the phones’ exports as JSON')
     .option('--after <sequence>', 'only those after this sequence', '0')
     .action((serial, {data, after}) =>
-      withExistingRelay(data, ({db}) => {
-        const stableId = requireStableId(db, serial);
-        const exports = collectAll(db, stableId, parseSequence(after));
-        printJson({exports, more: false});
-      }),
+      withStableDb(data, serial, db =>
+        printJson({exports: collectAll(db, parseSequence(after)), more: false}),
+      ),
     );
 
   dataCommand(

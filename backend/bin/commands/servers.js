@@ -1,6 +1,7 @@
 import {resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
+import {takeRestoreNotice} from '../../services/backup.js';
 import {checkSnapshot} from '../../services/publish.js';
 import {openRelay} from '../../services/relay.js';
 import {DEMO_FOLDER, dataCommand} from '../dataFolder.js';
@@ -19,12 +20,17 @@ const serve = async ({data, port, host, trustProxy}) => {
   const mail = readMailSettings();
   const freePort = await findFreePort(port, host);
   const {buildServer} = await import('../../routes/server.js');
+  const {startThreads} = await import('../../threads/pools.js');
 
-  const relay = openRelay({dataDir: data, mail});
+  const relay = openRelay({dataDir: data, mail, startThreads});
   const app = buildServer(relay, {logLevel: 'info', trustProxy});
   app.addHook('onClose', async () => relay.close());
   closeOnSignal(app);
   await app.listen({port: freePort, host});
+  const restoreNotice = takeRestoreNotice(relay);
+  if (restoreNotice) {
+    app.log.warn(restoreNotice);
+  }
   if (!mail) {
     app.log.warn('SMTP_URL is not set, so notes will be refused.');
   }

@@ -1,0 +1,81 @@
+const FIRST_STEP = `
+  CREATE TABLE publish (
+    slot INTEGER PRIMARY KEY CHECK (slot = 1),
+    snapshotId TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    horseBirthday TEXT NOT NULL,
+    appliedThrough INTEGER NOT NULL
+  );
+
+  -- One for each publish or export that changed something. Phones know only the
+  -- random token, so a revision lost to a restore is never taken for a later one.
+  CREATE TABLE revisions (
+    number INTEGER PRIMARY KEY,
+    token TEXT NOT NULL UNIQUE DEFAULT (lower(hex(randomblob(8)))),
+    createdAt INTEGER NOT NULL,
+    isOpen INTEGER NOT NULL,
+    isPublish INTEGER NOT NULL
+  );
+  INSERT INTO revisions (createdAt, isOpen, isPublish) VALUES (0, 1, 1);
+
+  -- The published snapshot with later exports laid over it, as pieces of JSON
+  -- that are only joined to serve them. A removed record has no open part.
+  -- changedAt is the revision of the open part, touchedAt that of either.
+  CREATE TABLE records (
+    list TEXT NOT NULL,
+    key TEXT NOT NULL,
+    open TEXT,
+    prices TEXT NOT NULL,
+    changedAt INTEGER NOT NULL,
+    touchedAt INTEGER NOT NULL,
+    UNIQUE (list, key)
+  );
+  CREATE INDEX recordsInOrder ON records (list);
+  CREATE INDEX recordsByRevision ON records (list, touchedAt);
+
+  -- Outlives an item's removal, to price a charge that was entered before it.
+  CREATE TABLE lastRates (code TEXT PRIMARY KEY, rate REAL NOT NULL) WITHOUT ROWID;
+
+  -- Only a package that was sent again after a restore has a first sequence, and
+  -- a standing other than 'offered': 'presumed' or 'applied' at the office.
+  CREATE TABLE exports (
+    sequence INTEGER PRIMARY KEY,
+    packageId TEXT NOT NULL UNIQUE,
+    standing TEXT NOT NULL DEFAULT 'offered',
+    firstSequence INTEGER,
+    firstFollows INTEGER,
+    result TEXT NOT NULL,
+    body TEXT NOT NULL
+  );
+  CREATE INDEX resentExports ON exports (firstSequence) WHERE firstSequence IS NOT NULL;
+
+  -- Every charge and note ever exported, so that none is recorded twice.
+  CREATE TABLE recordedEntries (
+    list TEXT NOT NULL,
+    id TEXT NOT NULL,
+    charge TEXT,
+    PRIMARY KEY (list, id)
+  ) WITHOUT ROWID;
+
+  -- The latest edit of each field, by the sequence that it first had.
+  CREATE TABLE fieldEdits (
+    list TEXT NOT NULL,
+    key TEXT NOT NULL,
+    field TEXT NOT NULL,
+    sequence INTEGER NOT NULL,
+    value TEXT NOT NULL,
+    PRIMARY KEY (list, key, field)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE office (collectedThrough INTEGER NOT NULL);
+  INSERT INTO office VALUES (0);
+
+  -- A cursor that this relay never issued, and the last sequence before it.
+  CREATE TABLE lostCursors (cursor INTEGER PRIMARY KEY, lastKept INTEGER NOT NULL);
+`;
+
+/**
+ * For a stable's own database. Step n brings it from version n to n + 1. A
+ * released step never changes.
+ */
+export const STABLE_MIGRATIONS = [db => db.exec(FIRST_STEP)];

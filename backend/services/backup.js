@@ -1,0 +1,39 @@
+import {copyFileSync, existsSync, readdirSync} from 'node:fs';
+import {join} from 'node:path';
+
+import {makeDataFolder, openAccounts} from './dataFolder.js';
+import {listSerials} from '../database/accounts.js';
+import {stampBackup, takeBackupStamp} from '../database/backups.js';
+import {listMediaFileNames} from '../database/mail.js';
+import {stableFile} from '../database/stableFiles.js';
+
+/** Writes a folder that `--data` can use as it is. */
+export const backUpRelay = (relay, targetDir) => {
+  if (existsSync(targetDir) && readdirSync(targetDir).length > 0) {
+    throw new Error(`${targetDir} is not empty. Name a new folder.`);
+  }
+  const target = makeDataFolder(targetDir);
+  relay.db.copyTo(target.accountsFile);
+  const copy = openAccounts(target);
+  try {
+    stampBackup(copy, new Date().toISOString());
+    for (const serial of listSerials(copy)) {
+      relay.stableDb(serial).copyTo(stableFile(target.stablesDir, serial));
+    }
+    // Files never change and precede their rows, so all that the copy names exist.
+    for (const name of listMediaFileNames(copy)) {
+      copyFileSync(join(relay.mediaDir, name), join(target.mediaDir, name));
+    }
+  } finally {
+    copy.close();
+  }
+};
+
+/** What to tell the operator, if this is the first start on a backup. */
+export const takeRestoreNotice = ({db}) => {
+  const takenAt = takeBackupStamp(db);
+  return (
+    takenAt &&
+    `This data is a backup of ${takenAt}. Everyone has to sign in again, and phones will then send again what it lacks. Redo what has changed since: remove the users who were removed, set the passwords and office keys that were changed, and add the stables and users that were added.`
+  );
+};

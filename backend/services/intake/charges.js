@@ -1,0 +1,54 @@
+import {ENTERED_FIELDS, PHONE_SET_FIELDS} from '../../../contract/fields.js';
+import {FIELDS, normaliseFields} from '../../../contract/fieldTypes.js';
+import {isSame} from '../../../contract/merge.js';
+import {chargeAmount} from '../../../contract/money.js';
+import {findEntry, recordEntry} from '../../database/exports.js';
+import {findLastRate} from '../../database/records.js';
+
+// A blank rate asks for the default. One from Staff has been signed, so comparing
+// it is no way to guess a price.
+const differs = (sent, recorded) =>
+  ENTERED_FIELDS.charge.some(
+    field =>
+      !(FIELDS.charge[field].isPrice && (sent[field] ?? null) === null) &&
+      !isSame('charge', field, sent[field], recorded[field]),
+  );
+
+const findDefaultRate = (db, item, code) => {
+  const rate = item ? item.defaultRate : findLastRate(db, code);
+  return typeof rate === 'number' ? rate : null;
+};
+
+export const takeCharge = (intake, sent) => {
+  const {db, user, records, remarks} = intake;
+  const warnIf = (condition, code) =>
+    remarks.warnIf(condition, code, 'charge', sent);
+
+  const recorded =
+    findEntry(db, 'charges', sent.id)?.charge ??
+    records.find('charges', sent.id);
+  if (recorded) {
+    warnIf(differs(sent, recorded), 'chargeDiffers');
+    return undefined;
+  }
+
+  const item = records.find('chargeItems', sent.itemCode);
+  const defaultRate = findDefaultRate(db, item, sent.itemCode);
+  const rate = sent.rate ?? defaultRate;
+  const charge = {
+    id: sent.id,
+    ...normaliseFields('charge', sent, PHONE_SET_FIELDS.charge),
+    rate,
+    amount: chargeAmount(sent.quantity, rate),
+    createdBy: sent.createdBy ?? user.id,
+  };
+  recordEntry(db, 'charges', charge.id, charge);
+  if (!intake.isInSnapshot) {
+    records.addCharge(charge);
+  }
+  warnIf(!records.find('horses', charge.horseId), 'horseRemoved');
+  warnIf(!item, 'itemRemoved');
+  warnIf(item && rate === null, 'itemUnpriced');
+  warnIf(sent.wasDefaultRate && rate !== defaultRate, 'defaultChanged');
+  return charge;
+};

@@ -1,0 +1,58 @@
+import {ENTERED_FIELDS, LISTS} from '../../../contract/fields.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
+import {exportedFields} from '../../../contract/merge.js';
+import {rememberEdit, yieldToLaterEdits} from '../resends.js';
+
+const asCollected = (kind, sent, held) => {
+  const wasKnown =
+    held || sent.previous || sent.remoteId || sent.changeState === 'modified';
+  const changed = exportedFields(kind, sent);
+  const carried = ENTERED_FIELDS[kind].filter(
+    field => field in sent || changed.includes(field),
+  );
+  return {
+    id: sent.id,
+    remoteId: held?.remoteId ?? sent.remoteId ?? null,
+    changeState: wasKnown ? 'modified' : 'new',
+    ...normaliseFields(kind, sent, carried),
+    ...(sent.previous && {
+      previous: normaliseFields(kind, sent.previous, changed),
+    }),
+  };
+};
+
+export const takeEdit = (intake, sent, kind) => {
+  const {db, records, remarks, firstSequence} = intake;
+  const held = records.find(LISTS[kind], sent.id);
+  // A record's creation comes before every edit of it, whenever it arrives.
+  const isCreation = sent.changeState === 'new';
+  const {record, superseded} = yieldToLaterEdits(
+    db,
+    kind,
+    asCollected(kind, sent, held),
+    isCreation ? 0 : firstSequence,
+  );
+  if (!isCreation) {
+    rememberEdit(db, kind, record, firstSequence);
+    superseded.forEach(loss => remarks.noteSuperseded(kind, record, loss));
+  }
+  if (!intake.isInSnapshot) {
+    for (const loss of records.applyEdit(kind, record)) {
+      remarks.noteOverwritten(kind, record, loss);
+    }
+  }
+
+  remarks.warnIf(
+    !held && record.changeState !== 'new',
+    'recordRemoved',
+    kind,
+    record,
+  );
+  const ownerIds = exportedFields(kind, record).includes('ownerships')
+    ? record.ownerships
+        .map(({ownerId}) => ownerId)
+        .filter(ownerId => !records.find('owners', ownerId))
+    : [];
+  remarks.warnIf(ownerIds.length > 0, 'ownerRemoved', kind, record, {ownerIds});
+  return record;
+};

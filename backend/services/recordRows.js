@@ -1,0 +1,51 @@
+import {SERVED_FIELDS, mapValues} from '../../contract/fields.js';
+import {FIELDS} from '../../contract/fieldTypes.js';
+import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
+
+const PARTS = mapValues(SNAPSHOT_LISTS, ({kind}) => {
+  const fields = SERVED_FIELDS[kind].map(name => ({
+    name,
+    ...FIELDS[kind][name],
+  }));
+  return {
+    open: fields.filter(({isPrice}) => !isPrice),
+    prices: fields.filter(({isPrice}) => isPrice),
+  };
+});
+
+const isPlain = value => value === null || typeof value !== 'object';
+
+// Only declared fields are kept. A nested object could carry a price past them.
+const membersOf = (record, fields) => {
+  const picked = {};
+  for (const {name, shape} of fields) {
+    const value = record[name];
+    if (isPlain(value)) {
+      picked[name] = value;
+    } else if (shape === 'list' && Array.isArray(value)) {
+      picked[name] = value.filter(isPlain);
+    }
+  }
+  return JSON.stringify(picked).slice(1, -1);
+};
+
+/**
+ * The records under one key, as the pieces of JSON between the first brace and
+ * the last. Only shares come several to a key, and they have no prices.
+ */
+export const toRow = (list, key, records) => {
+  if (records.length === 0) {
+    return {list, key};
+  }
+  const {open, prices} = PARTS[list];
+  const priced = membersOf(records[0], prices);
+  return {
+    list,
+    key,
+    open: records.map(record => membersOf(record, open)).join('},{'),
+    prices: priced && `,${priced}`,
+  };
+};
+
+export const fromRow = row =>
+  row ? JSON.parse(`[{${row.open}${row.prices}}]`) : [];

@@ -1,0 +1,141 @@
+import {nextSequence} from './collect.js';
+import {LISTS, TRACKED_KINDS} from '../../contract/fields.js';
+import {exportedFields, isSame} from '../../contract/merge.js';
+import {hasPackage} from '../database/exports.js';
+import {
+  listLostCursors,
+  wasCollectedBeforeRestore,
+} from '../database/officeCursor.js';
+import * as resends from '../database/resends.js';
+import {latestOpenRevision} from '../database/revisions.js';
+
+// After a restore, phones send again the packages that the backup lacks.
+
+/** A relay that still knows `mark` has every package that this one has now. */
+export const findMissingPackages = (db, packageIds) =>
+  db.read(() => ({
+    missing: packageIds.filter(packageId => !hasPackage(db, packageId)),
+    mark: latestOpenRevision(db).token,
+  }));
+
+/** Whether the office is to be offered a package, or had it before the restore. */
+export const standingOf = (db, records, {resent, charges}) => {
+  if (!resent) {
+    return 'offered';
+  }
+  if (
+    charges.length > 0 &&
+    charges.every(({id}) => records.find('charges', id))
+  ) {
+    return 'applied';
+  }
+  return wasCollectedBeforeRestore(db, resent.sequence)
+    ? 'presumed'
+    : 'offered';
+};
+
+/**
+ * Takes out of an exported horse or owner what has been edited since
+ * `firstSequence`. A new record instead takes on the edits that came ahead of it.
+ * `superseded` lists the values given up, as `{field, lost, kept}`.
+ */
+export const yieldToLaterEdits = (db, kind, exported, firstSequence) => {
+  const fields = exportedFields(kind, exported);
+  const record = structuredClone(exported);
+  const superseded = [];
+  for (const {field, value} of resends.listFieldEditsAfter(
+    db,
+    LISTS[kind],
+    record.id,
+    firstSequence,
+  )) {
+    if (fields.includes(field) && !isSame(kind, field, record[field], value)) {
+      superseded.push({field, lost: record[field], kept: value});
+    }
+    record[field] = value;
+    delete record.previous?.[field];
+  }
+  return {record, superseded};
+};
+
+export const rememberEdit = (db, kind, record, sequence) => {
+  for (const field of exportedFields(kind, record)) {
+    resends.rememberFieldEdit(db, {
+      list: LISTS[kind],
+      key: record.id,
+      field,
+      sequence,
+      value: record[field],
+    });
+  }
+};
+
+// Each result named the export before it, so these lead back from the office's cursor.
+const listProvenSequences = db => {
+  const before = resends.readFirstOrder(db);
+  const proven = new Set();
+  for (let sequence of listLostCursors(db)) {
+    for (
+      ;
+      before.has(sequence) && !proven.has(sequence);
+      sequence = before.get(sequence)
+    ) {
+      proven.add(sequence);
+    }
+  }
+  return proven;
+};
+
+const showsIn = (records, exported) => {
+  if (exported.charges.length > 0) {
+    return exported.charges.some(({id}) => records.find('charges', id));
+  }
+  const areEditsThere = TRACKED_KINDS.flatMap(kind =>
+    exported[LISTS[kind]].map(record => {
+      const held = records.findTracked(kind, record.id);
+      return (
+        held &&
+        (record.changeState === 'new' ||
+          exportedFields(kind, record).every(field =>
+            isSame(kind, field, held[field], record[field]),
+          ))
+      );
+    }),
+  );
+  return exported.notes.length === 0 && areEditsThere.every(Boolean);
+};
+
+const offerAfterAll = (db, exported, firstSequence) => {
+  const offered = {...exported, sequence: nextSequence(db)};
+  for (const kind of TRACKED_KINDS) {
+    offered[LISTS[kind]] = exported[LISTS[kind]].map(
+      record =>
+        yieldToLaterEdits(
+          db,
+          kind,
+          record,
+          record.changeState === 'new' ? 0 : firstSequence,
+        ).record,
+    );
+  }
+  resends.restateExport(db, offered, 'offered');
+};
+
+/**
+ * A cursor can also come from another restore, and then covers packages that the
+ * office never had. So one that is neither proven to have come before the cursor,
+ * nor shows in the office's new snapshot, is offered after all.
+ */
+export const reviewPresumed = (db, records, appliedThrough) => {
+  const proven = listProvenSequences(db);
+  for (const {firstSequence, exported} of resends.listPresumed(
+    db,
+    appliedThrough,
+  )) {
+    if (proven.has(firstSequence) || showsIn(records, exported)) {
+      resends.restateExport(db, exported, 'applied');
+    } else {
+      offerAfterAll(db, exported, firstSequence);
+    }
+  }
+};

@@ -1,0 +1,31 @@
+import {collectPage} from './collect.js';
+import {publishSnapshot} from './publish.js';
+import {receiveExport} from './receiveExport.js';
+import {parseJson} from './refusal.js';
+import {findMissingPackages} from './resends.js';
+import {buildGzippedSnapshot, prepareSnapshot} from './snapshot.js';
+import {storedRecords} from './stableRecords.js';
+import {readStatus} from './status.js';
+
+const parseBody = bytes => parseJson(bytes ?? Buffer.alloc(0), 'The body');
+
+/**
+ * All that a request does with a stable's database. A job may run in another
+ * thread, so it takes and gives plain data, and parses a large body itself.
+ */
+export const STABLE_JOBS = {
+  publish: {
+    writes: true,
+    run: (db, {bytes}) => publishSnapshot(db, parseBody(bytes)),
+  },
+  receiveExport: {
+    writes: true,
+    run: (db, {user, bytes}) => receiveExport(db, user, parseBody(bytes)),
+  },
+  collect: {writes: true, run: (db, {after}) => collectPage(db, after)},
+  readStatus: {run: readStatus},
+  prepareSnapshot: {run: prepareSnapshot},
+  buildSnapshot: {run: buildGzippedSnapshot},
+  findMissing: {run: (db, {packageIds}) => findMissingPackages(db, packageIds)},
+  findHorse: {run: (db, {id}) => storedRecords(db).find('horses', id)},
+};

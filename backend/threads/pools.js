@@ -1,0 +1,86 @@
+import {availableParallelism} from 'node:os';
+import {crc32} from 'node:zlib';
+
+import pLimit from 'p-limit';
+import Piscina from 'piscina';
+
+import {Refusal} from '../services/refusal.js';
+import {STABLE_JOBS} from '../services/stableJobs.js';
+
+const HEAVY_BODY_BYTES = 64 * 1024;
+
+// The main thread cannot feed more than this many.
+const MOST_THREADS = 8;
+
+const startPool = (options, workerData) =>
+  new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    workerData,
+    recordTiming: false,
+    // Each thread would otherwise grow a nursery of 48 MB.
+    resourceLimits: {maxYoungGenerationSizeMb: 12},
+    ...options,
+  });
+
+const unwrap = ({output, refusal, failure}) => {
+  if (refusal) {
+    const {status, error, message, ...details} = refusal;
+    throw new Refusal(status, error, message, details);
+  }
+  if (failure) {
+    throw Object.assign(new Error(), failure);
+  }
+  return output;
+};
+
+/**
+ * Runs the stables' jobs in quick and in heavy threads, so that a quick job never
+ * waits behind a heavy one. A stable's own jobs take turns, so it cannot fill either.
+ */
+export const startThreads = folder => {
+  const threads = Math.min(MOST_THREADS, Math.max(2, availableParallelism()));
+  const quick = Array.from({length: threads}, () =>
+    startPool(
+      {minThreads: 1, maxThreads: 1},
+      {folder, mostOpen: 256, cacheKilobytes: 128, waitMs: 20},
+    ),
+  );
+  const heavy = startPool(
+    {minThreads: 1, maxThreads: threads, idleTimeout: 5000},
+    {folder, mostOpen: 1},
+  );
+  const queues = new Map();
+
+  const runHeavy = task => {
+    const {bytes} = task.input;
+    const isOwnMemory = bytes?.length > HEAVY_BODY_BYTES;
+    return heavy.run(task, {transferList: isOwnMemory ? [bytes.buffer] : []});
+  };
+  const runQuick = async task => {
+    // Always the same thread, which keeps the stable's database open.
+    const outcome = await quick[crc32(task.serial) % threads].run(task);
+    // A command may hold the stable's lock, and only a heavy thread may wait for that.
+    return outcome.failure?.code?.startsWith('SQLITE_BUSY')
+      ? runHeavy(task)
+      : outcome;
+  };
+
+  return {
+    run: async (serial, job, input, options) => {
+      const isHeavy =
+        options?.isHeavy || input.bytes?.length > HEAVY_BODY_BYTES;
+      // Quick reading goes on while the stable's data is being written.
+      const line = `${serial} ${
+        isHeavy || STABLE_JOBS[job].writes ? 'slow' : 'reading'
+      }`;
+      if (!queues.has(line)) {
+        queues.set(line, pLimit(1));
+      }
+      const task = {serial, job, input};
+      return unwrap(
+        await queues.get(line)(isHeavy ? runHeavy : runQuick, task),
+      );
+    },
+    close: () => Promise.all([...quick, heavy].map(pool => pool.destroy())),
+  };
+};
