@@ -9,6 +9,9 @@ const STATE_TONES = {
   exported: 'success',
   failed: 'error',
   draft: 'muted',
+  added: 'success',
+  changed: 'primary',
+  removed: 'muted',
 };
 
 export const Pill = ({text, tone = 'pending'}) => (

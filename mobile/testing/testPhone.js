@@ -7,6 +7,7 @@ import {readSyncMeta} from '../src/database/syncMeta.js';
 import {saveCharge} from '../src/services/charges.js';
 import {saveHorse} from '../src/services/editables.js';
 import {exportChanges} from '../src/services/exportChanges.js';
+import {fillPrices} from '../src/services/fillPrices.js';
 import {importSnapshot} from '../src/services/importSnapshot.js';
 import {queueNote} from '../src/services/notes.js';
 import {createRuntime, sessionOf} from '../src/services/runtime.js';
@@ -125,6 +126,7 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
       queueNote(device.runtime, id, {...NOTE, ...values}),
     export: () => exportChanges(device.runtime),
     import: options => importSnapshot(device.runtime, options),
+    fillPrices: () => fillPrices(device.runtime),
     discardAndImport: async () =>
       device.import({
         discardThrough: (await device.read(readSyncMeta)).revision,

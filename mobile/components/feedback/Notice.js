@@ -5,7 +5,11 @@ import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {useAnnouncement} from './useAnnouncement';
 
-const ICONS = {error: 'alert-circle-outline', pending: 'information-outline'};
+const ICONS = {
+  error: 'alert-circle-outline',
+  pending: 'information-outline',
+  success: 'check-circle-outline',
+};
 
 /** A tinted box that says what happened. Children are what the user can do about it. */
 export const Notice = ({tone = 'pending', title, text, children}) => {

@@ -66,6 +66,7 @@ const ChargeForm = ({charge, onDone}) => {
             label={t('field.rate')}
             placeholder={t('charge.defaultRate')}
             {...entry.bind('rate')}
+            onChange={entry.typeRate}
           />
         )}
       </FieldPair>

@@ -1,3 +1,4 @@
+import {isWaitingForAdmin} from '../../src/hooks/charges';
 import {joinDetails, showCalendarDate} from '../../src/locales/format';
 import {
   showChargeName,
@@ -9,10 +10,13 @@ import {
 const dateAndQuantity = charge =>
   joinDetails(showCalendarDate(charge.date), showQuantity(charge));
 
+const stateOf = charge =>
+  isWaitingForAdmin(charge) ? 'setAside' : charge.exportState;
+
 /** A Row's content for a charge among those of many horses. */
 export const enteredChargeRow = charge => ({
   title: showHorseOf(charge),
-  state: charge.exportState,
+  state: stateOf(charge),
   details: [showChargeName(charge), dateAndQuantity(charge)],
   value: showPriceOf(charge, 'amount'),
 });
@@ -23,7 +27,7 @@ export const horseChargeRow = (charge, navigation) => ({
   details: [dateAndQuantity(charge)],
   value: showPriceOf(charge, 'amount'),
   ...(charge.exportState !== 'exported' && {
-    state: charge.exportState,
+    state: stateOf(charge),
     onPress: () => navigation.navigate('ChargeEdit', {id: charge.id}),
   }),
 });

@@ -8,6 +8,7 @@ import {Loaded} from '../../components/feedback/Loaded';
 import {Icon} from '../../components/Icon';
 import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useHome} from '../../src/hooks/home';
+import {useImportNews} from '../../src/hooks/importing';
 import {useSession} from '../../src/hooks/runtime';
 import {showCount, showTime} from '../../src/locales/format';
 import {radius, space, themed} from '../../src/theme';
@@ -38,9 +39,19 @@ const Banner = ({lastImportAt, pending}) => {
   );
 };
 
+const describeImport = (t, {hasFailed, hasNewerData}) => {
+  if (hasFailed) {
+    return {status: t('import.failed'), statusTone: 'error'};
+  }
+  return hasNewerData
+    ? {status: t('home.newerData'), statusTone: 'pending'}
+    : {status: t('home.importHint')};
+};
+
 const describeTiles = (
   t,
   {activeHorses, owners, pending, unsentNotes, failedNotes, hasRemarks},
+  importNews,
 ) => ({
   HorseList: {
     icon: 'horse-variant',
@@ -70,7 +81,7 @@ const describeTiles = (
   Import: {
     icon: 'cloud-download-outline',
     title: t('import.title'),
-    status: t('home.importHint'),
+    ...describeImport(t, importNews),
   },
   Export: {
     icon: 'cloud-upload-outline',
@@ -85,6 +96,7 @@ const describeTiles = (
 export const Home = ({navigation}) => {
   const {t} = useTranslation();
   const styles = useStyles();
+  const importNews = useImportNews();
   return (
     <ScreenFrame isRoot title={t('common.appName')} action={<AccountMenu />}>
       <Loaded query={useHome()}>
@@ -92,13 +104,15 @@ export const Home = ({navigation}) => {
           <Page style={styles.page}>
             <Banner {...home} />
             <View style={styles.tiles}>
-              {Object.entries(describeTiles(t, home)).map(([route, tile]) => (
-                <Tile
-                  key={route}
-                  {...tile}
-                  onPress={() => navigation.navigate(route)}
-                />
-              ))}
+              {Object.entries(describeTiles(t, home, importNews)).map(
+                ([route, tile]) => (
+                  <Tile
+                    key={route}
+                    {...tile}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ),
+              )}
             </View>
           </Page>
         )}

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ExportRemarks} from './ExportRemarks';
 import {PendingRecords} from './PendingRecords';
+import {RefusedResends} from './RefusedResends';
 import {TransferFailure} from './TransferFailure';
 import {TransferFooter} from './TransferFooter';
 import {ActionButton} from '../../components/ActionButton';
@@ -17,7 +18,7 @@ const NothingPending = ({sent, lastExportAt}) => {
   const {t} = useTranslation();
   if (sent) {
     const what = capitalise(showCounts(sent));
-    const hint = what ? t('export.sent', {what}) : t('export.alreadyThere');
+    const hint = t(what ? 'export.sent' : 'export.nothingNew', {what});
     return (
       <Outcome
         icon="check-bold"
@@ -48,23 +49,27 @@ export const Export = ({navigation}) => {
   return (
     <ScreenFrame title={t('export.title')}>
       <Loaded query={usePendingChanges()}>
-        {({lists, total, isUnsettled, lastExportAt}) => (
+        {({lists, total, waiting, canSend, isUnsettled, lastExportAt}) => (
           <>
             <Page key={Boolean(failure)}>
-              {total === 0 && !isRunning && (
+              {(total === 0 || (result && total === waiting)) && !isRunning && (
                 <NothingPending sent={result} lastExportAt={lastExportAt} />
               )}
-              {total > 0 && failure && (
+              {canSend && failure && (
                 <TransferFailure kind="export" failure={failure} />
               )}
               {isUnsettled && !isRunning && (
                 <Notice text={t('export.unsettled')} />
               )}
+              {waiting > 0 && (
+                <Notice text={t('export.waiting', {count: waiting})} />
+              )}
               <ExportRemarks />
+              <RefusedResends />
               {total > 0 && <PendingRecords lists={lists} />}
             </Page>
             <TransferFooter transfer={transfer}>
-              {total > 0 || isRunning ? (
+              {canSend || isRunning ? (
                 <ActionButton
                   label={t(failure ? 'common.retry' : 'export.send')}
                   disabled={isRunning}

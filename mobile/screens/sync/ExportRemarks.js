@@ -1,34 +1,81 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {RECORD_ROUTES} from './recordRoutes';
 import {ActionButton} from '../../components/ActionButton';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useExportRemarks} from '../../src/hooks/exporting';
-import {showFieldValue} from '../../src/locales/phrases';
+import {
+  capitalise,
+  joinDetails,
+  showCalendarDate,
+} from '../../src/locales/format';
+import {showCounts, showFieldValue} from '../../src/locales/phrases';
 
-/** What exports overwrote or were warned of, until a user has read it. */
+const explain = (t, {field, lost, kept, code, message, owners}) => {
+  if (field) {
+    return t(code ? 'export.superseded' : 'export.overwritten', {
+      field: t(`field.${field}`),
+      lost: showFieldValue(field, lost),
+      kept: showFieldValue(field, kept),
+    });
+  }
+  const names = (owners ?? []).map(({name}) => name).filter(Boolean);
+  return [names.join(', '), t(`warning.${code}`, {defaultValue: message})]
+    .filter(Boolean)
+    .join(': ');
+};
+
+const Remark = ({remark}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {kind, id, name, horseName, itemName, date} = remark;
+  // A charge without a description is named by its id, which tells a user nothing.
+  const what = name === id ? itemName : name;
+  return (
+    <Row
+      title={horseName || what || t('charge.title')}
+      details={[
+        joinDetails(horseName && what, date && showCalendarDate(date)),
+        explain(t, remark),
+      ]}
+      onPress={() => navigation.navigate(RECORD_ROUTES[kind], {id})}
+    />
+  );
+};
+
+const Resent = ({resends}) => {
+  const {t} = useTranslation();
+  const totals = {};
+  for (const [list, count] of resends.flatMap(({counts}) =>
+    Object.entries(counts),
+  )) {
+    totals[list] = (totals[list] ?? 0) + count;
+  }
+  return (
+    <Row
+      title={t('resend.title', {count: resends.length})}
+      details={[t('resend.why', {what: capitalise(showCounts(totals))})]}
+    />
+  );
+};
+
+/** What exports overwrote, were warned of or sent again, until a user has read it. */
 export const ExportRemarks = () => {
   const {t} = useTranslation();
   const {remarks, markRead} = useExportRemarks();
-  const describe = ({field, lost, kept, code, message}) =>
-    field
-      ? t('export.overwritten', {
-          field: t(`field.${field}`),
-          lost: showFieldValue(field, lost),
-          kept: showFieldValue(field, kept),
-        })
-      : t(`warning.${code}`, {defaultValue: message});
+  const resends = remarks.filter(({code}) => code === 'resent');
 
   return (
     remarks.length > 0 && (
       <Section label={t('export.remarks')}>
-        {remarks.map(remark => (
-          <Row
-            key={remark.number}
-            title={remark.name}
-            details={[describe(remark)]}
-          />
-        ))}
+        {resends.length > 0 && <Resent resends={resends} />}
+        {remarks
+          .filter(({code}) => code !== 'resent')
+          .map(remark => (
+            <Remark key={remark.number} remark={remark} />
+          ))}
         <ActionButton
           look="link"
           label={t('export.remarksRead')}

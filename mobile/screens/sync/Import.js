@@ -2,36 +2,41 @@ import {useTranslation} from 'react-i18next';
 
 import {ExportRemarks} from './ExportRemarks';
 import {ImportResult} from './ImportResult';
+import {RefusedResends} from './RefusedResends';
 import {TransferFailure} from './TransferFailure';
 import {TransferFooter} from './TransferFooter';
 import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
+import {Notice} from '../../components/feedback/Notice';
 import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {useImport, useImportTimes} from '../../src/hooks/importing';
+import {useImport, useOfficeSnapshot} from '../../src/hooks/importing';
 import {capitalise, showTime} from '../../src/locales/format';
+import {showCounts} from '../../src/locales/phrases';
 
 const ImportTimes = () => {
   const {t} = useTranslation();
-  const {office, lastImportAt, isUpToDate} = useImportTimes();
+  const {office, lastImportAt} = useOfficeSnapshot();
   const officeTime = {
     pending: () => t('import.checking'),
-    error: () =>
-      t(
-        office.error.code === 'notPublished'
-          ? 'import.notPublished'
-          : 'import.unknown',
-      ),
-    success: () => capitalise(showTime(office.data.modifiedAt)),
+    error: () => t('import.unknown'),
+    success: () =>
+      office.data
+        ? capitalise(showTime(office.data.createdAt))
+        : t('import.notPublished'),
   }[office.status]();
+  const standing = office.isSuccess && lastImportAt && office.data;
 
   return (
     <>
       <Section>
         <Row
           title={t('import.officeSnapshot')}
-          details={[isUpToDate && t('import.upToDate')]}
+          details={[
+            standing &&
+              t(standing.hasChanges ? 'import.behind' : 'import.upToDate'),
+          ]}
           value={officeTime}
         />
         <Row
@@ -54,13 +59,29 @@ export const Import = ({navigation}) => {
   const {t} = useTranslation();
   const transfer = useImport();
   const {failure, isRunning, result} = transfer;
+  const sent = capitalise(showCounts((result ?? failure)?.sent ?? {}));
+  const aboutExports = (
+    <>
+      {sent !== '' && (
+        <Notice tone="success" text={t('export.sent', {what: sent})} />
+      )}
+      <ExportRemarks />
+      <RefusedResends />
+    </>
+  );
 
   return (
     <ScreenFrame title={t('import.title')}>
       <Page>
         {failure && <TransferFailure kind="import" failure={failure} />}
-        {result ? <ImportResult {...result} /> : <ImportTimes />}
-        <ExportRemarks />
+        {result ? (
+          <ImportResult {...result}>{aboutExports}</ImportResult>
+        ) : (
+          <>
+            {aboutExports}
+            <ImportTimes />
+          </>
+        )}
       </Page>
       <TransferFooter transfer={transfer}>
         {isRunning && (

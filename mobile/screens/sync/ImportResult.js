@@ -1,14 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {RECORD_ROUTES} from './recordRoutes';
 import {CountStrip} from '../../components/CountStrip';
 import {Outcome} from '../../components/feedback/Outcome';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {joinDetails, showCount, showTime} from '../../src/locales/format';
+import {showName} from '../../src/locales/phrases';
 
 const SHOWN_LISTS = ['horses', 'owners', 'chargeItems', 'charges'];
 
-export const ImportResult = ({lists, snapshotAt, isFirst}) => {
+const NAMED_LISTS = {horses: RECORD_ROUTES.horse, owners: RECORD_ROUTES.owner};
+
+const NamedChanges = ({list, named, added, changed, removed}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const unnamed = added + changed + removed - named.length;
+  return (
+    <Section label={t(`list.${list}`)}>
+      {named.map(({effect, id, name}) => (
+        <Row
+          key={id}
+          title={showName(name)}
+          state={effect}
+          onPress={
+            effect === 'removed'
+              ? undefined
+              : () => navigation.navigate(NAMED_LISTS[list], {id})
+          }
+        />
+      ))}
+      {unnamed > 0 && (
+        <Row title={t('import.more', {number: showCount(unnamed)})} />
+      )}
+    </Section>
+  );
+};
+
+/** `children` go under the headline, ahead of the counts. */
+export const ImportResult = ({lists, snapshotAt, isFirst, children}) => {
   const {t} = useTranslation();
   const summaries = SHOWN_LISTS.map(list => ({
     label: t(`list.${list}`),
@@ -30,6 +61,7 @@ export const ImportResult = ({lists, snapshotAt, isFirst}) => {
         title={t('import.complete')}
         hint={t('import.snapshotOf', {time: showTime(snapshotAt)})}
       />
+      {children}
       <CountStrip counts={summaries} />
       {!isFirst && (
         <Section
@@ -43,6 +75,10 @@ export const ImportResult = ({lists, snapshotAt, isFirst}) => {
           )}
         </Section>
       )}
+      {!isFirst &&
+        Object.keys(NAMED_LISTS).map(list => (
+          <NamedChanges key={list} list={list} {...lists[list]} />
+        ))}
     </>
   );
 };

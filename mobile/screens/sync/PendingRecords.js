@@ -23,10 +23,10 @@ const editableRow = summarise => record => ({
 const ROWS = {
   horse: editableRow(horse => joinDetails(showWord(horse.sex), horse.location)),
   owner: editableRow(owner => joinDetails(owner.phone, owner.email)),
-  charge: charge => ({
-    ...enteredChargeRow(charge),
-    state: charge.exportState === 'sealed' ? 'sealed' : undefined,
-  }),
+  charge: charge => {
+    const row = enteredChargeRow(charge);
+    return {...row, state: row.state === 'pending' ? undefined : row.state};
+  },
   note: note => ({title: note.horseName, details: [note.subject]}),
 };
 

@@ -63,7 +63,7 @@ const failureOf = response => {
 
 /**
  * Gives the function that makes every call to the relay. It resolves to a 2xx
- * or 304 response with its body as text, and otherwise throws a Failure.
+ * response with its body as text, and otherwise throws a Failure.
  * Every call is tried, since the phone's connection flag can be out of date.
  */
 export const createRelayClient = ({url, stallMs = STALL_MS}) => {
@@ -73,7 +73,7 @@ export const createRelayClient = ({url, stallMs = STALL_MS}) => {
     validateStatus: null,
   });
 
-  const send = async ({
+  return async ({
     token,
     signal,
     headers,
@@ -125,18 +125,9 @@ export const createRelayClient = ({url, stallMs = STALL_MS}) => {
       signal?.removeEventListener('abort', abort);
     }
 
-    if (response.status >= 300 && response.status !== 304) {
+    if (response.status >= 300) {
       throw failureOf(response);
     }
     return response;
   };
-
-  // The refusal of a HEAD has no body to show whose it is, and that of a GET has.
-  return call =>
-    send(call).catch(failure => {
-      if (call.method === 'HEAD' && failure.code === 'notRelay') {
-        return send({...call, method: 'GET'});
-      }
-      throw failure;
-    });
 };

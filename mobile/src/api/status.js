@@ -3,8 +3,8 @@ import {Failure} from '../failure.js';
 import {readAnswer} from './client.js';
 
 /** Resolves only if the relay answers, and would understand what this app sends. */
-export const getStatus = async request => {
-  const response = await request({url: '/status'}).catch(failure => {
+export const getStatus = async (request, params) => {
+  const response = await request({url: '/status', params}).catch(failure => {
     // The first protocol had no such call.
     throw failure.refusal?.error === 'not_found'
       ? new Failure('relayTooOld')

@@ -4,15 +4,17 @@ import {nextRevision} from './syncMeta.js';
 import {SERVED_FIELDS} from '../../../contract/fields.js';
 import {chargeAmount} from '../../../contract/money.js';
 
-// A charge without a rate of its own is shown at the default that the phone holds.
+// An unexported charge without a rate of its own is shown at the default that the
+// phone holds. Once exported, only the relay knows what it was billed at.
 const SELECT_CHARGES = `
   SELECT ${SERVED_FIELDS.charge.map(name =>
     name === 'rate'
-      ? 'coalesce(rate, iif(usesDefaultRate, defaultRate, NULL)) AS rate'
+      ? "coalesce(rate, iif(exportState = 'exported', NULL, defaultRate)) AS rate"
       : `charges.${name}`,
   )},
     horses.name AS horseName, chargeItems.description AS itemName,
-    exportState, charges.revision
+    exportState, charges.revision, isSetAside,
+    coalesce(wasDefaultRate, rate IS NULL) AS wasDefaultRate
   FROM charges
   LEFT JOIN horses ON horses.id = horseId
   LEFT JOIN chargeItems ON code = itemCode`;
@@ -53,7 +55,6 @@ export const listChargeItems = async sql => {
 
 const stamped = async (sql, values) => ({
   ...values,
-  ...('rate' in values && {usesDefaultRate: Number(values.rate === null)}),
   revision: await nextRevision(sql),
 });
 

@@ -13,6 +13,9 @@ const describeTable = kind => {
     kind,
     table: list,
     key,
+    isTracked,
+    // A charge's price is worked out from its other fields, and is wrong once they change.
+    arePricesDerived: isExported && !isTracked,
     read: name => stagedField(kind, name),
     open: columnsWhere(({isPrice}) => !isPrice),
     prices: columnsWhere(({isPrice}) => isPrice),
@@ -28,3 +31,11 @@ const describeTable = kind => {
 export const COPY_TABLES = PUBLISHED_KINDS.filter(
   kind => !RECORDS[kind].isPartOfHorse,
 ).map(describeTable);
+
+/** SQL that is true if two rows differ in any of `columns`. */
+export const differIn = (columns, before, after, operator = 'IS NOT') =>
+  `(${
+    columns
+      .map(name => `${before}.${name} ${operator} ${after}.${name}`)
+      .join(' OR ') || 'false'
+  })`;

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import {Failure} from '../failure.js';
 import {MIGRATIONS} from './migrations.js';
 
-const SETTINGS = [
+export const SQLITE_SETTINGS = [
   // Large pages load faster. With one connection, WAL would only write twice.
   'page_size = 16384',
   // A saved charge has to survive a flat battery, not only a crash.
@@ -54,7 +54,7 @@ const prepare = async execute => {
       throw asFailure(error);
     });
   const sql = {all, run: all, get: async (...args) => (await all(...args))[0]};
-  for (const setting of SETTINGS) {
+  for (const setting of SQLITE_SETTINGS) {
     await sql.run(`PRAGMA ${setting}`);
   }
   await inTransaction(sql, migrate);

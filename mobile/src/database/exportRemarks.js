@@ -1,12 +1,37 @@
+import {findCharge} from './charges.js';
+import {findEditable} from './editables.js';
+import {findNote} from './notes.js';
 import {withOwnerNames} from './owners.js';
 import {countRows, insertRow} from './rows.js';
+import {pickFields} from '../../../contract/fields.js';
 
 // What an export overwrote or was warned of stays here until a user has read
 // it, since the app may be closed before the result shows.
 
+const FIND_ENTRY = {charge: findCharge, note: findNote};
+
+// The names are stored with the remark, since the next import may take their records away.
+const withNames = async (sql, remark) => {
+  const entry = await FIND_ENTRY[remark.kind]?.(sql, remark.id);
+  const owners = [];
+  for (const {id, name} of remark.owners ?? []) {
+    owners.push({
+      id,
+      name: name ?? (await findEditable(sql, 'owner', id))?.name,
+    });
+  }
+  return {
+    ...remark,
+    ...(entry && pickFields(entry, ['horseName', 'itemName', 'date'])),
+    owners,
+  };
+};
+
 export const addExportRemarks = async (sql, remarks) => {
   for (const remark of remarks) {
-    await insertRow(sql, 'exportRemarks', {remark});
+    await insertRow(sql, 'exportRemarks', {
+      remark: await withNames(sql, remark),
+    });
   }
 };
 
@@ -18,8 +43,8 @@ export const listExportRemarks = async sql => {
     remarks.push({
       ...remark,
       number: row.rowid,
-      lost: await withOwnerNames(sql, remark.field, lost),
-      kept: await withOwnerNames(sql, remark.field, kept),
+      lost: await withOwnerNames(sql, remark.field, lost, remark.owners),
+      kept: await withOwnerNames(sql, remark.field, kept, remark.owners),
     });
   }
   return remarks;

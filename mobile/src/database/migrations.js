@@ -92,9 +92,44 @@ const FIRST_RELEASE = [
   'CREATE TABLE exportRemarks (remark TEXT NOT NULL)',
 ];
 
+const KEPT_CHARGE_COLUMNS = `id, horseId, itemCode, date, quantity, rate, amount,
+  description, createdBy, entryNumber, revision, exportState`;
+
 const SECOND_RELEASE = [
   'ALTER TABLE horses DROP COLUMN updatedAt',
   'ALTER TABLE owners DROP COLUMN updatedAt',
+
+  // `version` and `mark` are the relay's names for the copy and for what it was sent.
+  // `pricesDue` is the revision since which the prices held may be behind.
+  'ALTER TABLE syncMeta ADD COLUMN version TEXT',
+  'ALTER TABLE syncMeta ADD COLUMN mark TEXT',
+  'ALTER TABLE syncMeta ADD COLUMN pricesDue INTEGER',
+  'UPDATE syncMeta SET pricesDue = revision WHERE pricesAt IS NULL OR etag IS NULL',
+  'ALTER TABLE syncMeta DROP COLUMN etag',
+
+  // Unlike a primary key, an index on the id can be built after a first import.
+  `CREATE TABLE newCharges (
+    ${ID('id')}, horseId TEXT, itemCode TEXT, date TEXT,
+    ${NUMBER('quantity')}, ${NUMBER('rate')}, ${NUMBER('amount')},
+    ${TEXT('description')}, createdBy TEXT,
+    entryNumber INTEGER, revision INTEGER,
+    exportState TEXT NOT NULL DEFAULT 'exported',
+    rateSignature TEXT, wasDefaultRate INTEGER, isSetAside INTEGER
+  )`,
+  `INSERT INTO newCharges (${KEPT_CHARGE_COLUMNS})
+    SELECT ${KEPT_CHARGE_COLUMNS} FROM charges ORDER BY rowid`,
+  'DROP TABLE charges',
+  'ALTER TABLE newCharges RENAME TO charges',
+  'CREATE UNIQUE INDEX chargesById ON charges (id)',
+  'CREATE INDEX chargesByHorse ON charges (horseId)',
+  'CREATE INDEX enteredCharges ON charges (entryNumber) WHERE entryNumber IS NOT NULL',
+  "CREATE INDEX pendingCharges ON charges (revision) WHERE exportState <> 'exported'",
+
+  // Accepted packages, for a relay that has been restored. `refusal` sets one aside.
+  `CREATE TABLE keptPackages (
+    packageId TEXT NOT NULL UNIQUE, sequence INTEGER, follows INTEGER,
+    acceptedAt INTEGER NOT NULL, refusal TEXT, body TEXT NOT NULL
+  )`,
 ];
 
 /** Step n brings a database from version n to n + 1. A released step never changes. */

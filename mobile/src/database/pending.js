@@ -22,9 +22,9 @@ export const countPending = async sql => {
 };
 
 /** The pending rows of a table, oldest change first. */
-export const selectPendingRows = (sql, table, limit = -1) =>
+export const selectPendingRows = (sql, table, limit = -1, condition = 'true') =>
   sql.all(
-    `SELECT * FROM ${table} WHERE ${IS_PENDING[table]} ORDER BY revision LIMIT ?`,
+    `SELECT * FROM ${table} WHERE ${IS_PENDING[table]} AND ${condition} ORDER BY revision LIMIT ?`,
     limit,
   );
 
@@ -42,6 +42,19 @@ export const listPending = async sql => ({
   notes: await selectNotes(sql, `WHERE ${IS_PENDING.notes} ORDER BY revision`),
 });
 
+export const isWaitingForAdmin = ({isSetAside, exportState}) =>
+  Boolean(isSetAside) && exportState === 'pending';
+
+/** What stands in an import's way. A charge that waits for an Admin does not, nor does a note. */
+export const listBlocking = async sql => {
+  const {owners, horses, charges} = await listPending(sql);
+  return {
+    owners,
+    horses,
+    charges: charges.filter(charge => !isWaitingForAdmin(charge)),
+  };
+};
+
 /** Each changed field of a horse or owner, as `{field, before, after}`. */
 export const listEdits = async (sql, record) => {
   const edits = [];
@@ -55,7 +68,6 @@ export const listEdits = async (sql, record) => {
   return edits;
 };
 
-/** Sent notes stay: they have reached their owners, and the office must hear of it. */
 export const discardPending = async (sql, {owners, horses, charges}) => {
   for (const charge of charges) {
     await deleteCharge(sql, charge.id);

@@ -18,6 +18,8 @@ const asSent = (kind, row) => ({
   ...pickFields(recordOfRow(kind, row), SENT_FIELDS[kind]),
   ...(row.changeState && {changeState: row.changeState}),
   ...(row.previous && {previous: JSON.parse(row.previous)}),
+  ...(row.rateSignature && {rateSignature: row.rateSignature}),
+  ...(row.wasDefaultRate && {wasDefaultRate: true}),
 });
 
 const markRecords = (sql, table, records, values) =>
@@ -44,12 +46,17 @@ export const findSealedPackage = async sql =>
   null;
 
 /** Fixes the id and the exact body of the next package. Null if nothing is pending. */
-export const sealPackage = async sql => {
+export const sealPackage = async (sql, {role}) => {
   const lists = {};
   let room = RECORDS_PER_PACKAGE;
   // In this order, no record travels ahead of one that it refers to.
   for (const kind of EXPORTED_KINDS) {
-    const rows = await selectPendingRows(sql, LISTS[kind], room);
+    const rows = await selectPendingRows(
+      sql,
+      LISTS[kind],
+      room,
+      kind === 'charge' && role !== 'admin' ? 'isSetAside IS NULL' : undefined,
+    );
     lists[LISTS[kind]] = rows.map(row => asSent(kind, row));
     room -= rows.length;
   }
@@ -75,20 +82,47 @@ export const unsealPackage = async (sql, {body}) => {
   await sql.run('DELETE FROM sealedPackage');
 };
 
-export const settlePackage = async (sql, {body}) => {
+/** Takes charges that only an Admin can export out of a refused package. Gives the rest, if any. */
+export const setChargesAside = async (sql, sealed, ids) => {
+  const sent = JSON.parse(sealed.body);
+  const aside = sent.charges.filter(({id}) => ids.includes(id));
+  await markRecords(sql, 'charges', aside, {
+    exportState: 'pending',
+    isSetAside: 1,
+  });
+  sent.charges = sent.charges.filter(({id}) => !ids.includes(id));
+  if (EXPORTED_KINDS.every(kind => sent[LISTS[kind]].length === 0)) {
+    await sql.run('DELETE FROM sealedPackage');
+  } else {
+    await updateRows(
+      sql,
+      'sealedPackage',
+      {body: JSON.stringify(sent)},
+      'true',
+    );
+  }
+  return findSealedPackage(sql);
+};
+
+export const settlePackage = async (sql, {body}, {mark, warnings}) => {
   const sent = JSON.parse(body);
   for (const kind of TRACKED_KINDS) {
     for (const record of sent[LISTS[kind]]) {
       await agreeEditable(sql, kind, record);
     }
   }
-  for (const table of ['charges', 'notes']) {
-    await markRecords(sql, table, sent[table], {exportState: 'exported'});
-  }
+  await markRecords(sql, 'notes', sent.notes, {exportState: 'exported'});
+  await markRecords(sql, 'charges', sent.charges, {
+    exportState: 'exported',
+    isSetAside: null,
+  });
+  // The relay kept other values for these, so the phone's rate is not what was billed.
+  const differing = warnings.filter(({code}) => code === 'chargeDiffers');
+  await markRecords(sql, 'charges', differing, {rate: null});
   await sql.run('DELETE FROM sealedPackage');
-  // The copy is no longer the snapshot that the ETag named.
   await updateSyncMeta(sql, {
-    etag: null,
+    mark,
     lastExportAt: new Date().toISOString(),
+    ...(sent.charges.length > 0 && {pricesDue: await nextRevision(sql)}),
   });
 };

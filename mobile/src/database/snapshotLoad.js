@@ -1,53 +1,46 @@
-import {COPY_TABLES} from './copyTables.js';
+import {COPY_TABLES, differIn} from './copyTables.js';
+import {watchingChanges} from './importChanges.js';
 import {sortKeyOf} from './nameKeys.js';
+import {IS_PENDING} from './pending.js';
 import {countRows} from './rows.js';
+import {updatePrices} from './snapshotPrices.js';
 import {countStaged, stagedList, withStagedShares} from './snapshotStage.js';
 
-const differs = (columns, operator, before, after) =>
-  columns.map(name => `${before}.${name} ${operator} ${after}.${name}`);
+// OR ROLLBACK spares SQLite the journal for undoing this one statement.
+const insertStaged = ({table, key, read, open, prices}) => {
+  const columns = [key, ...open, ...prices];
+  return `INSERT OR ROLLBACK INTO ${table} (${columns})
+    SELECT ${columns.map(read)} FROM ${stagedList(table)}`;
+};
 
-// Rows that are already right are not written, which is most of them on most days.
-const upsertRows = (sql, {table, key, read, open, prices}, keepsPrices) => {
-  const inserted = [key, ...open, ...prices];
-  const updated = keepsPrices ? open : [...open, ...prices];
+// Rows that are already right are not written. Staff's have no prices, and keep those held.
+const upsertRows = (sql, described, hasPrices) => {
+  const {table, key, open, prices, compared} = described;
+  const updated = hasPrices ? [...open, ...prices] : open;
   const assignments = updated.map(name => `${name} = excluded.${name}`);
-  if (updated.includes('name')) {
+  if (!hasPrices && described.arePricesDerived) {
+    const hasChanged = differIn(compared, table, 'excluded');
+    assignments.push(
+      ...prices.map(name => `${name} = iif(${hasChanged}, NULL, ${name})`),
+    );
+  }
+  if (described.isTracked) {
     assignments.push('sortKey = iif(name = excluded.name, sortKey, NULL)');
   }
-  // OR ROLLBACK spares SQLite the journal for undoing this one statement.
-  return sql.run(`
-    INSERT OR ROLLBACK INTO ${table} (${inserted})
-    SELECT ${inserted.map(read)} FROM ${stagedList(table)} WHERE true
+  return sql.run(`${insertStaged(described)} WHERE true
     ON CONFLICT (${key}) DO UPDATE SET ${assignments}
-    WHERE ${differs(updated, 'IS NOT', table, 'excluded').join(' OR ')}`);
+    WHERE ${differIn(updated, table, 'excluded')}`);
 };
 
-const deleteMissingRows = (sql, {table, key, read}) =>
-  sql.run(`
-    DELETE FROM ${table} WHERE rowid NOT IN (
-      SELECT held.rowid FROM ${stagedList(table)}
-      CROSS JOIN ${table} AS held ON held.${key} = ${read(key)})`);
-
-// A price counts only when both copies have it, since a Staff import has none.
-const countChangedRows = async (
-  sql,
-  {table, compared, comparedPrices},
-  work,
-) => {
-  const differences = [
-    ...differs(compared, 'IS NOT', 'old', 'new'),
-    ...differs(comparedPrices, '<>', 'old', 'new'),
-  ];
-  await sql.run('CREATE TEMP TABLE changedRows (row)');
-  await sql.run(`CREATE TEMP TRIGGER noteChange AFTER UPDATE ON ${table}
-    WHEN ${differences.join(' OR ')}
-    BEGIN INSERT INTO changedRows VALUES (new.rowid); END`);
-  await work();
-  const changed = await countRows(sql, 'temp.changedRows');
-  await sql.run('DROP TRIGGER temp.noteChange');
-  await sql.run('DROP TABLE temp.changedRows');
-  return changed;
-};
+const deleteGoneRows = (sql, {table, key, read}, isWhole) =>
+  sql.run(
+    isWhole
+      ? `DELETE FROM ${table} WHERE rowid NOT IN (
+           SELECT held.rowid FROM ${stagedList(table)}
+           CROSS JOIN ${table} AS held ON held.${key} = ${read(key)})`
+      : `DELETE FROM ${table}
+         WHERE ${key} IN (SELECT value FROM ${stagedList(`removed.${table}`)})`,
+  );
 
 // Building an index over a full table is quicker than growing it row by row.
 const withoutIndexes = async (sql, table, work) => {
@@ -65,7 +58,10 @@ const withoutIndexes = async (sql, table, work) => {
   }
 };
 
-const fillSortKeys = async (sql, table) => {
+const fillSortKeys = async (sql, {table, isTracked}) => {
+  if (!isTracked) {
+    return;
+  }
   const {names} = await sql.get(
     `SELECT json_group_array(json_array(rowid, name)) AS names
      FROM ${table} WHERE sortKey IS NULL`,
@@ -81,43 +77,72 @@ const fillSortKeys = async (sql, table) => {
   );
 };
 
-const loadTable = async (sql, described, {hasPrices}) => {
+const loadFirstRows = async (sql, described) => {
+  const {table} = described;
+  await withoutIndexes(sql, table, async () => {
+    await sql.run(insertStaged(described));
+    await fillSortKeys(sql, described);
+  });
+  const total = await countRows(sql, table);
+  return {total, added: total};
+};
+
+const loadChangedRows = async (
+  sql,
+  described,
+  {isWhole, hasItems, hasPrices},
+) => {
   const {table} = described;
   const held = await countRows(sql, table);
-  await deleteMissingRows(sql, described);
-  const kept = await countRows(sql, table);
-  const upsert = () =>
-    upsertRows(sql, described, table === 'chargeItems' && !hasPrices);
-  let changed = 0;
-  if (kept > 0) {
-    changed = await countChangedRows(sql, described, upsert);
-  } else {
-    await withoutIndexes(sql, table, upsert);
+  const parts = [table, `removed.${table}`, `prices.${table}`];
+  if (!isWhole && !parts.some(hasItems)) {
+    return {total: held};
+  }
+
+  let kept;
+  const changes = await watchingChanges(sql, described, async () => {
+    await deleteGoneRows(sql, described, isWhole);
+    kept = await countRows(sql, table);
+    await upsertRows(sql, described, hasPrices);
+    await updatePrices(sql, described, `prices.${table}`);
+  });
+  if (hasItems(table)) {
+    await fillSortKeys(sql, described);
   }
   const total = await countRows(sql, table);
-  if (total !== (await countStaged(sql, table))) {
+  if (isWhole && total !== (await countStaged(sql, table))) {
     throw new Error(`An id is repeated in ${table}`);
   }
-  return {total, added: total - kept, changed, removed: held - kept};
+  return {total, added: total - kept, removed: held - kept, ...changes};
 };
 
-/** Makes the copy match the staged snapshot, and counts the differences by list. */
-export const loadStagedSnapshot = async (sql, options) => {
+// Those still unexported wait for an Admin. They are no part of the office's copy.
+const withoutUnexportedCharges = async (sql, work) => {
+  const unexported = `FROM charges WHERE ${IS_PENDING.charges}`;
+  await sql.run(`CREATE TEMP TABLE unexported AS SELECT * ${unexported}`);
+  await sql.run(`DELETE ${unexported}`);
+  await work();
+  await sql.run('INSERT OR IGNORE INTO charges SELECT * FROM temp.unexported');
+  await sql.run('DROP TABLE temp.unexported');
+};
+
+/**
+ * Brings the copy up to the staged answer, a whole snapshot or its changes, and
+ * counts the differences by list. `staged` is its head, with `hasPrices` and `isFirst`.
+ */
+export const loadStagedSnapshot = async (sql, staged) => {
   const lists = {};
-  await withStagedShares(sql, async () => {
+  const loadTables = async () => {
     for (const described of COPY_TABLES) {
-      lists[described.table] = await loadTable(sql, described, options);
+      const {table} = described;
+      const isEmpty = staged.isFirst && (await countRows(sql, table)) === 0;
+      const load = isEmpty ? loadFirstRows : loadChangedRows;
+      lists[table] = {
+        ...{added: 0, changed: 0, removed: 0, named: []},
+        ...(await load(sql, described, staged)),
+      };
     }
-  });
-  await fillSortKeys(sql, 'horses');
-  await fillSortKeys(sql, 'owners');
-  return lists;
-};
-
-export const countCopy = async sql => {
-  const lists = {};
-  for (const {table} of COPY_TABLES) {
-    lists[table] = {total: await countRows(sql, table)};
-  }
+  };
+  await withoutUnexportedCharges(sql, () => withStagedShares(sql, loadTables));
   return lists;
 };

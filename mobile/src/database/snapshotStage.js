@@ -46,38 +46,60 @@ export const stagedList = list =>
   `jsonb_each((SELECT part FROM temp.snapshot WHERE name = '${list}'))`;
 
 export const countStaged = async (sql, list) =>
-  (await sql.get('SELECT length FROM temp.snapshot WHERE name = ?', list))
-    .length;
+  (
+    await sql.get(
+      'SELECT json_array_length(part) AS count FROM temp.snapshot WHERE name = ?',
+      list,
+    )
+  ).count;
+
+const HEAD_FIELDS = [
+  'snapshotId',
+  'createdAt',
+  'horseBirthday',
+  'version',
+  'pricesVersion',
+];
 
 const readHead = async sql => {
   const parts = await sql.all(
-    "SELECT name, type, iif(type = 'text', part, NULL) AS text FROM temp.snapshot",
+    `SELECT name, type, iif(type = 'text', part, NULL) AS text,
+       length(part) > length(jsonb('[]')) AS isFilled
+     FROM temp.snapshot`,
   );
   const find = (name, type) =>
-    parts.find(p => p.name === name && p.type === type);
-  const head = {
-    snapshotId: find('snapshotId', 'text')?.text,
-    createdAt: find('createdAt', 'text')?.text,
-    horseBirthday: find('horseBirthday', 'text')?.text,
-  };
+    parts.find(part => part.name === name && part.type === type);
+  const head = Object.fromEntries(
+    HEAD_FIELDS.map(name => [name, find(name, 'text')?.text]),
+  );
   const hasLists = Object.keys(SNAPSHOT_LISTS).every(list =>
     find(list, 'array'),
   );
   if (!hasLists || !head.snapshotId || !head.createdAt) {
     throw new Error('The snapshot lacks a part');
   }
-  return head;
+  return {
+    ...head,
+    isWhole: !find('removed', 'object'),
+    hasItems: list => Boolean(find(list, 'array')?.isFilled),
+  };
 };
 
-/** Runs `work` with the snapshot in a temporary table. Needs a transaction. */
+/**
+ * Runs `work` with the relay's answer in a temporary table. The lists inside
+ * `removed` and `prices` are named like "removed.horses". Needs a transaction.
+ */
 export const withStagedSnapshot = async (sql, text, work) => {
-  await sql.run('CREATE TEMP TABLE snapshot (name, type, length, part)');
+  await sql.run('CREATE TEMP TABLE snapshot (name, type, part)');
   await sql.run(
-    `INSERT INTO temp.snapshot
-     SELECT key, type, iif(type = 'array', json_array_length(value), NULL), value
-     FROM jsonb_each(?)`,
+    'INSERT OR ROLLBACK INTO temp.snapshot SELECT key, type, value FROM jsonb_each(?)',
     text,
   );
+  await sql.run(`
+    INSERT OR ROLLBACK INTO temp.snapshot
+    SELECT name || '.' || key, member.type, value
+    FROM temp.snapshot AS parent, jsonb_each(part) AS member
+    WHERE name IN ('removed', 'prices') AND parent.type = 'object'`);
   const result = await work(await readHead(sql));
   await sql.run('DROP TABLE temp.snapshot');
   return result;

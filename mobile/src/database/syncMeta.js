@@ -7,6 +7,7 @@ const DATA_TABLES = [
   'charges',
   'notes',
   'sealedPackage',
+  'keptPackages',
   'exportRemarks',
   'syncMeta',
 ];

@@ -7,7 +7,13 @@ const OPEN_BOOKKEEPING = {
   horse: TRACKING,
   owner: TRACKING,
   chargeItem: [],
-  charge: ['usesDefaultRate', 'entryNumber', 'revision', 'exportState'],
+  charge: [
+    'entryNumber',
+    'revision',
+    'exportState',
+    'wasDefaultRate',
+    'isSetAside',
+  ],
 };
 
 const mask = (table, open, hidden) =>
@@ -23,6 +29,7 @@ const MASKS = [
     mask(LISTS[kind], [...OPEN_FIELDS[kind], ...columns], PRICE_FIELDS[kind]),
   ),
   mask('sealedPackage', ['packageId', 'revision'], ['body']),
+  mask('keptPackages', ['packageId', 'refusal'], ['body']),
 ];
 const PRICE_NAMES = Object.values(PRICE_FIELDS).flat();
 

@@ -30,11 +30,12 @@ export const useBackgroundChores = () => {
   useLostLoginWarning();
 };
 
-export const useWakeNoteQueue = () => {
+/** Gives a function that runs a chore now. */
+export const useWakeChore = name => {
   const client = useQueryClient();
   return async () => {
     // Without this, a first run that is still under way would swallow the call.
-    await client.cancelQueries({queryKey: ['noteQueue']});
-    client.invalidateQueries({queryKey: ['noteQueue']});
+    await client.cancelQueries({queryKey: [name]});
+    client.invalidateQueries({queryKey: [name]});
   };
 };

@@ -6,6 +6,7 @@ import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useLocalQuery} from './localQuery';
 import {useRuntime, useSeesPrices} from './runtime';
 import {findEntryProblems} from '../../../contract/entries.js';
+import {pickFields} from '../../../contract/fields.js';
 import {chargeAmount, rateDigits} from '../../../contract/money.js';
 import {
   findCharge,
@@ -15,6 +16,8 @@ import {
 import {today} from '../rules/dates';
 import {readNumber} from '../rules/typedNumbers';
 import {removeCharge, saveCharge} from '../services/charges';
+
+export {isWaitingForAdmin} from '../database/pending';
 
 export const useChargeList = () =>
   useLocalQuery(['charges'], listEnteredCharges);
@@ -55,24 +58,37 @@ export const useChargeEntry = (charge, onDone) => {
       date: charge.date,
       itemCode: charge.itemCode,
       quantity: String(charge.quantity),
-      ...(seesPrices && {rate: asTypedRate(charge.rate)}),
+      ...(seesPrices && {
+        rate: asTypedRate(charge.rate),
+        wasDefaultRate: Boolean(charge.wasDefaultRate),
+      }),
       description: charge.description,
     },
     isNew: !id,
     onSaved: onDone,
     save: async entered => {
-      const {values, problems} = readNumbers(entered, ['quantity', 'rate']);
-      // The rate on show is the one meant, even if the new item left it the same.
-      if (seesPrices && values.itemCode && !('rate' in values)) {
-        values.rate = readNumber('rate', entry.latest.current.rate).value;
-      }
+      const {wasDefaultRate, ...shown} = entry.latest.current;
+      // The rate on show is the one meant, whether or not it was touched.
+      const {values, problems} = readNumbers(
+        pickFields(
+          shown,
+          Object.keys(shown).filter(
+            field => field in entered || field === 'rate',
+          ),
+        ),
+        ['quantity', 'rate'],
+      );
       problems.push(
         ...findEntryProblems('charge', values, Object.keys(values)),
       );
       if (problems.length > 0) {
         return {problems};
       }
-      const saved = await saveCharge(runtime, {id, changes: values});
+      const saved = await saveCharge(runtime, {
+        id,
+        changes: values,
+        wasDefaultRate,
+      });
       postToast(t('charge.saved'));
       return {saved};
     },
@@ -88,7 +104,10 @@ export const useChargeEntry = (charge, onDone) => {
     entry.set({
       itemCode,
       ...(!isOwnText && {description: item?.name ?? ''}),
-      ...(seesPrices && {rate: asTypedRate(item?.defaultRate)}),
+      ...(seesPrices && {
+        rate: asTypedRate(item?.defaultRate),
+        wasDefaultRate: true,
+      }),
     });
   };
 
@@ -108,6 +127,7 @@ export const useChargeEntry = (charge, onDone) => {
     ...entry,
     items,
     chooseItem,
+    typeRate: rate => entry.set({rate, wasDefaultRate: false}),
     remove,
     ...(seesPrices && {amount: totalOf(values, itemOf(values.itemCode))}),
   };

@@ -1,31 +1,47 @@
-import {postFailure} from './feedback';
+import {useTranslation} from 'react-i18next';
+
+import {confirmAndRun, postFailure} from './feedback';
 import {useLocalQuery} from './localQuery';
-import {useRuntime} from './runtime';
+import {useRuntime, useSession} from './runtime';
 import {useTransfer} from './transfer';
 import {
   deleteExportRemarks,
   listExportRemarks,
 } from '../database/exportRemarks';
-import {listEdits, listPending} from '../database/pending';
+import {
+  deleteRefusedResend,
+  listRefusedResends,
+} from '../database/keptPackages';
+import {isWaitingForAdmin, listEdits, listPending} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
 import {exportChanges} from '../services/exportChanges';
 
 export const useExport = () => useTransfer('export', exportChanges);
 
-export const usePendingChanges = () =>
-  useLocalQuery(['pending'], async sql => {
+export const usePendingChanges = () => {
+  const isAdmin = useSession()?.role === 'admin';
+  return useLocalQuery(['pending'], async sql => {
     const lists = await listPending(sql);
     for (const record of [...lists.horses, ...lists.owners]) {
       record.edits = await listEdits(sql, record);
     }
+    const total = Object.values(lists).flat().length;
+    const waiting = isAdmin
+      ? 0
+      : lists.charges.filter(isWaitingForAdmin).length;
     return {
       lists,
-      total: Object.values(lists).flat().length,
+      total,
+      waiting,
+      canSend:
+        total > waiting ||
+        (isAdmin && (await listRefusedResends(sql)).length > 0),
       isUnsettled: Boolean(await findSealedPackage(sql)),
       lastExportAt: (await readSyncMeta(sql)).lastExportAt,
     };
   });
+};
 
 export const useExportRemarks = () => {
   const {db} = useRuntime();
@@ -40,4 +56,24 @@ export const useExportRemarks = () => {
       )
       .catch(failure => postFailure('save', failure));
   return {remarks, markRead};
+};
+
+export const useRefusedResends = () => {
+  const {t} = useTranslation();
+  const {db} = useRuntime();
+  const {data: resends = []} = useLocalQuery(
+    ['refusedResends'],
+    listRefusedResends,
+  );
+  const giveUp = packageId =>
+    confirmAndRun(
+      {
+        title: t('resend.removeTitle'),
+        message: t('resend.removeMessage'),
+        action: t('resend.remove'),
+        done: t('resend.removed'),
+      },
+      () => db.write(sql => deleteRefusedResend(sql, packageId)),
+    );
+  return {resends, giveUp: useSession()?.role === 'admin' ? giveUp : null};
 };

@@ -1,6 +1,7 @@
 import {useLocalQuery} from './localQuery';
 import {countExportRemarks} from '../database/exportRemarks';
 import {countActiveHorses} from '../database/horses';
+import {listRefusedResends} from '../database/keptPackages';
 import {listUnsentNotes} from '../database/notes';
 import {countOwners} from '../database/owners';
 import {countPending} from '../database/pending';
@@ -14,7 +15,9 @@ export const useHome = () =>
       pending: await countPending(sql),
       activeHorses: await countActiveHorses(sql),
       owners: await countOwners(sql),
-      hasRemarks: (await countExportRemarks(sql)) > 0,
+      hasRemarks:
+        (await countExportRemarks(sql)) > 0 ||
+        (await listRefusedResends(sql)).length > 0,
       unsentNotes: unsent.length,
       failedNotes: unsent.filter(({state}) => state === 'failed').length,
     };

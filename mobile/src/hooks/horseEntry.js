@@ -100,7 +100,12 @@ export const useHorseEntry = (seed, onSaved) => {
     const newOwners = (entered.ownerships ?? [])
       .filter(share => share.isNewOwner)
       .map(({ownerId, name}) => ({id: ownerId, name}));
-    const saved = await saveHorse(runtime, {id, changes, newOwners});
+    const saved = await saveHorse(runtime, {
+      id,
+      changes,
+      newOwners,
+      seen: seed.horse,
+    });
     postToast(t('horse.saved'));
     return {saved};
   };

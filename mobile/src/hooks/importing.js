@@ -1,35 +1,46 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {ask, confirm, postFailure} from './feedback';
 import {useLocalQuery, useRead} from './localQuery';
 import {useRuntime} from './runtime';
-import {useTransfer} from './transfer';
-import {countPending, listPending} from '../database/pending';
+import {useTransfer, useUnseenFailure} from './transfer';
+import {mapValues} from '../../../contract/fields.js';
+import {listBlocking, listPending} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
 import {capitalise} from '../locales/format';
 import {showChargeName, showCounts, showHorseOf} from '../locales/phrases';
 import {importSnapshot, peekSnapshot} from '../services/importSnapshot';
 
-export const useImportTimes = () => {
+const NEWS_INTERVAL_MS = 5 * 60 * 1000;
+
+/** The relay's snapshot as it stands against the copy. It is asked for whenever the screen shows. */
+export const useOfficeSnapshot = () => {
   const runtime = useRuntime();
   const {data: held} = useLocalQuery(['syncMeta'], readSyncMeta);
   const office = useQuery({
-    queryKey: ['officeSnapshot'],
+    queryKey: ['officeSnapshot', held?.version],
     queryFn: () => peekSnapshot(runtime),
+    enabled: Boolean(held),
+    subscribed: useIsFocused(),
     refetchOnReconnect: 'always',
+    refetchInterval: NEWS_INTERVAL_MS,
   });
+  return {office, lastImportAt: held?.lastImportAt};
+};
+
+export const useImportNews = () => {
+  const {office, lastImportAt} = useOfficeSnapshot();
   return {
-    office,
-    lastImportAt: held?.lastImportAt,
-    isUpToDate: Boolean(held?.etag) && held.etag === office.data?.etag,
+    hasFailed: Boolean(useUnseenFailure('import')),
+    hasNewerData: Boolean(lastImportAt && office.data?.hasOfficeChanges),
   };
 };
 
 const readWhatIsAtStake = async sql => ({
-  counts: await countPending(sql),
-  lists: await listPending(sql),
+  lists: {...(await listPending(sql)), ...(await listBlocking(sql))},
   sealedAt: (await findSealedPackage(sql))?.revision,
   revision: (await readSyncMeta(sql)).revision,
 });
@@ -57,27 +68,43 @@ const describeDiscard = (t, {lists, sealedAt}) => {
         }),
       ),
   ];
-  return [
+  const message = [
+    sealedAt && t('import.sealedFirst'),
     losses.length > 0
       ? [t('import.willGo'), ...losses].join('\n• ')
       : t('import.nothingGoes'),
-    sealedAt && t('import.sealedFirst'),
-    lists.notes.length > 0 && t('import.notesStay'),
+    lists.notes.some(note => note.exportState === 'pending') &&
+      t('import.notesStay'),
   ]
     .filter(Boolean)
     .join('\n\n');
+  if (!sealedAt) {
+    return {
+      title: t('import.discardTitle'),
+      message,
+      action: t('import.discardConfirm'),
+    };
+  }
+  return {
+    title: t('import.sealedTitle'),
+    message,
+    ...(losses.length > 0
+      ? {action: t('import.sendAndDiscard')}
+      : {action: t('import.sendAndImport'), look: 'primary'}),
+  };
 };
 
 /** Resolves to the options for the import, or to nothing if the user backs out. */
 const chooseOptions = async (t, atStake) => {
-  const {counts} = atStake;
-  if (counts.total === 0) {
+  const counts = mapValues(atStake.lists, list => list.length);
+  const total = Object.values(atStake.lists).flat().length;
+  if (total === 0) {
     return {};
   }
   const choice = await ask({
-    title: t('count.changes', {count: counts.total}),
+    title: t('count.changes', {count: total}),
     message: t('import.warning', {
-      count: counts.total,
+      count: total,
       what: capitalise(showCounts(counts)),
     }),
     choices: [
@@ -88,11 +115,7 @@ const chooseOptions = async (t, atStake) => {
   if (choice !== 'discard') {
     return choice && {exportFirst: true};
   }
-  const isSure = await confirm({
-    title: t('import.discardTitle'),
-    message: describeDiscard(t, atStake),
-    action: t('import.discardConfirm'),
-  });
+  const isSure = await confirm(describeDiscard(t, atStake));
   return isSure ? {discardThrough: atStake.revision} : undefined;
 };
 

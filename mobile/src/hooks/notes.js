@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useWakeNoteQueue} from './background';
+import {useWakeChore} from './background';
 import {useEntry} from './entry';
 import {confirmAndRun, postFailure, postToast} from './feedback';
 import {useFormSeed, useLocalQuery, useRead} from './localQuery';
@@ -48,7 +48,7 @@ export const useAddressees = horseId =>
 
 export const useRetryNote = () => {
   const runtime = useRuntime();
-  const wakeQueue = useWakeNoteQueue();
+  const wakeQueue = useWakeChore('noteQueue');
   return id =>
     retryNote(runtime, id).then(wakeQueue, failure =>
       postFailure('note', failure),
@@ -75,7 +75,7 @@ export const useNoteEntry = (note, onDone) => {
   const {t} = useTranslation();
   const runtime = useRuntime();
   const read = useRead();
-  const wakeQueue = useWakeNoteQueue();
+  const wakeQueue = useWakeChore('noteQueue');
   const {id} = note;
   const draft = useRef({
     isStored: Boolean(note.state),

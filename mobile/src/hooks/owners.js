@@ -79,7 +79,7 @@ export const useOwnerEntry = (owner, onSaved) => {
     if (problems.length > 0) {
       return {problems};
     }
-    const saved = await saveOwner(runtime, {id, changes});
+    const saved = await saveOwner(runtime, {id, changes, seen: owner});
     postToast(t('owner.saved'));
     return {saved};
   };

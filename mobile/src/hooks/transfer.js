@@ -6,10 +6,21 @@ import {
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
+import {useWakeChore} from './background';
 import {useRuntime} from './runtime';
 import {cancelTransfer} from '../services/transfer';
 
-const OUTCOME_KEPT_MS = 10 * 60 * 1000;
+const useLastTransfer = kind =>
+  useMutationState({
+    filters: {mutationKey: [kind]},
+    select: ({mutationId, state}) => ({mutationId, ...state}),
+  }).slice(-1)[0];
+
+const failureOf = transfer =>
+  transfer?.error?.code === 'cancelled' ? null : transfer?.error;
+
+/** How the last import or export failed, until its screen has shown that. */
+export const useUnseenFailure = kind => failureOf(useLastTransfer(kind));
 
 /**
  * An import or export that carries on when its screen is left. On return the
@@ -17,6 +28,7 @@ const OUTCOME_KEPT_MS = 10 * 60 * 1000;
  */
 export const useTransfer = (kind, run) => {
   const runtime = useRuntime();
+  const fetchPrices = useWakeChore('prices');
   const mutationKey = [kind];
   const cache = useQueryClient().getMutationCache();
   const [finishedEarlier] = useState(() =>
@@ -34,13 +46,11 @@ export const useTransfer = (kind, run) => {
   );
   const {mutate} = useMutation({
     mutationKey,
-    mutationFn: options => run(runtime, options),
-    gcTime: OUTCOME_KEPT_MS,
+    // What was exported on the way, even before a failure, has been billed.
+    mutationFn: options => run(runtime, options).finally(fetchPrices),
+    gcTime: Infinity,
   });
-  const last = useMutationState({
-    filters: {mutationKey},
-    select: ({mutationId, state}) => ({mutationId, ...state}),
-  }).slice(-1)[0];
+  const last = useLastTransfer(kind);
   const shown = finishedEarlier.includes(last?.mutationId) ? undefined : last;
 
   return {
@@ -49,6 +59,6 @@ export const useTransfer = (kind, run) => {
     isRunning: shown?.status === 'pending',
     progress: useStore(runtime.transfer, transfer => transfer.progress),
     result: shown?.data,
-    failure: shown?.error?.code === 'cancelled' ? null : shown?.error,
+    failure: failureOf(shown),
   };
 };

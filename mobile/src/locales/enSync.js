@@ -2,6 +2,7 @@
 export const enSync = {
   transfer: {
     sending: 'Sending your changes…',
+    resending: 'Sending earlier exports again…',
     downloading: 'Downloading…',
     saving: 'Checking and saving…',
     megabytes: '{{size}} MB',
@@ -18,6 +19,8 @@ export const enSync = {
     unknown: 'Not reachable',
     notPublished: 'Not published yet',
     upToDate: 'This phone has the latest',
+    behind: 'There are changes to import',
+    more: 'and {{number}} more',
     failed: 'Import did not finish',
     safe: 'The phone’s copy and your changes are safe.',
     complete: 'Import complete',
@@ -41,8 +44,11 @@ export const enSync = {
     goneNew: '{{name}} (new)',
     goneEdits: 'Your edits to {{name}}',
     goneCharge: 'The charge for {{name}}: {{what}}',
+    sealedTitle: 'An export has to be sent',
     sealedFirst:
-      'An earlier export may already be at the office, so it cannot be discarded. It will be finished first.',
+      'An earlier export may already be at the office, so it cannot be discarded. It will be sent first.',
+    sendAndImport: 'Send and import',
+    sendAndDiscard: 'Send it, discard the rest',
     notesStay: 'Sent notes stay, and go with your next export.',
   },
   export: {
@@ -58,12 +64,31 @@ export const enSync = {
     safe: 'Your changes are safe on this phone.',
     complete: 'Export complete',
     sent: '{{what}} went to the office.',
-    alreadyThere: 'The office already had everything.',
+    nothingNew: 'Nothing new went to the office.',
     change: '{{field}}: {{before}} → {{after}}',
     showMore: 'Show more',
     remarks: 'Please check',
     overwritten:
       '{{field}}: someone else had changed it to “{{lost}}”. Yours, “{{kept}}”, replaced it.',
+    superseded:
+      '{{field}}: “{{lost}}” was sent again, but someone has since made it “{{kept}}”, which stands.',
     remarksRead: 'Got it',
+    waiting_one:
+      '1 charge is kept for an Admin to export from this phone. It holds up nothing else.',
+    waiting_other:
+      '{{count}} charges are kept for an Admin to export from this phone. They hold up nothing else.',
+  },
+  resend: {
+    title_one: '1 earlier export was sent again',
+    title_other: '{{count}} earlier exports were sent again',
+    why: '{{what}}, which the relay had lost when it was restored from a backup. Nothing is doubled.',
+    setAside: 'Set aside',
+    refused:
+      'The relay lost this export in a restore, and refused it when it was sent again. An Admin’s next export or import tries once more.',
+    remove: 'Stop trying',
+    removeTitle: 'Give up this export?',
+    removeMessage:
+      'It will be gone from this phone. Enter again whatever the office does not have.',
+    removed: 'Export removed',
   },
 };

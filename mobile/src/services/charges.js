@@ -1,3 +1,4 @@
+import {signRate} from '../../../contract/rateSignature.js';
 import {
   deleteCharge,
   findCharge,
@@ -17,29 +18,40 @@ const requireUnexported = async (sql, id) => {
   return charge;
 };
 
+// A session from before rates were signed has no key. Only an Admin can then export the rate.
+const pricingOf = ({rateKey}, charge, wasDefaultRate) => ({
+  rate: charge.rate,
+  rateSignature:
+    charge.rate !== null && rateKey ? signRate(rateKey, charge) : null,
+  wasDefaultRate: charge.rate === null ? null : Number(Boolean(wasDefaultRate)),
+  isSetAside: null,
+});
+
 /**
  * Adds a charge, or with `id` changes one. A null rate means the item's
  * default, which is what a new charge and a changed item start with.
+ * `wasDefaultRate` says that an Admin left the rate as the form filled it in.
  */
-export const saveCharge = (runtime, {id, changes}) =>
+export const saveCharge = (runtime, {id, changes, wasDefaultRate}) =>
   runtime.db.write(async sql => {
-    const {role, userId} = sessionOf(runtime);
+    const session = sessionOf(runtime);
     const {rate, ...values} = trimValues('charge', changes);
     const held = id ? await requireUnexported(sql, id) : null;
-    if (role === 'admin' && rate !== undefined) {
+    const itemCode = values.itemCode ?? held?.itemCode;
+    if (session.role === 'admin' && rate !== undefined) {
       values.rate = rate;
-    } else if (!held || (values.itemCode ?? held.itemCode) !== held.itemCode) {
+    } else if (!held || itemCode !== held.itemCode) {
       values.rate = null;
     }
+    requireValid('charge', values, held ? Object.keys(values) : undefined);
 
-    if (held) {
-      requireValid('charge', values, Object.keys(values));
-      await updateCharge(sql, id, values);
-      return id;
+    const charge = {...values, id: id ?? (await newId(sql)), itemCode};
+    if ('rate' in charge) {
+      Object.assign(charge, pricingOf(session, charge, wasDefaultRate));
     }
-    requireValid('charge', values);
-    const charge = {...values, id: await newId(sql), createdBy: userId};
-    await insertCharge(sql, charge);
+    await (held
+      ? updateCharge(sql, id, charge)
+      : insertCharge(sql, {...charge, createdBy: session.userId}));
     return charge.id;
   });
 

@@ -3,13 +3,14 @@ import {findEntryProblems} from '../../../contract/entries.js';
 import {pickFields} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {OLDEST_HORSE_YEARS} from '../../../contract/limits.js';
-import {changedFields} from '../../../contract/merge.js';
+import {changedFields, mergeExported} from '../../../contract/merge.js';
 import {
   changeEditable,
   findEditable,
   insertEditable,
   revertEditable,
 } from '../database/editables.js';
+import {addExportRemarks} from '../database/exportRemarks.js';
 import {isHorseReferredTo} from '../database/horses.js';
 import {newId} from '../database/rows.js';
 import {Failure} from '../failure.js';
@@ -47,13 +48,22 @@ const requireEditable = async (sql, kind, id) => {
 };
 
 // Only the given fields are touched, so the rest stays as the office has it.
-const change = async (sql, kind, id, changes) => {
+const change = async (sql, kind, {id, changes, seen}) => {
   const record = await requireEditable(sql, kind, id);
   const entered = trimValues(kind, changes);
   const next = {...record, ...entered};
   const fields = changedFields(kind, record, next);
   refuseProblems(
     findEditableProblems(kind, pickFields(entered, fields), {isNew: false}),
+  );
+  // An import may have changed the same field while the form was open.
+  const {overwritten} = mergeExported(kind, record, {
+    ...next,
+    previous: pickFields(seen ?? record, fields),
+  });
+  await addExportRemarks(
+    sql,
+    overwritten.map(loss => ({kind, id, name: next.name, ...loss})),
   );
   if (fields.length > 0) {
     await changeEditable(
@@ -66,12 +76,12 @@ const change = async (sql, kind, id, changes) => {
   return id;
 };
 
-const save = async (sql, kind, {id, changes}) =>
-  id
-    ? change(sql, kind, id, changes)
-    : add(sql, kind, await newId(sql), changes);
+const save = async (sql, kind, edit) =>
+  edit.id
+    ? change(sql, kind, edit)
+    : add(sql, kind, await newId(sql), edit.changes);
 
-/** Adds an owner, or with `id` changes one. Resolves to the id. */
+/** Adds an owner, or with `id` changes one that the user had `seen` so. Resolves to the id. */
 export const saveOwner = (runtime, owner) =>
   runtime.db.write(sql => save(sql, 'owner', owner));
 

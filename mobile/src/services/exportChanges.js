@@ -1,17 +1,42 @@
+import {catchUpRelay} from './resendPackages.js';
+import {createSentTally} from './sentTally.js';
+import {runTransfer} from './transfer.js';
 import {postPackage} from '../api/exports.js';
-import {getStatus} from '../api/status.js';
 import {addExportRemarks} from '../database/exportRemarks.js';
+import {keepPackage} from '../database/keptPackages.js';
 import {
   findSealedPackage,
   sealPackage,
+  setChargesAside,
   settlePackage,
   unsealPackage,
 } from '../database/sealedPackage.js';
 import {Failure} from '../failure.js';
-import {runTransfer} from './transfer.js';
+
+/** Gives what is left to send of a package that the relay did not take, or throws. */
+const afterFailure = async (task, sealed, failure) => {
+  const {refusal, reason, status} = failure;
+  const isAboutPackage =
+    status === 422 && refusal?.packageId === sealed.packageId;
+  const problems = isAboutPackage ? refusal.problems ?? [] : [];
+  const unsigned = problems.filter(({code}) => code === 'unsignedRate');
+  if (unsigned.length > 0) {
+    const ids = unsigned.map(({id}) => id);
+    const rest = await task.write(sql => setChargesAside(sql, sealed, ids));
+    return rest && {...sealed, ...rest};
+  }
+
+  // Any other refusal says nothing of an earlier try, which may have got through.
+  if (isAboutPackage || (sealed.isFirstSend && refusal && status < 500)) {
+    await task.write(sql => unsealPackage(sql, sealed));
+  }
+  throw isAboutPackage
+    ? new Failure('recordRefused', {reason, problems})
+    : failure;
+};
 
 /** Sends a sealed package and, only on the relay's word about it, lets go of it. */
-export const finishPackage = async (task, sealed) => {
+export const finishPackage = async (task, sealed, tally) => {
   task.report({stage: 'sending', fraction: 0});
   let result;
   try {
@@ -19,41 +44,36 @@ export const finishPackage = async (task, sealed) => {
       task.report({stage: 'sending', fraction: isDownload ? 1 : fraction}),
     );
   } catch (failure) {
-    if (
-      failure.status === 422 &&
-      failure.refusal?.packageId === sealed.packageId
-    ) {
-      await task.write(sql => unsealPackage(sql, sealed));
-      const {reason, refusal} = failure;
-      throw new Failure('recordRefused', {
-        reason,
-        problems: refusal.problems ?? [],
-      });
-    }
-    throw failure;
+    const rest = await afterFailure(task, sealed, failure);
+    return rest && finishPackage(task, rest, tally);
   }
 
   await task.write(async sql => {
-    await settlePackage(sql, sealed);
+    await settlePackage(sql, sealed, result);
+    await keepPackage(sql, sealed, result);
     await addExportRemarks(sql, [...result.overwritten, ...result.warnings]);
   });
-  return result;
+  return tally.add(sealed, result);
 };
 
-/** Sends package after package until nothing is pending, and counts what went. */
-export const sendPending = async task => {
+/** Sends package after package until nothing is left that this user can export. */
+export const sendPending = async (task, tally) => {
   // Sealing waits for an answer, so that charges stay editable without a signal.
-  await getStatus(task.request);
-  const nextPackage = async sql =>
-    (await findSealedPackage(sql)) ?? sealPackage(sql);
-
-  const sent = {horses: 0, owners: 0, charges: 0, notes: 0};
+  await catchUpRelay(task);
+  const nextPackage = async sql => {
+    const earlier = await findSealedPackage(sql);
+    const sealed = earlier ?? (await sealPackage(sql, task.session));
+    return sealed && {...sealed, isFirstSend: !earlier};
+  };
   for (let sealed; (sealed = await task.write(nextPackage)); ) {
-    const {accepted} = await finishPackage(task, sealed);
-    Object.keys(sent).forEach(list => (sent[list] += accepted[list]));
+    await finishPackage(task, sealed, tally);
   }
-  return sent;
 };
 
+/** Resolves to how many records of each list went. */
 export const exportChanges = runtime =>
-  runTransfer(runtime, 'export', sendPending);
+  runTransfer(runtime, 'export', async task => {
+    const tally = createSentTally();
+    await sendPending(task, tally);
+    return tally.counts();
+  });

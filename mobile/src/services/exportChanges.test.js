@@ -1,5 +1,5 @@
 import {removeCharge} from './charges';
-import {revertHorse, saveOwner} from './editables';
+import {revertHorse, saveHorse, saveOwner} from './editables';
 import {sendQueuedNotes} from './noteQueue';
 import {sessionOf} from './runtime';
 import {smallStable} from '../../../backend/testing/smallStable';
@@ -160,7 +160,7 @@ describe('sealing', () => {
     ['loseAnswer', 'offline'],
     ['stall', 'stalled'],
     [503, 'relayDown'],
-    [422, 'refused'],
+    [{filter: 401}, 'notRelay'],
     ['portal', 'notRelay'],
     [{body: otherResult}, 'notRelay'],
   ])(
@@ -211,11 +211,31 @@ describe('sealing', () => {
     expect(stable.received('charges')).toHaveLength(1);
   });
 
-  test('a 401 ends the session and keeps the package', async () => {
-    await device.addCharge();
-    expect(await exportInto(401)).toBe('unauthorised');
-    expect(sessionOf(device.runtime)).toBeNull();
-    expect(await device.read(findSealedPackage)).not.toBeNull();
+  test.each([
+    [401, 'unauthorised'],
+    [413, 'refused'],
+    [429, 'throttled'],
+  ])(
+    'the relay’s %d unseals a first send, but not a later one',
+    async (status, code) => {
+      const id = await device.addCharge();
+      expect(await exportInto(status)).toBe(code);
+      expect(sessionOf(device.runtime) === null).toBe(status === 401);
+      expect((await device.read(findCharge, id)).exportState).toBe('pending');
+
+      device.become(stable.session('admin'));
+      await exportInto('loseAnswer');
+      expect(await exportInto(status)).toBe(code);
+      expect((await device.read(findCharge, id)).exportState).toBe('sealed');
+    },
+  );
+
+  test('a horse that goes in two packages is one horse', async () => {
+    const id = await device.addHorse({name: 'New'});
+    await exportInto('loseAnswer');
+    await device.editHorse(id, {dam: 'Later'});
+    expect((await device.export()).horses).toBe(1);
+    expect(stable.offered()).toHaveLength(2);
   });
 
   test('a second tap joins the first, and an import has to wait', async () => {
@@ -280,7 +300,50 @@ describe('merging', () => {
     await device.export();
     expect(stable.received('charges')).toHaveLength(1);
     expect(await device.remarks()).toMatchObject([
-      {kind: 'charge', code: 'horseRemoved'},
+      {
+        kind: 'charge',
+        code: 'horseRemoved',
+        horseName: 'Amber Meridian',
+        date: '2027-01-01',
+      },
+    ]);
+  });
+
+  test('a remark names owners that are new to this phone, or gone from the office', async () => {
+    const other = await importedPhone(relay, stable, 'staff');
+    const wholly = ownerId => ({ownerships: [{ownerId, sharePercent: 100}]});
+    const kestrel = await saveOwner(other.runtime, {
+      changes: {name: 'Kestrel'},
+    });
+    await other.editHorse('amber', wholly(kestrel));
+    await other.export();
+    stable.publish(smallStable({appliedThrough: 0, owners: []}));
+    await device.editHorse('amber', wholly('oak'));
+    await device.import({exportFirst: true});
+    expect(await device.remarks()).toMatchObject([
+      {lost: [{name: 'Kestrel'}], kept: [{name: 'Hollow Oak Stud'}]},
+      {code: 'ownerRemoved', owners: [{name: 'Hollow Oak Stud'}]},
+    ]);
+  });
+
+  test('saving a form that an import has overtaken is reported like any overwrite', async () => {
+    const seen = await device.horse('amber');
+    const moved = smallStable();
+    Object.assign(moved.horses[0], {location: 'Box 9', dam: 'Another'});
+    stable.publish(moved);
+    await device.import();
+    await saveHorse(device.runtime, {
+      id: 'amber',
+      seen,
+      changes: {location: 'Paddock', colour: 'Grey'},
+    });
+    expect(await device.remarks()).toMatchObject([
+      {
+        name: 'Amber Meridian',
+        field: 'location',
+        lost: 'Box 9',
+        kept: 'Paddock',
+      },
     ]);
   });
 

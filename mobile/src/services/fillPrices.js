@@ -4,25 +4,33 @@ import {loadStagedPrices} from '../database/snapshotPrices.js';
 import {withStagedSnapshot} from '../database/snapshotStage.js';
 import {readSyncMeta, updateSyncMeta} from '../database/syncMeta.js';
 
-const lacksPrices = async sql => {
-  const {snapshotId, pricesAt} = await readSyncMeta(sql);
-  return snapshotId !== null && pricesAt === null;
+const takePrices = async (sql, text, asked) => {
+  const {version, pricesDue} = await readSyncMeta(sql);
+  // Otherwise something newer has arrived meanwhile.
+  if (version === asked.version) {
+    await withStagedSnapshot(sql, text, async head => {
+      await loadStagedPrices(sql);
+      await updateSyncMeta(sql, {
+        pricesAt: head.createdAt,
+        version: head.pricesVersion ?? version,
+        pricesDue: pricesDue === asked.pricesDue ? null : pricesDue,
+      });
+    });
+  }
 };
 
-/** Gives an Admin the prices that a Staff import left out. Pending changes stay. */
+/**
+ * Gives an Admin the prices that a Staff import left out, and what the relay
+ * billed for an export. It changes nothing else, since importing is the user's choice.
+ */
 export const fillPrices = runtime =>
   runSessionTask(runtime, async task => {
-    if (task.session.role !== 'admin' || !(await task.read(lacksPrices))) {
-      return;
-    }
-    const {text} = await getSnapshot(task.request);
-    await task.write(async sql => {
-      // An import that finished meanwhile has brought fresher ones.
-      if (await lacksPrices(sql)) {
-        await withStagedSnapshot(sql, text, async ({createdAt}) => {
-          await loadStagedPrices(sql);
-          await updateSyncMeta(sql, {pricesAt: createdAt});
-        });
+    while (task.session.role === 'admin') {
+      const held = await task.read(readSyncMeta);
+      if (held.snapshotId === null || held.pricesDue === null) {
+        return;
       }
-    });
+      const text = await getSnapshot(task.request, {since: held.version});
+      await task.write(sql => takePrices(sql, text, held));
+    }
   });

@@ -1,88 +1,111 @@
-import {HORSE_BIRTHDAYS} from '../../../contract/records.js';
-import {getSnapshot, headSnapshot} from '../api/snapshot.js';
-import {discardPending, listPending} from '../database/pending.js';
-import {findSealedPackage} from '../database/sealedPackage.js';
-import {countCopy, loadStagedSnapshot} from '../database/snapshotLoad.js';
-import {withStagedSnapshot} from '../database/snapshotStage.js';
-import {readSyncMeta, updateSyncMeta} from '../database/syncMeta.js';
-import {Failure} from '../failure.js';
 import {finishPackage, sendPending} from './exportChanges.js';
+import {catchUpRelay} from './resendPackages.js';
+import {createSentTally} from './sentTally.js';
 import {runSessionTask} from './sessionTask.js';
 import {explainingFaults} from './snapshotFaults.js';
 import {runTransfer} from './transfer.js';
+import {HORSE_BIRTHDAYS} from '../../../contract/records.js';
+import {getSnapshot} from '../api/snapshot.js';
+import {getStatus} from '../api/status.js';
+import {hasKeptPackages} from '../database/keptPackages.js';
+import {discardPending, listBlocking} from '../database/pending.js';
+import {findSealedPackage} from '../database/sealedPackage.js';
+import {loadStagedSnapshot} from '../database/snapshotLoad.js';
+import {withStagedSnapshot} from '../database/snapshotStage.js';
+import {
+  nextRevision,
+  readSyncMeta,
+  updateSyncMeta,
+} from '../database/syncMeta.js';
+import {Failure} from '../failure.js';
 
-/** Gives the pending changes, provided that the user agreed to lose each of them. */
+/** Gives the changes in an import's way, provided that the user agreed to lose each of them. */
 const requireDiscardable = async (sql, discardThrough = -1) => {
-  const {owners, horses, charges} = await listPending(sql);
+  const blocking = await listBlocking(sql);
   if (
-    [...owners, ...horses, ...charges].some(r => r.revision > discardThrough)
+    Object.values(blocking)
+      .flat()
+      .some(({revision}) => revision > discardThrough)
   ) {
     throw new Failure('pendingChanges');
   }
-  return {owners, horses, charges};
+  return blocking;
 };
 
-/** The whole replacement is one transaction, so any failure leaves the old copy. */
-export const replaceCopy = (task, {text, etag}, discardThrough) => {
+/** It is all one transaction, so any failure leaves the old copy. */
+export const updateCopy = (task, text, discardThrough) => {
   const hasPrices = task.session.role === 'admin';
 
-  const replace = async (sql, {snapshotId, createdAt, horseBirthday}) => {
+  const update = async (sql, head) => {
     await discardPending(sql, await requireDiscardable(sql, discardThrough));
     const isFirst = (await readSyncMeta(sql)).snapshotId === null;
-    const lists = await loadStagedSnapshot(sql, {hasPrices});
+    const lists = await loadStagedSnapshot(sql, {...head, hasPrices, isFirst});
     await updateSyncMeta(sql, {
-      snapshotId,
-      etag,
-      snapshotAt: createdAt,
-      pricesAt: hasPrices ? createdAt : null,
-      horseBirthday: horseBirthday ?? HORSE_BIRTHDAYS[0],
+      snapshotId: head.snapshotId,
+      snapshotAt: head.createdAt,
+      version: head.version,
+      horseBirthday: head.horseBirthday ?? HORSE_BIRTHDAYS[0],
       lastImportAt: new Date().toISOString(),
+      ...(hasPrices
+        ? {pricesAt: head.createdAt, pricesDue: null}
+        : {pricesDue: await nextRevision(sql)}),
     });
-    return {lists, snapshotAt: createdAt, isFirst};
+    return {lists, snapshotAt: head.createdAt, isFirst};
   };
 
   return explainingFaults(
     text,
-    task.write(sql =>
-      withStagedSnapshot(sql, text, head => replace(sql, head)),
-    ),
+    task.write(sql => withStagedSnapshot(sql, text, head => update(sql, head))),
   );
 };
 
-const keepCopy = task =>
-  task.write(async sql => {
-    await updateSyncMeta(sql, {lastImportAt: new Date().toISOString()});
-    const {snapshotAt} = await readSyncMeta(sql);
-    return {lists: await countCopy(sql), snapshotAt, isFirst: false};
+// Nothing may leave the copy that the relay does not have.
+const sendWhatMustGo = async (task, {exportFirst, discardThrough}, tally) => {
+  if (exportFirst) {
+    return sendPending(task, tally);
+  }
+  // It may be at the office already, so it can only be finished, not dropped.
+  const sealed =
+    discardThrough !== undefined && (await task.read(findSealedPackage));
+  if (sealed || (await task.read(hasKeptPackages))) {
+    await catchUpRelay(task);
+  }
+  return sealed && finishPackage(task, sealed, tally);
+};
+
+const download = async (task, discardThrough) => {
+  await task.read(sql => requireDiscardable(sql, discardThrough));
+  task.report({stage: 'downloading', bytes: 0});
+  const text = await getSnapshot(task.request, {
+    since: (await task.read(readSyncMeta)).version,
+    onProgress: ({bytes}) => task.report({stage: 'downloading', bytes}),
   });
+  task.report({stage: 'saving'});
+  return updateCopy(task, text, discardThrough);
+};
 
 /**
  * With pending changes it needs `exportFirst`, or `discardThrough`: the
- * revision up to which the user has seen and given up the changes.
+ * revision up to which the user has seen and given up the changes. The result,
+ * and a failure too, has in `sent` what was exported on the way.
  */
-export const importSnapshot = (runtime, {exportFirst, discardThrough} = {}) =>
+export const importSnapshot = (runtime, options = {}) =>
   runTransfer(runtime, 'import', async task => {
-    const isDiscarding = discardThrough !== undefined;
-    if (exportFirst) {
-      await sendPending(task);
+    const tally = createSentTally();
+    try {
+      await sendWhatMustGo(task, options, tally);
+      return {
+        ...(await download(task, options.discardThrough)),
+        sent: tally.counts(),
+      };
+    } catch (failure) {
+      throw Object.assign(failure, {sent: tally.counts()});
     }
-    // It may be at the office already, so it can only be finished, not dropped.
-    const sealed = isDiscarding && (await task.read(findSealedPackage));
-    if (sealed) {
-      await finishPackage(task, sealed);
-    }
-    await task.read(sql => requireDiscardable(sql, discardThrough));
-
-    task.report({stage: 'downloading', bytes: 0});
-    const snapshot = await getSnapshot(task.request, {
-      heldEtag: isDiscarding ? null : (await task.read(readSyncMeta)).etag,
-      onProgress: ({bytes}) => task.report({stage: 'downloading', bytes}),
-    });
-    task.report({stage: 'saving'});
-    return snapshot
-      ? replaceCopy(task, snapshot, discardThrough)
-      : keepCopy(task);
   });
 
+/** The time of the relay's snapshot and whether the copy is behind it, or null if there is none. */
 export const peekSnapshot = runtime =>
-  runSessionTask(runtime, task => headSnapshot(task.request));
+  runSessionTask(runtime, async task => {
+    const {version} = await task.read(readSyncMeta);
+    return (await getStatus(task.request, {since: version})).snapshot;
+  });

@@ -5,11 +5,13 @@ import {saveOwner} from './editables';
 import {sendQueuedNotes} from './noteQueue';
 import {cancelTransfer} from './transfer';
 import {BROKEN_SNAPSHOTS} from '../../../backend/testing/brokenSnapshots';
+import {call, chargeOf, packageOf} from '../../../backend/testing/http';
 import {
   LONG_OWNER_NAME,
   smallStable,
 } from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
+import {besideFirstImport} from '../../testing/copies';
 import {
   createTestPhone,
   failureOf,
@@ -84,33 +86,70 @@ describe('what is imported', () => {
     expect((await device.read(readSyncMeta)).horseBirthday).toBe('08-01');
   });
 
-  test('it counts what is new, changed and removed, and a balance is no change', async () => {
-    const next = smallStable();
-    next.horses.push({id: 'foal', name: 'Foal'});
-    next.horses[1].balance = 5;
-    next.horses[2].name = 'Aardvark';
-    next.ownerships[0].sharePercent = 50;
-    next.owners.pop();
-    next.chargeItems[0].defaultRate = 80;
-    stable.publish(next);
-    expect((await device.import()).lists).toEqual({
-      horses: {total: 4, added: 1, changed: 2, removed: 0},
-      owners: {total: 2, added: 0, changed: 0, removed: 1},
-      chargeItems: {total: 2, added: 0, changed: 1, removed: 0},
-      charges: {total: 1, added: 0, changed: 0, removed: 0},
-    });
-    expect((await device.read(listHorses))[0].name).toBe('Aardvark');
-    expect((await device.horse('bold')).balance).toBe(5);
-  });
+  test.each(['changes', 'a whole snapshot'])(
+    'from %s it counts and names what differs, and a balance is no change',
+    async answer => {
+      if (answer !== 'changes') {
+        device.sqlite.exec('UPDATE syncMeta SET version = NULL');
+      }
+      const next = smallStable();
+      next.horses.push({id: 'foal', name: 'Foal'});
+      next.horses[1].balance = 5;
+      next.horses[2].name = 'Aardvark';
+      next.ownerships[0].sharePercent = 50;
+      next.owners.pop();
+      next.chargeItems[0].defaultRate = 80;
+      stable.publish(next);
+      expect((await device.import()).lists).toEqual({
+        horses: {
+          ...{total: 4, added: 1, changed: 2, removed: 0},
+          named: [
+            {effect: 'added', id: 'foal', name: 'Foal'},
+            {effect: 'changed', id: 'desert', name: 'Aardvark'},
+            {effect: 'changed', id: 'amber', name: 'Amber Meridian'},
+          ],
+        },
+        owners: {
+          ...{total: 2, added: 0, changed: 0, removed: 1},
+          named: [{effect: 'removed', id: 'long', name: LONG_OWNER_NAME}],
+        },
+        chargeItems: {total: 2, added: 0, changed: 1, removed: 0, named: []},
+        charges: {total: 1, added: 0, changed: 0, removed: 0, named: []},
+      });
+      expect((await device.read(listHorses))[0].name).toBe('Aardvark');
+      expect((await device.horse('bold')).balance).toBe(5);
+    },
+  );
 
-  test('an unchanged snapshot is not downloaded again', async () => {
+  test('an unchanged snapshot writes no record', async () => {
     const statements = [];
     device.onStatement = statement => statements.push(statement);
-    expect((await device.import()).lists.horses).toEqual({total: 3});
-    expect(relay.requestsTo(SNAPSHOT).at(-1).headers['if-none-match']).toMatch(
-      /admin/,
+    expect((await device.import()).lists.horses).toMatchObject({
+      total: 3,
+      changed: 0,
+    });
+    expect(statements.join()).not.toContain('INTO horses');
+  });
+
+  test('what the relay ignored is put right', async () => {
+    const id = await device.addCharge();
+    await call(relay.url, 'POST /export', {
+      ...stable.session('admin'),
+      body: packageOf({charges: [chargeOf({id, quantity: 9})]}),
+    });
+    publishAgain({appliedThrough: stable.exports()[0].sequence});
+    // As if it had imported since, so that the removal is no news to it.
+    const {json} = await call(
+      relay.url,
+      'GET /snapshot',
+      stable.session('admin'),
     );
-    expect(statements.join()).not.toContain('temp.snapshot');
+    device.sqlite.prepare('UPDATE syncMeta SET version = ?').run(json.version);
+
+    await device.import({exportFirst: true});
+    const [copy, first] = await besideFirstImport(relay, stable, device);
+    expect(copy).toEqual(first);
+    expect(copy.charges).toHaveLength(1);
   });
 
   test('exported changes show once, before and after the office has published them', async () => {
@@ -172,11 +211,25 @@ describe('pending changes', () => {
     },
   );
 
+  test('“Export first” says what it sent, even if the download fails', async () => {
+    await device.addCharge();
+    relay.failNext(SNAPSHOT, 500);
+    await expect(device.import({exportFirst: true})).rejects.toMatchObject({
+      code: 'relayDown',
+      sent: {charges: 1},
+    });
+  });
+
   test('discarding drops them even when the snapshot is unchanged', async () => {
     await device.editHorse('amber', {name: 'Zed'});
     await device.addCharge({horseId: await device.addHorse({name: 'New'})});
     const {lists} = await device.discardAndImport();
-    expect(lists.horses).toEqual({total: 3, added: 0, changed: 0, removed: 0});
+    expect(lists.horses).toMatchObject({
+      total: 3,
+      added: 0,
+      changed: 0,
+      removed: 0,
+    });
     expect((await device.read(listHorses))[0].name).toBe('Amber Meridian');
     expect(await device.pending()).toBe(0);
     expect(stable.exports()).toEqual([]);
@@ -189,7 +242,10 @@ describe('pending changes', () => {
     await failureOf(device.export());
     await device.addCharge();
     await device.editHorse('amber', {dam: 'Later'});
-    await device.discardAndImport();
+    expect((await device.discardAndImport()).sent).toMatchObject({
+      charges: 1,
+      horses: 1,
+    });
     expect(stable.received('charges')).toMatchObject([{id: sealed}]);
     expect((await device.horse('amber')).dam).toBe('Sealed');
     expect(await device.pending()).toBe(0);
@@ -212,7 +268,7 @@ describe('failures', () => {
     ['loseRequest', 'offline'],
     ['stall', 'stalled'],
     [500, 'relayDown'],
-    [304, 'notRelay'],
+    [{filter: 304}, 'notRelay'],
     ['portal', 'notRelay'],
     ['cut', 'cutShort'],
     [{body: JSON.stringify(smallStable()).slice(0, -40)}, 'cutShort'],
@@ -227,6 +283,19 @@ describe('failures', () => {
         {code: 'brokenSnapshot', reason: expect.stringContaining(message)},
         () => relay.failNext(SNAPSHOT, {body: JSON.stringify(snapshot)}),
       ),
+  );
+
+  test.each(BROKEN_SNAPSHOTS)(
+    'a first import refuses it too: %s',
+    async (message, snapshot) => {
+      const fresh = createTestPhone(relay.url);
+      fresh.become(stable.session('admin'));
+      relay.failNext(SNAPSHOT, {body: JSON.stringify(snapshot)});
+      await expect(fresh.import()).rejects.toMatchObject({
+        reason: expect.stringContaining(message),
+      });
+      expect((await fresh.import()).lists.horses.total).toBe(3);
+    },
   );
 
   test('so does a full disk', () =>

@@ -69,7 +69,7 @@ test('killing the app during an import leaves the old copy whole', async () => {
 test('killing the relay during exports loses and doubles nothing', async () => {
   const dataDir = join(folder, 'relay');
   const stored = openRelay({dataDir});
-  const stable = (await createStableMaker(stored.db))(smallStable());
+  const stable = (await createStableMaker(stored))(smallStable());
   const sessions = ['admin', 'staff', 'staff'].map(stable.session);
   stored.close();
 
@@ -103,7 +103,7 @@ test('killing the relay during exports loses and doubles nothing', async () => {
   await server.stop();
 
   const final = openRelay({dataDir});
-  const received = collectAll(final.db, stable.stableId).flatMap(
+  const received = collectAll(final.stableDb(stable.serial)).flatMap(
     sent => sent.charges,
   );
   final.close();

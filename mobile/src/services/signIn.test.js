@@ -157,7 +157,7 @@ test('another serial wipes the phone only once accepted and confirmed', async ()
 
   await tryLogin('staff', other, async () => true);
   expect(device.dump().flat()).toMatchObject([
-    {serial: other.serial, etag: null},
+    {serial: other.serial, version: null},
   ]);
   expect(await device.runtime.files.listFiles()).toEqual([]);
   expect(await device.keychain.read()).not.toContain(stable.serial);

@@ -1,8 +1,10 @@
+import * as servedLists from '../../../backend/database/servedLists';
 import * as stableRecords from '../../../backend/services/stableRecords';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import * as merge from '../../../contract/merge';
 import {simulate} from '../../testing/simulation/simulate';
 import * as editables from '../database/editables';
+import * as keptPackages from '../database/keptPackages';
 import {updateRow} from '../database/rows';
 import * as sealing from '../database/sealedPackage';
 
@@ -25,8 +27,8 @@ test.each([
     'sealing leaves charges editable',
     /A charge was lost, doubled or altered/,
     () =>
-      breakFunction(sealing, 'sealPackage', seal => async sql => {
-        const sealed = await seal(sql);
+      breakFunction(sealing, 'sealPackage', seal => async (sql, session) => {
+        const sealed = await seal(sql, session);
         await sql.run(
           "UPDATE charges SET exportState = 'pending' WHERE exportState = 'sealed'",
         );
@@ -51,7 +53,7 @@ test.each([
   ],
   [
     'merging takes the whole record',
-    /An edit was lost unreported/,
+    /A copy differs from the office/,
     () =>
       breakFunction(
         merge,
@@ -68,6 +70,28 @@ test.each([
         ...open(...args),
         addCharge: () => {},
       })),
+  ],
+  [
+    'an import by changes loses a removal',
+    /A copy differs from (a first import|the office)/,
+    () => breakFunction(servedLists, 'removedKeys', () => () => ''),
+  ],
+  [
+    'a package is not sent again after a restore',
+    /A charge was lost, doubled or altered|An edit was lost unreported/,
+    () =>
+      breakFunction(
+        keptPackages,
+        'listKeptPackageIds',
+        list =>
+          async (...args) =>
+            (await list(...args)).slice(1),
+      ),
+  ],
+  [
+    'an Admin is not sent a changed price',
+    /A copy differs from (a first import|the office)/,
+    () => breakFunction(servedLists, 'changedPrices', () => () => ''),
   ],
 ])('the simulation notices when %s', async (_, finding, sabotage) => {
   sabotage();

@@ -1,7 +1,8 @@
 import assert from 'node:assert';
 
-import {applyExport, sharesOf} from '../../../backend/demo/officeBook.js';
-import {normaliseFields} from '../../../contract/fieldTypes.js';
+import {applyToBooks, profileOf, snapshotOf} from './office.js';
+import {sessionOf} from '../../src/services/runtime.js';
+import {besideFirstImport, readCopy} from '../copies.js';
 
 // Through JSON, since Jest's own Object and Array fail a strict comparison.
 const assertSame = (actual, expected, what) =>
@@ -9,93 +10,89 @@ const assertSame = (actual, expected, what) =>
 
 const byId = records => records.toSorted((a, b) => (a.id < b.id ? -1 : 1));
 
-const comparable = ({horses, owners, charges}, hasPrices) => ({
-  horses: byId(horses).map(horse => [
-    horse.id,
-    normaliseFields('horse', horse),
-  ]),
-  owners: byId(owners).map(owner => [
-    owner.id,
-    normaliseFields('owner', owner),
-  ]),
-  charges: byId(charges).map(({id, quantity, amount}) => [
+const comparable = (copy, hasPrices) => ({
+  ...Object.fromEntries(
+    ['horses', 'owners'].map(list => [
+      list,
+      byId(copy[list]).map(record => [
+        record.id,
+        profileOf(list, record),
+        hasPrices ? record.balance ?? null : null,
+      ]),
+    ]),
+  ),
+  charges: byId(copy.charges).map(({id, quantity, amount}) => [
     id,
     quantity,
     hasPrices ? amount : null,
   ]),
 });
 
-/** After an import, a phone shows the published book with every later export in it. */
-export const checkCopy = ({stable, office}, device) => {
-  const book = JSON.parse(office.published);
+export const checkEqualsFirstImport = async ({relay, stable}, device) => {
+  const [copy, first] = await besideFirstImport(relay, stable, device);
+  assertSame(copy, first, 'A copy differs from a first import');
+};
+
+/** After an import, a phone shows the published books with every later export in them. */
+export const checkEqualsOffice = ({stable, office}, device) => {
+  const books = JSON.parse(office.published);
   stable
-    .exports(book.appliedThrough)
-    .forEach(exported => applyExport(book, exported));
-  const [horses, owners, , charges, , [{pricesAt}]] = device.dump();
-  const copy = {
-    horses: horses.map(row => ({
-      ...row,
-      ownerships: JSON.parse(row.ownerships),
-    })),
-    owners: owners.map(row => ({
-      ...row,
-      noteEmails: JSON.parse(row.noteEmails),
-    })),
-    charges,
-  };
-  const expected = {
-    ...book,
-    horses: book.horses.map(horse => ({
-      ...horse,
-      ownerships: sharesOf(book, horse.id),
-    })),
-  };
+    .offered()
+    .filter(({sequence}) => sequence > books.appliedThrough)
+    .forEach(exported => applyToBooks(books, exported));
+  const hasPrices = sessionOf(device.runtime).role === 'admin';
   assertSame(
-    comparable(copy, true),
-    comparable(expected, pricesAt),
+    comparable(readCopy(device, {hasPrices}), hasPrices),
+    comparable(snapshotOf(books), hasPrices),
     'A copy differs from the office',
   );
 };
 
-export const checkEntriesArrivedOnce = ({stable, ledger}) => {
+export const checkEntriesArrivedOnce = ({office: {books}, ledger}) => {
+  const received = books.charges.map(({id, quantity}) => ({id, quantity}));
   const saved = [...ledger.charges].map(([id, quantity]) => ({id, quantity}));
-  const received = stable
-    .received('charges')
-    .map(({id, quantity}) => ({id, quantity}));
   assertSame(
     byId(received),
     byId(saved),
     'A charge was lost, doubled or altered',
   );
-  const notes = stable.received('notes').map(({id}) => id);
+  for (const {id, rate} of books.charges) {
+    assert.equal(
+      rate,
+      ledger.rates.get(id) ?? rate,
+      'An Admin’s rate was not billed',
+    );
+  }
+  const notes = books.notes.map(({id}) => id);
   assertSame(notes.sort(), ledger.notes.sort(), 'A note was lost or doubled');
 };
 
-export const checkNoEditLostUnreported = async ({devices, office, ledger}) => {
-  const {book} = office;
-  const finals = [
-    ...book.horses.map(horse => [
-      'horse',
-      {...horse, ownerships: sharesOf(book, horse.id)},
-    ]),
-    ...book.owners.map(owner => ['owner', owner]),
-  ];
-  for (const [kind, record] of finals) {
-    for (const [field, value] of Object.entries(
-      normaliseFields(kind, record),
-    )) {
-      ledger.account(record.id, field, value);
+export const checkNoEditLostUnreported = ({
+  devices,
+  office,
+  ledger,
+  restores,
+}) => {
+  const {books, removed} = office;
+  for (const list of ['horses', 'owners']) {
+    for (const record of books[list]) {
+      for (const [field, value] of profileOf(list, record)) {
+        ledger.account(record.id, field, value);
+      }
     }
   }
-  const stored = devices.flatMap(({sqlite}) =>
+  const remarks = devices.flatMap(({sqlite}) =>
     sqlite.prepare('SELECT remark FROM exportRemarks').pluck().all(),
   );
   for (const {id, field, lost} of [
-    ...stored.map(text => JSON.parse(text)),
-    ...office.overwritten,
+    ...remarks.map(text => JSON.parse(text)),
+    ...books.overwritten,
+    // A second restore can lose the relay's memory of an edit that came ahead of
+    // its horse. Then only the office knows that it could not place it.
+    ...(restores > 1 ? books.ignored : []),
   ]) {
     ledger.account(id, field, lost);
   }
-  const lost = ledger.lostEdits(id => office.removed.has(id));
+  const lost = ledger.lostEdits(id => removed.has(id));
   assertSame(lost, [], `An edit was lost unreported: ${lost}`);
 };

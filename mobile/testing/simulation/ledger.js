@@ -11,6 +11,7 @@ export const createLedger = () => {
 
   return {
     charges: new Map(),
+    rates: new Map(),
     notes: [],
     nextNumber: () => ++counter,
     /** `seen` is the value that the user replaced knowingly. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 
-import {checkCopy} from './checks.js';
+import {checkEqualsFirstImport, checkEqualsOffice} from './checks.js';
 import {listEnteredCharges} from '../../src/database/charges.js';
 import {findEditable} from '../../src/database/editables.js';
 import {listHorses} from '../../src/database/horses.js';
@@ -139,7 +139,12 @@ export const phoneActions = {
   addCharge: async ({ledger}, device, {pick}) => {
     const quantity = ledger.nextNumber();
     const horseId = (await chooseHorse(device, pick)).id;
-    ledger.charges.set(await device.addCharge({horseId, quantity}), quantity);
+    const isPriced =
+      sessionOf(device.runtime).role === 'admin' && pick % 2 === 0;
+    const rate = isPriced ? ledger.nextNumber() : null;
+    const id = await device.addCharge({horseId, quantity, rate});
+    ledger.charges.set(id, quantity);
+    ledger.rates.set(id, rate);
   },
   editCharge: changeCharge(async (ledger, device, id) => {
     const quantity = ledger.nextNumber();
@@ -183,11 +188,16 @@ export const phoneActions = {
         .filter(charge => charge.exportState === 'pending')
         .forEach(charge => world.ledger.charges.delete(charge.id));
     }
-    // After a 304, what was entered meanwhile is still there.
+    // What was entered after the import had committed is still there.
     if (!trouble.meanwhile) {
-      checkCopy(world, device);
+      await checkEqualsFirstImport(world, device);
+      // After a restore, the relay knows less than the office until everyone is back.
+      if (world.restores === 0) {
+        checkEqualsOffice(world, device);
+      }
     }
   },
+  fetchPrices: (world, device) => succeeds(device.fillPrices(), 'offline'),
 
   restart: (world, device) => device.restart(),
   toggleSignal: (world, device) => (device.isOnline = !device.isOnline),

@@ -26,7 +26,7 @@ const transfer = {
     [2, fc.constant({fault: 'loseAnswer'})],
     [2, fc.record({fault: fc.constantFrom('loseRequest', 500, 'portal')})],
     [2, fc.record({meanwhile: entry})],
-    [2, fc.record({killAtStatement: fc.nat(90)})],
+    [2, fc.record({killAtStatement: fc.nat(130)})],
   ]),
 };
 
@@ -47,10 +47,15 @@ export const histories = fc.array(
     [2, step('toggleSignal', {device})],
     [1, step('sendNote', {device, pick})],
     [3, step('replayPackage', {pick})],
-    [4, step('officeCollects', {pick})],
-    [4, step('officePublishes')],
+    [6, step('officeCollects', {pick})],
+    [5, step('officePublishes')],
     [3, step('officeEdits', onRecord)],
     [1, step('officeRemovesHorse', {pick})],
+    [2, step('officeReprices', {pick})],
+    [2, step('officeInvoicesCharge', {pick})],
+    [2, step('fetchPrices', {device})],
+    [3, step('backUp')],
+    [3, step('restore', {pick})],
   ]),
   {minLength: 5, maxLength: 45, size: 'max'},
 );

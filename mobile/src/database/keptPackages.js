@@ -1,0 +1,110 @@
+import {insertRow, updateRows} from './rows.js';
+import {updateSyncMeta} from './syncMeta.js';
+import {EXPORTED_KINDS, LISTS} from '../../../contract/fields.js';
+import {DAY_MS, HISTORY_DAYS} from '../../../contract/limits.js';
+
+/** Keeps an accepted package, and lets go of those that are too old to be missed. */
+export const keepPackage = async (
+  sql,
+  {packageId, body},
+  {sequence, follows},
+) => {
+  // A sequence follows the relay's clock, which is steadier than a phone's.
+  const acceptedAt = sequence ?? Date.now();
+  await sql.run(
+    'DELETE FROM keptPackages WHERE acceptedAt < ? AND refusal IS NULL',
+    acceptedAt - HISTORY_DAYS * DAY_MS,
+  );
+  await insertRow(sql, 'keptPackages', {
+    packageId,
+    sequence,
+    follows,
+    acceptedAt,
+    body,
+  });
+};
+
+export const hasKeptPackages = async sql =>
+  Boolean(await sql.get('SELECT 1 FROM keptPackages LIMIT 1'));
+
+/** Oldest first. */
+export const listKeptPackageIds = async (sql, {withRefused}) => {
+  const rows = await sql.all(
+    'SELECT packageId FROM keptPackages WHERE ? OR refusal IS NULL ORDER BY rowid',
+    Number(withRefused),
+  );
+  return rows.map(({packageId}) => packageId);
+};
+
+/** The package as it was first sent, with the place that it first had. */
+export const readResend = async (sql, packageId) => {
+  const {sequence, follows, body} = await sql.get(
+    'SELECT * FROM keptPackages WHERE packageId = ?',
+    packageId,
+  );
+  const resent = sequence === null ? undefined : {sequence, follows};
+  return {packageId, body: JSON.stringify({...JSON.parse(body), resent})};
+};
+
+export const countRecordsIn = ({body}) => {
+  const sent = JSON.parse(body);
+  return Object.fromEntries(
+    EXPORTED_KINDS.map(kind => [LISTS[kind], sent[LISTS[kind]].length]),
+  );
+};
+
+/** An import will take its records away, so what they were is noted with the reason. */
+export const setResendAside = async (sql, resend, reason) => {
+  const held = await sql.get(
+    'SELECT refusal FROM keptPackages WHERE packageId = ?',
+    resend.packageId,
+  );
+  if (held.refusal) {
+    return;
+  }
+  const charges = await sql.all(
+    `SELECT horses.name AS horseName, value ->> 'date' AS date,
+       value ->> 'quantity' AS quantity, value ->> 'description' AS description,
+       value ->> 'itemCode' AS itemCode
+     FROM json_each(?, '$.charges') LEFT JOIN horses ON horses.id = value ->> 'horseId'`,
+    resend.body,
+  );
+  const refusal = {reason, counts: countRecordsIn(resend), charges};
+  await updateRows(
+    sql,
+    'keptPackages',
+    {refusal},
+    'packageId = ?',
+    resend.packageId,
+  );
+  // The relay cannot know that the copy holds these records, so only a whole snapshot will do.
+  await updateSyncMeta(sql, {version: null});
+};
+
+/** The relay has all of these, and says so with `mark`. */
+export const confirmKeptPackages = async (sql, packageIds, mark) => {
+  await updateRows(
+    sql,
+    'keptPackages',
+    {refusal: null},
+    'refusal IS NOT NULL AND packageId IN (SELECT value FROM json_each(?))',
+    JSON.stringify(packageIds),
+  );
+  await updateSyncMeta(sql, {mark});
+};
+
+export const listRefusedResends = async sql => {
+  const rows = await sql.all(
+    'SELECT packageId, refusal FROM keptPackages WHERE refusal IS NOT NULL',
+  );
+  return rows.map(({packageId, refusal}) => ({
+    packageId,
+    ...JSON.parse(refusal),
+  }));
+};
+
+export const deleteRefusedResend = (sql, packageId) =>
+  sql.run(
+    'DELETE FROM keptPackages WHERE packageId = ? AND refusal IS NOT NULL',
+    packageId,
+  );

@@ -1,0 +1,62 @@
+import {postMissing, postPackage} from '../api/exports.js';
+import {getStatus} from '../api/status.js';
+import {addExportRemarks} from '../database/exportRemarks.js';
+import * as kept from '../database/keptPackages.js';
+import {readSyncMeta} from '../database/syncMeta.js';
+
+/** Resolves to whether the relay took it. One that it refuses is set aside. */
+const resend = async (task, packageId) => {
+  task.report({stage: 'resending'});
+  const sent = await task.read(sql => kept.readResend(sql, packageId));
+  try {
+    const {warnings} = await postPackage(task.request, sent);
+    const remark = {code: 'resent', counts: kept.countRecordsIn(sent)};
+    await task.write(sql => addExportRemarks(sql, [remark, ...warnings]));
+    return true;
+  } catch (failure) {
+    if (failure.code !== 'refused') {
+      throw failure;
+    }
+    await task.write(sql => kept.setResendAside(sql, sent, failure.reason));
+    return false;
+  }
+};
+
+const resendMissing = async (task, packageIds) => {
+  const {missing, mark} = await postMissing(task.request, packageIds);
+  if (missing.length === 0) {
+    return task.write(sql => kept.confirmKeptPackages(sql, packageIds, mark));
+  }
+  const refused = [];
+  for (const packageId of packageIds.filter(id => missing.includes(id))) {
+    if (!(await resend(task, packageId))) {
+      refused.push(packageId);
+    }
+  }
+  // Asking again gives a mark that covers them all.
+  return resendMissing(
+    task,
+    packageIds.filter(id => !refused.includes(id)),
+  );
+};
+
+/**
+ * Resolves once the relay has answered in a protocol that suits, and has every
+ * package that it once accepted from this phone. A restored one may lack some.
+ */
+export const catchUpRelay = async task => {
+  const {mark} = await task.read(readSyncMeta);
+  const {knowsMark} = await getStatus(task.request, {mark});
+  // What was refused from Staff may be taken from an Admin.
+  const withRefused = task.session.role === 'admin';
+  const hasRetries =
+    withRefused && (await task.read(kept.listRefusedResends)).length > 0;
+  if (!knowsMark || hasRetries) {
+    const packageIds = await task.read(sql =>
+      kept.listKeptPackageIds(sql, {withRefused}),
+    );
+    if (packageIds.length > 0) {
+      await resendMissing(task, packageIds);
+    }
+  }
+};
