@@ -36,10 +36,16 @@ export const wasCollectedBeforeRestore = (db, firstSequence) =>
     }),
   );
 
-/** Stops offering the waiting resends that a lost cursor covers. */
-export const presumeCoveredResends = db =>
+/**
+ * Presumes that the office has the uncollected exports that a lost cursor covers:
+ * the backup's own, which it would pass over, and the resends.
+ */
+export const presumeCovered = (db, cursor) =>
   db.run(
-    `UPDATE exports SET standing = 'presumed'
-     WHERE sequence > (SELECT collectedThrough FROM office)
-       AND standing = 'offered' AND ${coversSequence('firstSequence')}`,
+    `UPDATE exports SET standing = 'presumed',
+       firstSequence = coalesce(firstSequence, sequence),
+       firstFollows = coalesce(firstFollows, result ->> 'follows')
+     WHERE sequence > (SELECT collectedThrough FROM office) AND standing = 'offered'
+       AND (sequence <= ? OR ${coversSequence('firstSequence')})`,
+    cursor,
   );

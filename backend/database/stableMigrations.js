@@ -36,8 +36,8 @@ const FIRST_STEP = `
   -- Outlives an item's removal, to price a charge that was entered before it.
   CREATE TABLE lastRates (code TEXT PRIMARY KEY, rate REAL NOT NULL) WITHOUT ROWID;
 
-  -- Only a package that was sent again after a restore has a first sequence, and
-  -- a standing other than 'offered': 'presumed' or 'applied' at the office.
+  -- Only a restore gives a package a first sequence, and a standing other than
+  -- 'offered': 'presumed' or 'applied' at the office.
   CREATE TABLE exports (
     sequence INTEGER PRIMARY KEY,
     packageId TEXT NOT NULL UNIQUE,

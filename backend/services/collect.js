@@ -26,7 +26,7 @@ export const nextSequence = db =>
 const noteCursor = (db, cursor) => {
   if (cursor <= Math.max(highestKnown(db), Date.now() + CLOCK_SLACK_MS)) {
     if (cursors.rememberIfLost(db, cursor)) {
-      cursors.presumeCoveredResends(db);
+      cursors.presumeCovered(db, cursor);
     }
     cursors.raiseCollectedThrough(db, cursor);
   }

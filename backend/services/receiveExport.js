@@ -53,7 +53,8 @@ const recordPackage = (db, user, sent) => {
   const revision = addRevision(db, {isOpen: true, isPublish: false});
   const records = storedRecords(db, revision.number);
   const standing = standingOf(db, records, sent);
-  const remarks = createRemarks(records, {isResent: Boolean(resent)});
+  const isResent = Boolean(resent);
+  const remarks = createRemarks(records, {isResent});
 
   const lists = takeLists(
     {
@@ -61,6 +62,7 @@ const recordPackage = (db, user, sent) => {
       user,
       records,
       remarks,
+      isResent,
       firstSequence: resent?.sequence ?? sequence,
       isInSnapshot:
         standing !== 'offered' &&

@@ -58,6 +58,9 @@ export const yieldToLaterEdits = (db, kind, exported, firstSequence) => {
   return {record, superseded};
 };
 
+export const listEditedFields = (db, kind, {id}) =>
+  resends.listFieldEditsAfter(db, LISTS[kind], id, 0).map(({field}) => field);
+
 export const rememberEdit = (db, kind, record, sequence) => {
   for (const field of exportedFields(kind, record)) {
     resends.rememberFieldEdit(db, {

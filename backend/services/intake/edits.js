@@ -1,7 +1,7 @@
 import {ENTERED_FIELDS, LISTS} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {exportedFields} from '../../../contract/merge.js';
-import {rememberEdit, yieldToLaterEdits} from '../resends.js';
+import {listEditedFields, rememberEdit, yieldToLaterEdits} from '../resends.js';
 
 const asCollected = (kind, sent, held) => {
   const wasKnown =
@@ -32,13 +32,18 @@ export const takeEdit = (intake, sent, kind) => {
     asCollected(kind, sent, held),
     isCreation ? 0 : firstSequence,
   );
+  // A resend may be ahead of the edit that it followed, and then meets a value that
+  // was replaced knowingly. Only another phone's edit can be news to its sender.
+  const reportable = intake.isResent && listEditedFields(db, kind, record);
   if (!isCreation) {
     rememberEdit(db, kind, record, firstSequence);
     superseded.forEach(loss => remarks.noteSuperseded(kind, record, loss));
   }
   if (!intake.isInSnapshot) {
     for (const loss of records.applyEdit(kind, record)) {
-      remarks.noteOverwritten(kind, record, loss);
+      if (!reportable || reportable.includes(loss.field)) {
+        remarks.noteOverwritten(kind, record, loss);
+      }
     }
   }
 

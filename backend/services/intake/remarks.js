@@ -3,7 +3,7 @@ import {WARNING_MESSAGES} from '../../../contract/problems.js';
 
 /**
  * Gathers what the sender of a package should know. One that is sent again had
- * its remarks the first time, and may now be ahead of what it refers to.
+ * its warnings the first time, and may now be ahead of what it refers to.
  */
 export const createRemarks = (records, {isResent}) => {
   const overwritten = [];
@@ -39,8 +39,7 @@ export const createRemarks = (records, {isResent}) => {
   return {
     overwritten,
     warnings,
-    noteOverwritten: (...subject) =>
-      isResent || overwritten.push(about(...subject)),
+    noteOverwritten: (...subject) => overwritten.push(about(...subject)),
     noteSuperseded: (...subject) => warn('laterEditStands', ...subject),
     warnIf: (condition, code, ...subject) =>
       isResent || !condition || warn(code, ...subject),

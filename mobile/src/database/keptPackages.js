@@ -36,6 +36,20 @@ export const listKeptPackageIds = async (sql, {withRefused}) => {
   return rows.map(({packageId}) => packageId);
 };
 
+export const listUnansweredResends = async sql => {
+  const rows = await sql.all(
+    'SELECT packageId FROM keptPackages WHERE awaitsAnswer AND refusal IS NULL',
+  );
+  return rows.map(({packageId}) => packageId);
+};
+
+export const setAwaitsAnswer = (sql, packageId, awaitsAnswer) =>
+  sql.run(
+    'UPDATE keptPackages SET awaitsAnswer = ? WHERE packageId = ?',
+    Number(awaitsAnswer),
+    packageId,
+  );
+
 /** The package as it was first sent, with the place that it first had. */
 export const readResend = async (sql, packageId) => {
   const {sequence, follows, body} = await sql.get(

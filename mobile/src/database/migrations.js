@@ -125,10 +125,11 @@ const SECOND_RELEASE = [
   'CREATE INDEX enteredCharges ON charges (entryNumber) WHERE entryNumber IS NOT NULL',
   "CREATE INDEX pendingCharges ON charges (revision) WHERE exportState <> 'exported'",
 
-  // Accepted packages, for a relay that has been restored. `refusal` sets one aside.
+  // Accepted packages, for a relay that has been restored. `refusal` sets one aside,
+  // and `awaitsAnswer` marks one that was sent again without a result.
   `CREATE TABLE keptPackages (
     packageId TEXT NOT NULL UNIQUE, sequence INTEGER, follows INTEGER,
-    acceptedAt INTEGER NOT NULL, refusal TEXT, body TEXT NOT NULL
+    acceptedAt INTEGER NOT NULL, refusal TEXT, awaitsAnswer INTEGER, body TEXT NOT NULL
   )`,
 ];
 

@@ -7,11 +7,17 @@ import {readSyncMeta} from '../database/syncMeta.js';
 /** Resolves to whether the relay took it. One that it refuses is set aside. */
 const resend = async (task, packageId) => {
   task.report({stage: 'resending'});
-  const sent = await task.read(sql => kept.readResend(sql, packageId));
+  const sent = await task.write(async sql => {
+    await kept.setAwaitsAnswer(sql, packageId, true);
+    return kept.readResend(sql, packageId);
+  });
   try {
-    const {warnings} = await postPackage(task.request, sent);
+    const {overwritten, warnings} = await postPackage(task.request, sent);
     const remark = {code: 'resent', counts: kept.countRecordsIn(sent)};
-    await task.write(sql => addExportRemarks(sql, [remark, ...warnings]));
+    await task.write(async sql => {
+      await kept.setAwaitsAnswer(sql, packageId, false);
+      await addExportRemarks(sql, [remark, ...overwritten, ...warnings]);
+    });
     return true;
   } catch (failure) {
     if (failure.code !== 'refused') {
@@ -24,11 +30,15 @@ const resend = async (task, packageId) => {
 
 const resendMissing = async (task, packageIds) => {
   const {missing, mark} = await postMissing(task.request, packageIds);
-  if (missing.length === 0) {
+  // The relay has a resend whose answer was lost, but its warnings are still unread.
+  const unanswered = await task.read(kept.listUnansweredResends);
+  const dueIds = new Set([...missing, ...unanswered]);
+  const due = packageIds.filter(id => dueIds.has(id));
+  if (due.length === 0) {
     return task.write(sql => kept.confirmKeptPackages(sql, packageIds, mark));
   }
   const refused = [];
-  for (const packageId of packageIds.filter(id => missing.includes(id))) {
+  for (const packageId of due) {
     if (!(await resend(task, packageId))) {
       refused.push(packageId);
     }

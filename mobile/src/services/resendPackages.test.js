@@ -63,6 +63,35 @@ test('a relay that has everything is not asked about each package', async () => 
   expect(relay.requestsTo('POST /export/missing')).toEqual([]);
 });
 
+test('a resend whose answer is lost still reports the edit that gave way', async () => {
+  await moveAmber(first, 'Paddock');
+  await restore();
+  await moveAmber(second, 'Walker');
+  relay.failNext('POST /export', 'loseAnswer');
+  expect(await failureOf(first.import())).toBe('offline');
+  await first.import();
+  await first.import();
+
+  expect((await first.remarks()).map(({code}) => code)).toEqual([
+    'resent',
+    'laterEditStands',
+  ]);
+});
+
+test('edits that first meet as resends, after two restores, are reported', async () => {
+  await moveAmber(first, 'Paddock');
+  await restore();
+  await moveAmber(second, 'Walker');
+  await restore();
+  await first.import();
+  await second.import();
+
+  expect(await second.remarks()).toMatchObject([
+    {code: 'resent'},
+    {field: 'location', lost: 'Paddock', kept: 'Walker'},
+  ]);
+});
+
 test('a resend that is cut off stops the import, and goes on next time', async () => {
   const ids = [await exportCharge(first), await exportCharge(first)];
   await restore();
@@ -103,6 +132,19 @@ test('a cursor from another restore does not hide what the office never had', as
 
   await first.import();
   await second.import();
+  stable.exports(cursor);
+  stable.publish(smallStable({appliedThrough: cursor}));
+  expect(chargeIds(stable.exports(cursor))).toEqual([uncollected]);
+});
+
+test('nor does it hide the uncollected exports of a backup that is restored second', async () => {
+  const uncollected = await exportCharge(first);
+  const putLaterBack = stable.backUp();
+  await restore();
+  await exportCharge(second);
+  const cursor = cursorOf(stable.exports());
+  putLaterBack();
+
   stable.exports(cursor);
   stable.publish(smallStable({appliedThrough: cursor}));
   expect(chargeIds(stable.exports(cursor))).toEqual([uncollected]);
