@@ -27,10 +27,9 @@ export const loginAnswer = v.object({
   rateKey: v.optional(text),
 });
 
-export const snapshotQuery = v.object({since: v.optional(text)});
-
-export const statusQuery = v.object({
-  ...snapshotQuery.entries,
+/** What a phone holds: the version of its copy, and the mark of what it has sent. */
+export const heldQuery = v.object({
+  since: v.optional(text),
   mark: v.optional(text),
 });
 

@@ -90,9 +90,14 @@ test('from Staff, a rate counts only with an Admin’s signature of that very ch
 test('a package over the limit on records is refused unread', async () => {
   const body = packageOf({charges: Array(RECORDS_PER_EXPORT + 1).fill({})});
   expect((await send(body)).json).toMatchObject({
-    packageId: body.packageId,
-    message: 'A package can hold 5000 records. This one has 5001.',
+    message: 'A package can hold 5000 records. This one has more.',
   });
+});
+
+test('brackets and quotes in text are not counted as records', async () => {
+  const description = '\\"]}{{['.repeat(12);
+  const charges = Array.from({length: 300}, () => chargeOf({description}));
+  expect((await sendLists({charges})).json.accepted.charges).toBe(300);
 });
 
 test('known charges under a new package id cost the same work each', async () => {

@@ -2,7 +2,7 @@ import {bearerOf} from './bearer.js';
 import {UNPARSED} from './jsonBodies.js';
 import {noteRoutes} from './notes.js';
 import {snapshotRoutes} from './snapshot.js';
-import {missingRequest, statusQuery} from '../../contract/api.js';
+import {heldQuery, missingRequest} from '../../contract/api.js';
 import {BYTE_LIMITS} from '../../contract/limits.js';
 import {parseRequest} from '../services/refusal.js';
 import {authenticateUser} from '../services/sessions.js';
@@ -17,7 +17,7 @@ export const signedInRoutes = async (app, {relay}) => {
   app.get('/status', async ({user: {serial, role}, query}) =>
     relay.run(serial, 'readStatus', {
       role,
-      ...parseRequest(statusQuery, query),
+      ...parseRequest(heldQuery, query),
     }),
   );
   app.post(

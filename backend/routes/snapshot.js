@@ -3,7 +3,7 @@ import {gunzip} from 'node:zlib';
 
 import {LRUCache} from 'lru-cache';
 
-import {snapshotQuery} from '../../contract/api.js';
+import {heldQuery} from '../../contract/api.js';
 import {parseRequest} from '../services/refusal.js';
 
 const CACHE_BYTES = 16 * 1024 * 1024;
@@ -41,7 +41,7 @@ export const snapshotRoutes = async (app, {relay}) => {
     method: ['GET', 'HEAD'],
     url: '/snapshot',
     handler: async ({user: {serial, role}, method, headers, query}, reply) => {
-      const reader = {role, ...parseRequest(snapshotQuery, query)};
+      const reader = {role, ...parseRequest(heldQuery, query)};
       const prepared = await relay.run(serial, 'prepareSnapshot', reader);
       const isHeld = headers['if-none-match'] === prepared.etag;
       if (isHeld || method === 'HEAD') {

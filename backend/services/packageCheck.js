@@ -9,12 +9,30 @@ import {
 } from '../../contract/packages.js';
 import {signRate} from '../../contract/rateSignature.js';
 
-const findCountProblems = body => {
-  const count = EXPORTED_KINDS.map(kind => body?.[LISTS[kind]])
-    .filter(Array.isArray)
-    .reduce((sum, list) => sum + list.length, 0);
-  const message = `A package can hold ${RECORDS_PER_EXPORT} records. This one has ${count}.`;
-  return count > RECORDS_PER_EXPORT ? [{message}] : [];
+const [QUOTE, BACKSLASH] = Buffer.from('"\\');
+const DEPTH_STEPS = new Int8Array(256);
+Buffer.from('[{').forEach(byte => (DEPTH_STEPS[byte] = 1));
+Buffer.from(']}').forEach(byte => (DEPTH_STEPS[byte] = -1));
+const RECORD_DEPTH = 3;
+
+/** Counts a package's records unparsed, since parsing millions of them takes seconds. */
+export const checkRecordCount = bytes => {
+  let isInText = false;
+  let depth = 0;
+  let count = 0;
+  for (let at = 0; at < bytes.length && count <= RECORDS_PER_EXPORT; at += 1) {
+    const byte = bytes[at];
+    if (byte === BACKSLASH) {
+      at += 1;
+    } else if (byte === QUOTE) {
+      isInText = !isInText;
+    } else if (!isInText) {
+      depth += DEPTH_STEPS[byte];
+      count += Number(DEPTH_STEPS[byte] > 0 && depth === RECORD_DEPTH);
+    }
+  }
+  const message = `A package can hold ${RECORDS_PER_EXPORT} records. This one has more.`;
+  refuseProblems(count > RECORDS_PER_EXPORT ? [{message}] : []);
 };
 
 const findRateProblems = (user, charge) =>
@@ -47,7 +65,6 @@ const findProblems = (user, sent) => {
 
 /** Gives the package, or refuses it whole. A refusal names it, so that the phone may unseal it. */
 export const checkPackage = (user, body, packageId) => {
-  refuseProblems(findCountProblems(body), {packageId});
   const sent = parseRequest(exportRequest, body, {packageId});
   refuseProblems(findProblems(user, sent), {packageId});
   return sent;

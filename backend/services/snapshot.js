@@ -6,6 +6,7 @@ import {readVersion, versionsAfter} from './versions.js';
 import {pickFields} from '../../contract/fields.js';
 import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
 import {findPublish} from '../database/records.js';
+import {findRevisionNumber} from '../database/revisions.js';
 import * as served from '../database/servedLists.js';
 
 // Speed counts for more than the last bytes, since most of them are random ids.
@@ -89,11 +90,15 @@ export const buildGzippedSnapshot = (db, reader) => {
 };
 
 /**
- * Describes what a reader of `{role, since}` would get. A few changes, the usual
+ * Describes what a reader of `{role, since, mark}` would get. A few changes, the usual
  * case, come built already; the rest is left for a cache or a heavier thread.
  */
 export const prepareSnapshot = (db, reader) =>
   db.read(() => {
+    if (reader.mark && !findRevisionNumber(db, reader.mark)) {
+      const message = 'The relay may lack exports that this phone has sent.';
+      throw new Refusal(409, 'unknown_mark', message);
+    }
     const hasPrices = reader.role === 'admin';
     const held = readVersion(db, reader.since);
     const oldest = (hasPrices ? held?.pricedCopy : held?.copy) ?? 0;

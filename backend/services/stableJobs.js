@@ -1,4 +1,5 @@
 import {collectPage} from './collect.js';
+import {checkRecordCount} from './packageCheck.js';
 import {publishSnapshot} from './publish.js';
 import {receiveExport} from './receiveExport.js';
 import {parseJson} from './refusal.js';
@@ -20,7 +21,10 @@ export const STABLE_JOBS = {
   },
   receiveExport: {
     writes: true,
-    run: (db, {user, bytes}) => receiveExport(db, user, parseBody(bytes)),
+    run: (db, {user, bytes}) => {
+      checkRecordCount(bytes ?? []);
+      return receiveExport(db, user, parseBody(bytes));
+    },
   },
   collect: {writes: true, run: (db, {after}) => collectPage(db, after)},
   readStatus: {run: readStatus},

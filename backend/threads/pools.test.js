@@ -57,7 +57,8 @@ test('large bodies, and their refusals, cross between threads whole', async () =
     token: stable.officeKey,
     body: smallStable({charges}),
   });
-  expect(await exportFrom(stable, charges)).toMatchObject({
+  const invalid = [...charges.slice(0, 1000), chargeOf({quantity: 0})];
+  expect(await exportFrom(stable, invalid)).toMatchObject({
     status: 422,
     json: {error: 'invalid', packageId: expect.any(String)},
   });

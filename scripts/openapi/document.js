@@ -74,10 +74,17 @@ export const OPENAPI = {
           auth: 'token',
           parameters: [
             parameter('query', 'since', 'string'),
+            parameter('query', 'mark', 'string'),
             parameter('header', 'If-None-Match', 'string'),
           ],
           answer: 'Snapshot',
-          responses: {304: {description: 'Unchanged'}},
+          responses: {
+            304: {description: 'Unchanged'},
+            409: {
+              description:
+                'The mark is unknown: ask which packages are missing',
+            },
+          },
         },
       ),
       head: operation('Read the snapshot’s Last-Modified and ETag', {

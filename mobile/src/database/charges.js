@@ -19,6 +19,10 @@ const SELECT_CHARGES = `
   LEFT JOIN horses ON horses.id = horseId
   LEFT JOIN chargeItems ON code = itemCode`;
 
+/** Takes the horse's id twice. The first part finds it in the index. */
+export const IS_OF_HORSE =
+  'substr(horseId, -4) = substr(?, -4) AND horseId = ?';
+
 export const selectCharges = async (sql, clauses, ...params) => {
   const rows = await sql.all(`${SELECT_CHARGES} ${clauses}`, ...params);
   for (const row of rows) {
@@ -38,7 +42,8 @@ export const listEnteredCharges = sql =>
 export const listChargesOfHorse = (sql, horseId, limit = -1) =>
   selectCharges(
     sql,
-    'WHERE horseId = ? ORDER BY date DESC, charges.rowid DESC LIMIT ?',
+    `WHERE ${IS_OF_HORSE} ORDER BY date DESC, charges.rowid DESC LIMIT ?`,
+    horseId,
     horseId,
     limit,
   );

@@ -6,6 +6,9 @@ import {MIGRATIONS} from './migrations.js';
 export const SQLITE_SETTINGS = [
   // Large pages load faster. With one connection, WAL would only write twice.
   'page_size = 16384',
+  // Making and deleting the journal would cost every write further syncs.
+  'journal_mode = PERSIST',
+  'journal_size_limit = 16777216',
   // A saved charge has to survive a flat battery, not only a crash.
   'synchronous = FULL',
   'foreign_keys = ON',

@@ -1,3 +1,4 @@
+import {IS_OF_HORSE} from './charges.js';
 import {SEARCH_KEY, searchKeyOf, sortKeyOf} from './nameKeys.js';
 import {countRows} from './rows.js';
 import {normaliseField} from '../../../contract/fieldTypes.js';
@@ -57,8 +58,9 @@ export const hasOtherHorseNamed = async (sql, name, id) =>
 export const isHorseReferredTo = async (sql, id) =>
   Boolean(
     await sql.get(
-      `SELECT 1 FROM charges WHERE horseId = ?
+      `SELECT 1 FROM charges WHERE ${IS_OF_HORSE}
        UNION ALL SELECT 1 FROM notes WHERE horseId = ? LIMIT 1`,
+      id,
       id,
       id,
     ),

@@ -24,9 +24,6 @@ export const keepPackage = async (
   });
 };
 
-export const hasKeptPackages = async sql =>
-  Boolean(await sql.get('SELECT 1 FROM keptPackages LIMIT 1'));
-
 /** Oldest first. */
 export const listKeptPackageIds = async (sql, {withRefused}) => {
   const rows = await sql.all(

@@ -121,7 +121,8 @@ const SECOND_RELEASE = [
   'DROP TABLE charges',
   'ALTER TABLE newCharges RENAME TO charges',
   'CREATE UNIQUE INDEX chargesById ON charges (id)',
-  'CREATE INDEX chargesByHorse ON charges (horseId)',
+  // A day's charges dirty most of this index's pages, so it is kept small.
+  'CREATE INDEX chargesByHorse ON charges (substr(horseId, -4))',
   'CREATE INDEX enteredCharges ON charges (entryNumber) WHERE entryNumber IS NOT NULL',
   "CREATE INDEX pendingCharges ON charges (revision) WHERE exportState <> 'exported'",
 

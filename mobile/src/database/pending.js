@@ -47,7 +47,10 @@ export const isWaitingForAdmin = ({isSetAside, exportState}) =>
 
 /** What stands in an import's way. A charge that waits for an Admin does not, nor does a note. */
 export const listBlocking = async sql => {
-  const {owners, horses, charges} = await listPending(sql);
+  const {owners, horses, charges} =
+    (await countPending(sql)).total > 0
+      ? await listPending(sql)
+      : {owners: [], horses: [], charges: []};
   return {
     owners,
     horses,

@@ -13,6 +13,11 @@ const insertStaged = ({table, key, read, open, prices}) => {
     SELECT ${columns.map(read)} FROM ${stagedList(table)}`;
 };
 
+const writeStaged = (sql, {kind}, statement) =>
+  kind === 'horse'
+    ? withStagedShares(sql, () => sql.run(statement))
+    : sql.run(statement);
+
 // Rows that are already right are not written. Staff's have no prices, and keep those held.
 const upsertRows = (sql, described, hasPrices) => {
   const {table, key, open, prices, compared} = described;
@@ -27,9 +32,13 @@ const upsertRows = (sql, described, hasPrices) => {
   if (described.isTracked) {
     assignments.push('sortKey = iif(name = excluded.name, sortKey, NULL)');
   }
-  return sql.run(`${insertStaged(described)} WHERE true
+  return writeStaged(
+    sql,
+    described,
+    `${insertStaged(described)} WHERE true
     ON CONFLICT (${key}) DO UPDATE SET ${assignments}
-    WHERE ${differIn(updated, table, 'excluded')}`);
+    WHERE ${differIn(updated, table, 'excluded')}`,
+  );
 };
 
 const deleteGoneRows = (sql, {table, key, read}, isWhole) =>
@@ -80,7 +89,7 @@ const fillSortKeys = async (sql, {table, isTracked}) => {
 const loadFirstRows = async (sql, described) => {
   const {table} = described;
   await withoutIndexes(sql, table, async () => {
-    await sql.run(insertStaged(described));
+    await writeStaged(sql, described, insertStaged(described));
     await fillSortKeys(sql, described);
   });
   const total = await countRows(sql, table);
@@ -94,17 +103,26 @@ const loadChangedRows = async (
 ) => {
   const {table} = described;
   const held = await countRows(sql, table);
-  const parts = [table, `removed.${table}`, `prices.${table}`];
-  if (!isWhole && !parts.some(hasItems)) {
+  const mayRemove = isWhole || hasItems(`removed.${table}`);
+  const takePrices = () =>
+    hasItems(`prices.${table}`) &&
+    updatePrices(sql, described, `prices.${table}`);
+  // A new balance, which is all that most days bring a horse, counts as no change.
+  const mayChange =
+    hasItems(table) || (!described.isTracked && hasItems(`prices.${table}`));
+  if (!mayRemove && !mayChange) {
+    await takePrices();
     return {total: held};
   }
 
-  let kept;
+  let kept = held;
   const changes = await watchingChanges(sql, described, async () => {
-    await deleteGoneRows(sql, described, isWhole);
-    kept = await countRows(sql, table);
+    if (mayRemove) {
+      await deleteGoneRows(sql, described, isWhole);
+      kept = await countRows(sql, table);
+    }
     await upsertRows(sql, described, hasPrices);
-    await updatePrices(sql, described, `prices.${table}`);
+    await takePrices();
   });
   if (hasItems(table)) {
     await fillSortKeys(sql, described);
@@ -119,6 +137,9 @@ const loadChangedRows = async (
 // Those still unexported wait for an Admin. They are no part of the office's copy.
 const withoutUnexportedCharges = async (sql, work) => {
   const unexported = `FROM charges WHERE ${IS_PENDING.charges}`;
+  if (!(await sql.get(`SELECT 1 ${unexported}`))) {
+    return work();
+  }
   await sql.run(`CREATE TEMP TABLE unexported AS SELECT * ${unexported}`);
   await sql.run(`DELETE ${unexported}`);
   await work();
@@ -143,6 +164,6 @@ export const loadStagedSnapshot = async (sql, staged) => {
       };
     }
   };
-  await withoutUnexportedCharges(sql, () => withStagedShares(sql, loadTables));
+  await withoutUnexportedCharges(sql, loadTables);
   return lists;
 };

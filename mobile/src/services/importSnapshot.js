@@ -1,5 +1,5 @@
 import {finishPackage, sendPending} from './exportChanges.js';
-import {catchUpRelay} from './resendPackages.js';
+import {catchUpRelay, hasResendsToRetry} from './resendPackages.js';
 import {createSentTally} from './sentTally.js';
 import {runSessionTask} from './sessionTask.js';
 import {explainingFaults} from './snapshotFaults.js';
@@ -7,7 +7,6 @@ import {runTransfer} from './transfer.js';
 import {HORSE_BIRTHDAYS} from '../../../contract/records.js';
 import {getSnapshot} from '../api/snapshot.js';
 import {getStatus} from '../api/status.js';
-import {hasKeptPackages} from '../database/keptPackages.js';
 import {discardPending, listBlocking} from '../database/pending.js';
 import {findSealedPackage} from '../database/sealedPackage.js';
 import {loadStagedSnapshot} from '../database/snapshotLoad.js';
@@ -67,19 +66,34 @@ const sendWhatMustGo = async (task, {exportFirst, discardThrough}, tally) => {
   // It may be at the office already, so it can only be finished, not dropped.
   const sealed =
     discardThrough !== undefined && (await task.read(findSealedPackage));
-  if (sealed || (await task.read(hasKeptPackages))) {
+  if (sealed || (await hasResendsToRetry(task))) {
     await catchUpRelay(task);
   }
   return sealed && finishPackage(task, sealed, tally);
 };
 
-const download = async (task, discardThrough) => {
-  await task.read(sql => requireDiscardable(sql, discardThrough));
+const fetchChanges = (task, held) => {
   task.report({stage: 'downloading', bytes: 0});
-  const text = await getSnapshot(task.request, {
-    since: (await task.read(readSyncMeta)).version,
+  return getSnapshot(task.request, {
+    ...held,
     onProgress: ({bytes}) => task.report({stage: 'downloading', bytes}),
   });
+};
+
+const download = async (task, discardThrough) => {
+  await task.read(sql => requireDiscardable(sql, discardThrough));
+  const {version, mark} = await task.read(readSyncMeta);
+  // Sending the mark along saves asking first whether the relay was restored.
+  const text = await fetchChanges(task, {since: version, mark}).catch(
+    async failure => {
+      if (failure.refusal?.error !== 'unknown_mark') {
+        throw failure;
+      }
+      await catchUpRelay(task);
+      const {version: since} = await task.read(readSyncMeta);
+      return fetchChanges(task, {since});
+    },
+  );
   task.report({stage: 'saving'});
   return updateCopy(task, text, discardThrough);
 };

@@ -50,6 +50,12 @@ const resendMissing = async (task, packageIds) => {
   );
 };
 
+const isAdmin = ({session}) => session.role === 'admin';
+
+/** What was refused from Staff may be taken from an Admin. */
+export const hasResendsToRetry = async task =>
+  isAdmin(task) && (await task.read(kept.listRefusedResends)).length > 0;
+
 /**
  * Resolves once the relay has answered in a protocol that suits, and has every
  * package that it once accepted from this phone. A restored one may lack some.
@@ -57,13 +63,9 @@ const resendMissing = async (task, packageIds) => {
 export const catchUpRelay = async task => {
   const {mark} = await task.read(readSyncMeta);
   const {knowsMark} = await getStatus(task.request, {mark});
-  // What was refused from Staff may be taken from an Admin.
-  const withRefused = task.session.role === 'admin';
-  const hasRetries =
-    withRefused && (await task.read(kept.listRefusedResends)).length > 0;
-  if (!knowsMark || hasRetries) {
+  if (!knowsMark || (await hasResendsToRetry(task))) {
     const packageIds = await task.read(sql =>
-      kept.listKeptPackageIds(sql, {withRefused}),
+      kept.listKeptPackageIds(sql, {withRefused: isAdmin(task)}),
     );
     if (packageIds.length > 0) {
       await resendMissing(task, packageIds);
