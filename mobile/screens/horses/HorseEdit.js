@@ -13,7 +13,7 @@ import {TextField} from '../../components/fields/TextField';
 import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useHorseEntry, useHorseSeed} from '../../src/hooks/horseEntry';
-import {useSuggestions} from '../../src/hooks/horses';
+import {useSuggestions} from '../../src/hooks/suggestions';
 import {showAge, showWord} from '../../src/locales/phrases';
 
 const UsedValues = ({field, typed, onPick}) => (

@@ -14,13 +14,15 @@ import {useOwnerList} from '../../src/hooks/owners';
 import {useNameSearch} from '../../src/hooks/search';
 import {showName} from '../../src/locales/phrases';
 
-/** Picks an owner who is not in `takenIds`, or names a new one, over the horse's form. */
-export const OwnerPicker = ({takenIds, onPick, onClose}) => {
+/** Picks an owner who has none of `shares`, or names a new one, over the horse's form. */
+export const OwnerPicker = ({shares, onPick, onClose}) => {
   const {t} = useTranslation();
   const query = useOwnerList();
   const [typed, setTyped] = useState('');
   const matches = useNameSearch(query.data, typed);
-  const free = matches.filter(({id}) => !takenIds.includes(id));
+  const free = matches.filter(
+    ({id}) => !shares.some(({ownerId}) => ownerId === id),
+  );
   const name = typed.trim();
   const isNewName =
     name !== '' &&

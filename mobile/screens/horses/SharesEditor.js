@@ -125,7 +125,7 @@ export const SharesEditor = ({entry}) => {
       )}
       {isPicking && (
         <OwnerPicker
-          takenIds={shares.map(share => share.ownerId)}
+          shares={shares}
           onClose={() => setIsPicking(false)}
           onPick={owner => {
             setIsPicking(false);

@@ -1,5 +1,5 @@
 import {IS_OF_HORSE} from './charges.js';
-import {SEARCH_KEY, searchKeyOf, sortKeyOf} from './nameKeys.js';
+import {SEARCH_KEY, sortKeyOf} from './nameKeys.js';
 import {countRows} from './rows.js';
 import {normaliseField} from '../../../contract/fieldTypes.js';
 
@@ -65,12 +65,3 @@ export const isHorseReferredTo = async (sql, id) =>
       id,
     ),
   );
-
-/** The values that the stable already uses in a field, commonest first. */
-export const listUsedValues = async (sql, field) => {
-  const rows = await sql.all(
-    `SELECT ${field} AS name FROM horses WHERE ${field} <> ''
-     GROUP BY 1 ORDER BY count(*) DESC, 1`,
-  );
-  return rows.map(({name}) => ({name, searchKey: searchKeyOf(name)}));
-};

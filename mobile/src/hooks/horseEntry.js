@@ -1,16 +1,16 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {readNumbers, useEntry} from './entry';
-import {confirm, postToast} from './feedback';
+import {postToast} from './feedback';
 import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useRead} from './localQuery';
+import {useNameQuestion} from './nameQuestion';
 import {useRuntime} from './runtime';
 import {pickFields} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {changedFields} from '../../../contract/merge.js';
 import {findEditable} from '../database/editables';
-import {hasOtherHorseNamed, listSharesOfHorse} from '../database/horses';
+import {listSharesOfHorse} from '../database/horses';
 import {newId} from '../database/rows';
 import {readSyncMeta} from '../database/syncMeta';
 import {horseAge} from '../rules/age';
@@ -61,25 +61,7 @@ export const useHorseEntry = (seed, onSaved) => {
   const runtime = useRuntime();
   const read = useRead();
   const {id} = seed.horse;
-  const allowedName = useRef(seed.horse.id && seed.horse.name);
-
-  const mayUseName = async name => {
-    const isFree =
-      name === allowedName.current ||
-      !(await read(sql => hasOtherHorseNamed(sql, name, id)));
-    const isAllowed =
-      isFree ||
-      (await confirm({
-        title: t('horse.namesakeTitle'),
-        message: t('horse.namesakeMessage', {name}),
-        action: t('horse.saveAnyway'),
-        look: 'primary',
-      }));
-    if (isAllowed) {
-      allowedName.current = name;
-    }
-    return isAllowed;
-  };
+  const mayUseName = useNameQuestion('horse', seed.horse);
 
   const save = async entered => {
     const {values, problems} = readTyped(entered);
@@ -99,7 +81,7 @@ export const useHorseEntry = (seed, onSaved) => {
     }
     const newOwners = (entered.ownerships ?? [])
       .filter(share => share.isNewOwner)
-      .map(({ownerId, name}) => ({id: ownerId, name}));
+      .map(({ownerId, name, email}) => ({id: ownerId, name, email}));
     const saved = await saveHorse(runtime, {
       id,
       changes,
@@ -121,22 +103,16 @@ export const useHorseEntry = (seed, onSaved) => {
     ...entry,
     age: horseAge(foalYear, seed.horseBirthday, today()),
     /** An owner without an id is created when the horse is saved. */
-    addShare: async ({id: ownerId, name}) => {
+    addShare: async ({id: ownerId, name, email}) => {
       const share = {
         ownerId: ownerId ?? (await read(newId)),
         name,
+        email,
         isNewOwner: !ownerId,
       };
       const {ownerships} = entry.latest.current;
-      const isListed = ownerships.some(held =>
-        ownerId
-          ? held.ownerId === ownerId
-          : held.isNewOwner && held.name === name,
-      );
-      if (!isListed) {
-        const typed = ownerships.length === 0 ? '100' : '';
-        entry.set({ownerships: [...ownerships, {...share, typed}]});
-      }
+      const typed = ownerships.length === 0 ? '100' : '';
+      entry.set({ownerships: [...ownerships, {...share, typed}]});
     },
   };
 };

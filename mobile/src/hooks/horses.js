@@ -3,17 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {confirmAndRun} from './feedback';
 import {useLocalQuery} from './localQuery';
 import {useRuntime} from './runtime';
-import {useNameSearch} from './search';
 import {listChargesOfHorse} from '../database/charges';
 import {findEditable} from '../database/editables';
 import {readHorseDetail} from '../database/horseDetail';
-import {listHorseNames, listHorses, listUsedValues} from '../database/horses';
+import {listHorseNames, listHorses} from '../database/horses';
 import {readSyncMeta} from '../database/syncMeta';
 import {horseAge} from '../rules/age';
 import {today} from '../rules/dates';
-import {revertHorse} from '../services/editables';
-
-const MOST_SUGGESTIONS = 6;
+import {revertHorse} from '../services/revert';
 
 export const useHorseList = () =>
   useLocalQuery(['horses'], async sql => {
@@ -45,16 +42,6 @@ export const useHorseCharges = id =>
 
 export const useHorseNames = () =>
   useLocalQuery(['horseNames'], listHorseNames);
-
-/** Values that other horses have in this field and that match what is typed. */
-export const useSuggestions = (field, typed) => {
-  const {data} = useLocalQuery(['usedValues', field], sql =>
-    listUsedValues(sql, field),
-  );
-  return useNameSearch(data, typed)
-    .filter(({name}) => name !== typed)
-    .slice(0, MOST_SUGGESTIONS);
-};
 
 /** Undoes the edits of a horse, or removes a new one. Resolves to whether it did. */
 export const useRevertHorse = ({id, name, changeState}) => {

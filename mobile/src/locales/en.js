@@ -1,23 +1,21 @@
+import {enCharges} from './enCharges';
+import {enEntry} from './enEntry';
 import {enFailures} from './enFailures';
+import {enHorses} from './enHorses';
 import {enLog} from './enLog';
 import {enNotes} from './enNotes';
 import {enSync} from './enSync';
-import {
-  PROBLEM_MESSAGES,
-  WARNING_MESSAGES,
-} from '../../../contract/problems.js';
+import {WARNING_MESSAGES} from '../../../contract/problems.js';
 
 export const en = {
+  ...enCharges,
+  ...enEntry,
+  ...enHorses,
   ...enLog,
   ...enNotes,
   ...enSync,
   failure: enFailures,
   warning: WARNING_MESSAGES,
-  problem: {
-    ...PROBLEM_MESSAGES,
-    shortened:
-      'This address did not fit in {{limit}} characters and was cut. Correct it or clear it.',
-  },
   common: {
     appName: 'Horse Trainer',
     otherTab:
@@ -123,22 +121,6 @@ export const en = {
     body: 'Message',
     recipients: 'Recipients',
   },
-  entry: {
-    counter: '{{used}} / {{limit}}',
-    limitReached: 'Limit of {{limit}} characters reached',
-    shortened: 'Pasted text was shortened to {{limit}} characters',
-    overLimit: 'Once changed, it must fit in {{limit}} characters',
-    numberTooLong: 'That is too long for a number',
-    choose: 'Choose',
-    notSet: 'Not set',
-    chooseMatch_zero: 'No match',
-    chooseMatch_one: 'Choose the match',
-    chooseMatch_other: 'Choose from {{count}} matches',
-    leaveTitle: 'Leave without saving?',
-    leaveMessage: 'What you changed here will be lost.',
-    keepEditing: 'Keep editing',
-    leave: 'Leave without saving',
-  },
   login: {
     welcome: 'Welcome to the yard',
     intro: 'Sign in with the serial number of your accounting program.',
@@ -178,88 +160,5 @@ export const en = {
     importHint: 'Get the office’s data',
     remarks: 'A result to check',
     exportHint: 'Send your changes',
-  },
-  horse: {
-    title: 'Horse',
-    heading: 'Your horses',
-    add: 'Add horse',
-    editTitle: 'Edit horse',
-    empty: 'No horses yet – import or add one',
-    active: 'Active',
-    all: 'All',
-    noneActive: 'No active horses',
-    inactiveMatch_one: '1 horse that is not active matches.',
-    inactiveMatch_other: '{{count}} horses that are not active match.',
-    showAll: 'Show all',
-    notActive: 'not active',
-    addNamed: 'Add “{{name}}”',
-    age_one: '1 yr',
-    age_other: '{{count}} yrs',
-    outOf: 'Dam: {{dam}}',
-    noOwner: 'No owner yet',
-    removedOwner: 'Owner no longer listed',
-    removedHorse: 'Horse no longer listed',
-    recentCharges: 'Recent charges',
-    noCharges: 'No charges yet',
-    allCharges: 'See all charges',
-    saved: 'Horse saved',
-    unexportedEdits: 'Unexported edits',
-    sealed:
-      'This horse is in an export that may already have reached the office. You can edit it, but not undo or remove it until that export is finished.',
-    undo: 'Undo edits',
-    undoTitle: 'Undo your edits?',
-    undoMessage: '{{name}} goes back to what the office has.',
-    undone: 'Edits undone',
-    remove: 'Remove horse',
-    removeTitle: 'Remove {{name}}?',
-    removeMessage:
-      'The office has never had this horse, so it will be gone for good.',
-    removed: 'Horse removed',
-    namesakeTitle: 'This name is in use',
-    namesakeMessage: 'The stable already has a horse called {{name}}.',
-    saveAnyway: 'Save anyway',
-    find: 'Find a horse',
-  },
-  shares: {
-    addOwner: 'Add owner',
-    splitEvenly: 'Split evenly',
-    shareOf: 'Share of {{name}}',
-    remove: 'Remove {{name}}',
-    total: 'Total {{total}}%',
-    find: 'Find or name an owner',
-    alreadyOwner: 'Already has a share',
-    pickTitle: 'Choose an owner',
-    create: 'Create owner “{{name}}”',
-    noneLeft: 'Type a name to create an owner',
-  },
-  owner: {
-    title: 'Owner',
-    heading: 'Your owners',
-    add: 'Add owner',
-    editTitle: 'Edit owner',
-    empty: 'No owners yet – import or add one',
-    address: 'Address',
-    noHorses: 'No horses',
-    noteEmail: 'E-mail for notes {{number}}',
-    addNoteEmail: 'Add e-mail for notes',
-    noteEmailsHint:
-      'Notes go to these addresses, or to the main one if there are none.',
-    saved: 'Owner saved',
-  },
-  charge: {
-    title: 'Charge',
-    heading: 'Your charges',
-    add: 'Add charge',
-    empty: 'No charges entered on this phone yet',
-    noItems: 'Import data first: charges use the office’s items.',
-    findItem: 'Find an item',
-    quantity: 'Quantity {{quantity}}',
-    defaultRate: 'Item’s default',
-    total: 'Total',
-    saved: 'Charge saved',
-    delete: 'Delete charge',
-    deleteTitle: 'Delete this charge?',
-    deleteMessage: 'It has not been exported, so it will never be billed.',
-    deleted: 'Charge deleted',
   },
 };

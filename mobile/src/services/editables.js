@@ -8,10 +8,8 @@ import {
   changeEditable,
   findEditable,
   insertEditable,
-  revertEditable,
 } from '../database/editables.js';
 import {addExportRemarks} from '../database/exportRemarks.js';
-import {isHorseReferredTo} from '../database/horses.js';
 import {newId} from '../database/rows.js';
 import {Failure} from '../failure.js';
 
@@ -39,7 +37,7 @@ const add = async (sql, kind, id, values) => {
   return id;
 };
 
-const requireEditable = async (sql, kind, id) => {
+export const requireEditable = async (sql, kind, id) => {
   const record = await findEditable(sql, kind, id);
   if (!record) {
     throw new Failure('recordGone');
@@ -85,24 +83,11 @@ const save = async (sql, kind, edit) =>
 export const saveOwner = (runtime, owner) =>
   runtime.db.write(sql => save(sql, 'owner', owner));
 
-/** Like `saveOwner`. `newOwners` are those created in the horse's form, as `{id, name}`. */
+/** Like `saveOwner`. `newOwners` are those created in the horse's form, as `{id, name, email}`. */
 export const saveHorse = (runtime, {newOwners = [], ...horse}) =>
   runtime.db.write(async sql => {
-    for (const {id, name} of newOwners) {
-      await add(sql, 'owner', id, {name});
+    for (const {id, ...values} of newOwners) {
+      await add(sql, 'owner', id, values);
     }
     return save(sql, 'horse', horse);
-  });
-
-/** Undoes a horse's unexported edits, or removes a new one. */
-export const revertHorse = (runtime, id) =>
-  runtime.db.write(async sql => {
-    const horse = await requireEditable(sql, 'horse', id);
-    if (horse.isSealed) {
-      throw new Failure('sealed');
-    }
-    if (horse.changeState === 'new' && (await isHorseReferredTo(sql, id))) {
-      throw new Failure('horseInUse');
-    }
-    await revertEditable(sql, 'horse', horse);
   });

@@ -1,6 +1,7 @@
 import {removeCharge} from './charges';
-import {revertHorse, saveHorse, saveOwner} from './editables';
+import {saveHorse, saveOwner} from './editables';
 import {sendQueuedNotes} from './noteQueue';
+import {revertHorse} from './revert';
 import {sessionOf} from './runtime';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';

@@ -6,8 +6,9 @@ import {findEditable} from '../../src/database/editables.js';
 import {listHorses} from '../../src/database/horses.js';
 import {listPending} from '../../src/database/pending.js';
 import {removeCharge} from '../../src/services/charges.js';
-import {revertHorse, saveOwner} from '../../src/services/editables.js';
+import {saveOwner} from '../../src/services/editables.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
+import {revertHorse} from '../../src/services/revert.js';
 import {sessionOf} from '../../src/services/runtime.js';
 
 export const HORSE_FIELDS = ['location', 'colour', 'ownerships'];

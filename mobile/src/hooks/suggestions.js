@@ -1,0 +1,15 @@
+import {useLocalQuery} from './localQuery';
+import {useNameSearch} from './search';
+import {listUsedValues} from '../database/usedValues';
+
+const MOST_SUGGESTIONS = 6;
+
+/** Values that other horses have in this field and that match what is typed. */
+export const useSuggestions = (field, typed) => {
+  const {data} = useLocalQuery(['usedValues', field], sql =>
+    listUsedValues(sql, field),
+  );
+  return useNameSearch(data, typed)
+    .filter(({name}) => name !== typed)
+    .slice(0, MOST_SUGGESTIONS);
+};
