@@ -1,8 +1,8 @@
-import {searchKeyOf} from './nameKeys.js';
 import {deleteRow, insertRow, updateRow} from './rows.js';
 import {nextRevision} from './syncMeta.js';
 import {SERVED_FIELDS} from '../../../contract/fields.js';
 import {chargeAmount} from '../../../contract/money.js';
+import {searchKeyOf} from '../../../contract/nameKeys.js';
 
 // An unexported charge without a rate of its own is shown at the default that the
 // phone holds. Once exported, only the relay knows what it was billed at.

@@ -1,10 +1,10 @@
-import {sortKeyOf} from './nameKeys.js';
 import {recordOfRow} from './recordRows.js';
 import {deleteRow, insertRow, updateRow} from './rows.js';
 import {nextRevision} from './syncMeta.js';
 import {LISTS, pickFields} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {changedFields} from '../../../contract/merge.js';
+import {sortKeyOf} from '../../../contract/nameKeys.js';
 
 // Horses and owners are edited, tracked and exported alike.
 

@@ -1,7 +1,8 @@
 import {IS_OF_HORSE} from './charges.js';
-import {SEARCH_KEY, sortKeyOf} from './nameKeys.js';
+import {SEARCH_KEY} from './nameKeys.js';
 import {countRows} from './rows.js';
 import {normaliseField} from '../../../contract/fieldTypes.js';
+import {sortKeyOf} from '../../../contract/nameKeys.js';
 
 const IS_ACTIVE = "lower(trim(status)) = 'active'";
 

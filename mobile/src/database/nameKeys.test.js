@@ -1,4 +1,5 @@
-import {filterByName, searchKeyOf, sortKeyOf} from './nameKeys';
+import {filterByName} from './nameKeys';
+import {searchKeyOf} from '../../../contract/nameKeys';
 
 const NAMES = [
   "You're Cool (GB)",
@@ -28,9 +29,4 @@ test.each([
   [' ', NAMES],
 ])('“%s” finds %j', (typed, found) => {
   expect(filterByName(horses, typed).map(({name}) => name)).toEqual(found);
-});
-
-test('names sort without regard to case and accents', () => {
-  const sorted = ['alpha', 'Éclair', 'EDEN', 'Île de Brume', 'zed'];
-  expect(sorted.map(sortKeyOf).sort()).toEqual(sorted.map(sortKeyOf));
 });

@@ -1,10 +1,10 @@
 import {COPY_TABLES, differIn} from './copyTables.js';
 import {watchingChanges} from './importChanges.js';
-import {sortKeyOf} from './nameKeys.js';
 import {IS_PENDING} from './pending.js';
 import {countRows} from './rows.js';
 import {updatePrices} from './snapshotPrices.js';
 import {countStaged, stagedList, withStagedShares} from './snapshotStage.js';
+import {sortKeyOf} from '../../../contract/nameKeys.js';
 
 // OR ROLLBACK spares SQLite the journal for undoing this one statement.
 const insertStaged = ({table, key, read, open, prices}) => {

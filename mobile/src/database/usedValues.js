@@ -1,4 +1,4 @@
-import {searchKeyOf} from './nameKeys.js';
+import {searchKeyOf} from '../../../contract/nameKeys.js';
 
 /** The values that the stable already uses in a field, commonest first. */
 export const listUsedValues = async (sql, field) => {
