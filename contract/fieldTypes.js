@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import * as entry from './entrySchemas.js';
 import {ENTERED_FIELDS, mapValues} from './fields.js';
+import {shareHistory} from './historySchema.js';
 import {RECORDS} from './records.js';
 
 const asIs = value => value ?? null;
@@ -25,6 +26,11 @@ const asShares = shares =>
     }))
     .sort((a, b) => (a.ownerId > b.ownerId) - (a.ownerId < b.ownerId));
 
+const asHistory = history =>
+  (history ?? [])
+    .map(({until, ownerships}) => ({until, ownerships: asShares(ownerships)}))
+    .sort((a, b) => (a.until > b.until) - (a.until < b.until));
+
 const TEXT = {shape: 'text', normalise: asText, isTrimmed: true};
 const TEXT_LIST = {shape: 'list', normalise: asTextList, isTrimmed: true};
 
@@ -46,13 +52,18 @@ const FIELD_TYPES = {
   recipients: {...TEXT_LIST, entry: entry.recipients},
   choice: {shape: 'text', normalise: asChoice, entry: entry.choice},
   year: {shape: 'year', normalise: asYear, entry: entry.year},
-  date: {shape: 'plain', normalise: asIs, entry: () => entry.date},
+  date: {
+    shape: 'plain',
+    normalise: value => value || null,
+    entry: () => entry.date,
+  },
   number: {shape: 'number', normalise: asNumber, entry: entry.number},
   shares: {
     shape: 'shares',
     normalise: asShares,
     entry: ({most}) => entry.shares(entrySchemasOf('ownership'), most),
   },
+  history: {shape: 'history', normalise: asHistory, entry: () => shareHistory},
 };
 
 /** Each declared field together with what its type gives it. */

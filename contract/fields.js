@@ -27,6 +27,8 @@ export const LISTS = mapValues(RECORDS, ({list}) => list);
 /** What a user can enter or change on a phone. */
 export const ENTERED_FIELDS = fieldsWhere(({from}) => from === 'user');
 
+export const KEPT_FIELDS = fieldsWhere(({isKept}) => isKept);
+
 /** What a phone is believed about. */
 export const PHONE_SET_FIELDS = fieldsWhere(({from}) => from);
 

@@ -1,5 +1,5 @@
 import {ENTERED_FIELDS} from './fields.js';
-import {normaliseField} from './fieldTypes.js';
+import {FIELDS, normaliseField} from './fieldTypes.js';
 
 export const isSame = (kind, field, first, second) =>
   JSON.stringify(normaliseField(kind, field, first)) ===
@@ -9,6 +9,13 @@ export const changedFields = (kind, before, after) =>
   ENTERED_FIELDS[kind].filter(
     field => !isSame(kind, field, before[field], after[field]),
   );
+
+/** `fields`, and those that merge as one with any of them. */
+export const withPartners = (kind, fields) => {
+  const leadOf = field => FIELDS[kind][field].mergesWith ?? field;
+  const leads = fields.map(leadOf);
+  return ENTERED_FIELDS[kind].filter(field => leads.includes(leadOf(field)));
+};
 
 /** The fields of an exported horse or owner that count: without `previous`, all it has. */
 export const exportedFields = (kind, exported) =>

@@ -11,9 +11,11 @@ import {
   mapValues,
 } from './fields.js';
 import {FIELDS} from './fieldTypes.js';
+import {shareHistory} from './historySchema.js';
 import {exportedFields} from './merge.js';
 import {problemMessage} from './problems.js';
 import {RECORDS} from './records.js';
+import {fieldsToCheck} from './shareHistory.js';
 
 // What a phone may keep about a record for itself. It means nothing to an office.
 const BOOKKEEPING = [
@@ -33,6 +35,7 @@ const plain = v.nullish(
 );
 const SHAPES = {
   list: v.nullish(v.array(plain)),
+  history: v.nullish(shareHistory),
   shares: v.nullish(
     v.array(
       v.strictObject(
@@ -109,7 +112,13 @@ export const findRecordProblems = (kind, record) => {
       ? findEntryProblems(
           kind,
           record,
-          isEdit ? exportedFields(kind, record) : undefined,
+          isEdit
+            ? fieldsToCheck(
+                record.previous,
+                record,
+                exportedFields(kind, record),
+              )
+            : undefined,
         )
       : [{field: unknown.slice(0, 100), code: 'unknownField'}];
   return problems.map(problem => describeProblem(kind, record, problem));

@@ -28,6 +28,10 @@ export const PROBLEM_MESSAGES = {
   unknownField: 'The relay does not take this field from a phone.',
   unsignedRate: 'Only an Admin can export this charge.',
   noRecipient: 'Choose at least one recipient.',
+  futureDay: 'Choose today or an earlier day.',
+  beforeArrival: 'The last day cannot be before the arrival.',
+  beforeLastSale:
+    'The sale before this one was on {{date}}. Choose a later day.',
 };
 
 /** Why the relay passed a record on to the office with a warning. */

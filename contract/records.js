@@ -4,13 +4,14 @@ export const HORSE_BIRTHDAYS = ['01-01', '07-01', '08-01'];
 
 const ENTERED = {from: 'user'};
 const REQUIRED = {from: 'user', isRequired: true};
+const KEPT = {from: 'user', isKept: true};
 const STAMPED = {from: 'app'};
 const PRICE = {type: 'number', isPrice: true};
 
 const YEARS = {min: 1000, max: 9999, decimals: 0};
 const QUANTITIES = {above: 0, max: 9999, decimals: 3};
 const RATES = {min: 0, max: 999999, decimals: 4, unit: 'money'};
-const PERCENTS = {above: 0, max: 100, decimals: 4, unit: 'percent'};
+const PERCENTS = {min: 0, max: 100, decimals: 4, unit: 'percent'};
 
 /**
  * Every kind of record, and the one place that lists its fields. A record comes
@@ -19,6 +20,7 @@ const PERCENTS = {above: 0, max: 100, decimals: 4, unit: 'percent'};
  * A field has a `type` from fieldTypes.js. It is the office's alone unless it
  * is `from` a user or the app. `limit` and `most` bind what a user enters, in
  * characters or as a range, and in items of a list. Staff never get a price.
+ * An `isKept` field keeps its value when a publish leaves it out.
  * `isTracked` records can be edited after export, and merge field by field.
  */
 export const RECORDS = {
@@ -57,7 +59,10 @@ export const RECORDS = {
       dam: {type: 'text', limit: 40, ...ENTERED},
       location: {type: 'text', limit: 40, ...ENTERED},
       status: {type: 'choice', choices: STATUSES, ...REQUIRED},
+      arrivedOn: {type: 'date', ...KEPT},
+      leftOn: {type: 'date', ...KEPT},
       ownerships: {type: 'shares', most: 5000, isOwnList: true, ...ENTERED},
+      earlierShares: {type: 'history', mergesWith: 'ownerships', ...KEPT},
       balance: PRICE,
     },
   },

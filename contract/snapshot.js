@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {isWellFormed} from './entrySchemas.js';
 import {PUBLISHED_KINDS, SERVED_FIELDS} from './fields.js';
 import {FIELDS} from './fieldTypes.js';
+import {shareHistory} from './historySchema.js';
 import {DEEPEST_NESTING, LARGEST_NUMBER} from './limits.js';
 import {HORSE_BIRTHDAYS, RECORDS} from './records.js';
 
@@ -38,7 +39,14 @@ const anyValue = v.optional(
   ),
 );
 
-const STRUCTURE = {id, number: numberOrBlank};
+const history = v.nullish(
+  v.custom(
+    value => v.is(shareHistory, value),
+    'must be a list of {until, ownerships}, with until as YYYY-MM-DD',
+  ),
+);
+
+const STRUCTURE = {id, number: numberOrBlank, history};
 const shape = entries =>
   v.object(entries, issue =>
     issue.expected === 'Object' ? 'must be an object' : 'is missing',

@@ -18,12 +18,14 @@ const isPlain = value => value === null || typeof value !== 'object';
 // Only declared fields are kept. A nested object could carry a price past them.
 const membersOf = (record, fields) => {
   const picked = {};
-  for (const {name, shape} of fields) {
+  for (const {name, shape, normalise} of fields) {
     const value = record[name];
     if (isPlain(value)) {
       picked[name] = value;
     } else if (shape === 'list' && Array.isArray(value)) {
       picked[name] = value.filter(isPlain);
+    } else if (shape === 'history') {
+      picked[name] = normalise(value);
     }
   }
   return JSON.stringify(picked).slice(1, -1);

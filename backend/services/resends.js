@@ -1,5 +1,5 @@
 import {nextSequence} from './collect.js';
-import {LISTS, TRACKED_KINDS} from '../../contract/fields.js';
+import {KEPT_FIELDS, LISTS, TRACKED_KINDS} from '../../contract/fields.js';
 import {exportedFields, isSame} from '../../contract/merge.js';
 import {hasPackage} from '../database/exports.js';
 import {
@@ -99,8 +99,10 @@ const showsIn = (records, exported) => {
       return (
         held &&
         (record.changeState === 'new' ||
-          exportedFields(kind, record).every(field =>
-            isSame(kind, field, held[field], record[field]),
+          exportedFields(kind, record).every(
+            field =>
+              KEPT_FIELDS[kind].includes(field) ||
+              isSame(kind, field, held[field], record[field]),
           ))
       );
     }),

@@ -12,6 +12,7 @@ import {
   mapValues,
 } from '../../contract/fields.js';
 import {FIELDS} from '../../contract/fieldTypes.js';
+import {shareHistory} from '../../contract/historySchema.js';
 import {exportRequest} from '../../contract/packages.js';
 import {SNAPSHOT_LISTS, snapshotHead} from '../../contract/snapshot.js';
 
@@ -33,6 +34,7 @@ const SHAPES = {
   number,
   year: number,
   list: v.nullish(v.array(v.string())),
+  history: v.nullish(shareHistory),
 };
 
 const shapesOf = (kind, names) =>

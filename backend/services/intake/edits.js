@@ -1,6 +1,7 @@
-import {ENTERED_FIELDS, LISTS} from '../../../contract/fields.js';
+import {ENTERED_FIELDS} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {exportedFields} from '../../../contract/merge.js';
+import {keptPartOf, withShareHistory} from '../keptFields.js';
 import {listEditedFields, rememberEdit, yieldToLaterEdits} from '../resends.js';
 
 const asCollected = (kind, sent, held) => {
@@ -23,13 +24,13 @@ const asCollected = (kind, sent, held) => {
 
 export const takeEdit = (intake, sent, kind) => {
   const {db, records, remarks, firstSequence} = intake;
-  const held = records.find(LISTS[kind], sent.id);
+  const held = records.findTracked(kind, sent.id);
   // A record's creation comes before every edit of it, whenever it arrives.
   const isCreation = sent.changeState === 'new';
   const {record, superseded} = yieldToLaterEdits(
     db,
     kind,
-    asCollected(kind, sent, held),
+    withShareHistory(kind, asCollected(kind, sent, held), held),
     isCreation ? 0 : firstSequence,
   );
   // A resend may be ahead of the edit that it followed, and then meets a value that
@@ -39,7 +40,9 @@ export const takeEdit = (intake, sent, kind) => {
     rememberEdit(db, kind, record, firstSequence);
     superseded.forEach(loss => remarks.noteSuperseded(kind, record, loss));
   }
-  if (!intake.isInSnapshot) {
+  if (intake.isInSnapshot) {
+    records.applyEdit(kind, keptPartOf(kind, record));
+  } else {
     for (const loss of records.applyEdit(kind, record)) {
       if (!reportable || reportable.includes(loss.field)) {
         remarks.noteOverwritten(kind, record, loss);

@@ -1,5 +1,6 @@
 import {nameOfRecord} from '../../../contract/packages.js';
 import {WARNING_MESSAGES} from '../../../contract/problems.js';
+import {ownerIdsIn} from '../../../contract/shareHistory.js';
 
 /**
  * Gathers what the sender of a package should know. One that is sent again had
@@ -17,10 +18,8 @@ export const createRemarks = (records, {isResent}) => {
     });
 
   const about = (kind, record, {ownerIds, ...details} = {}) => {
-    const named =
-      details.field === 'ownerships'
-        ? [...details.lost, ...details.kept].map(share => share.ownerId)
-        : ownerIds;
+    const {field, lost, kept} = details;
+    const named = ownerIdsIn(field, [lost, kept].flat()) ?? ownerIds;
     return {
       kind,
       id: record.id,

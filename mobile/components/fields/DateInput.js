@@ -7,7 +7,7 @@ import {showCalendarDate} from '../../src/locales/format';
 import {fromDateText, toDateText} from '../../src/rules/dates';
 
 /** The inside of a date field. Its value is "YYYY-MM-DD". */
-export const DateInput = ({label, value, onChange}) => {
+export const DateInput = ({label, value, latest, onChange}) => {
   const [shownDate, setShownDate] = useState(() => fromDateText(value));
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -26,6 +26,7 @@ export const DateInput = ({label, value, onChange}) => {
         isVisible={isOpen}
         mode="date"
         date={shownDate}
+        maximumDate={latest ? fromDateText(latest) : undefined}
         onCancel={() => setIsOpen(false)}
         onConfirm={date => {
           setIsOpen(false);

@@ -1,12 +1,13 @@
 import {FIELD_HEIGHT, radius, type, useColors} from '../../src/theme';
 
-export const DateInput = ({label, value, onChange}) => {
+export const DateInput = ({label, value, latest, onChange}) => {
   const {text: color} = useColors();
   return (
     <input
       type="date"
       aria-label={label}
       value={value}
+      max={latest ?? '9999-12-31'}
       onChange={event => onChange(event.target.value)}
       style={{...INPUT_STYLE, color}}
     />

@@ -7,8 +7,7 @@ import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Notice} from '../../components/feedback/Notice';
-import {DateInput} from '../../components/fields/DateInput';
-import {FieldBox, FieldFrame} from '../../components/fields/FieldFrame';
+import {DateField} from '../../components/fields/DateField';
 import {FieldPair} from '../../components/fields/FieldPair';
 import {HorseField} from '../../components/fields/HorseField';
 import {NumberField} from '../../components/fields/NumberField';
@@ -41,11 +40,7 @@ const ChargeForm = ({charge, onDone}) => {
   return (
     <FormPage entry={entry}>
       <HorseField {...entry.bind('horseId')} />
-      <FieldFrame {...date}>
-        <FieldBox hasProblem={Boolean(date.problem)}>
-          <DateInput {...date} />
-        </FieldBox>
-      </FieldFrame>
+      <DateField {...date} />
       <SearchChoiceField
         label={t('field.itemCode')}
         searchLabel={t('charge.findItem')}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {HorseChanges} from './HorseChanges';
+import {HorseOwners} from './HorseOwners';
 import {ActionButton} from '../../components/ActionButton';
 import {BalanceRow} from '../../components/BalanceRow';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -10,12 +11,19 @@ import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useHorseDetail} from '../../src/hooks/horses';
-import {joinDetails, showPercent} from '../../src/locales/format';
+import {joinDetails} from '../../src/locales/format';
 import {showAge, showFieldValue, showWord} from '../../src/locales/phrases';
 import {horseChargeRow} from '../charges/chargeRows';
 import {noteRow} from '../notes/noteRow';
 
-const PROFILE_FIELDS = ['status', 'foalYear', 'sire', 'dam'];
+const PROFILE_FIELDS = [
+  'status',
+  'arrivedOn',
+  'leftOn',
+  'foalYear',
+  'sire',
+  'dam',
+];
 
 const Horse = ({horse, navigation}) => {
   const {t} = useTranslation();
@@ -57,26 +65,8 @@ const Horse = ({horse, navigation}) => {
         {'balance' in horse && changeState !== 'new' && (
           <BalanceRow record={horse} />
         )}
-        {PROFILE_FIELDS.filter(field => horse[field]).map(field => (
-          <Row
-            key={field}
-            title={t(`field.${field}`)}
-            value={showFieldValue(field, horse[field])}
-          />
-        ))}
       </Section>
-      <Section label={t('list.owners')} emptyText={t('horse.noOwner')}>
-        {horse.shares.map(({ownerId, name, sharePercent}, index) => (
-          <Row
-            key={index}
-            title={name ?? t('horse.removedOwner')}
-            value={showPercent(sharePercent)}
-            onPress={
-              name === null ? undefined : opening('OwnerDetail', {id: ownerId})
-            }
-          />
-        ))}
-      </Section>
+      <HorseOwners horse={horse} />
       <Section
         label={t('horse.recentCharges')}
         emptyText={t('horse.noCharges')}>
@@ -90,6 +80,15 @@ const Horse = ({horse, navigation}) => {
             onPress={opening('HorseCharges', {id})}
           />
         )}
+      </Section>
+      <Section label={t('common.profile')}>
+        {PROFILE_FIELDS.filter(field => horse[field]).map(field => (
+          <Row
+            key={field}
+            title={t(`field.${field}`)}
+            value={showFieldValue(field, horse[field])}
+          />
+        ))}
       </Section>
       <Section label={t('list.notes')} emptyText={t('note.empty')}>
         {horse.notes.map(note => (

@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {SaleDialog} from './SaleDialog';
 import {SharesEditor} from './SharesEditor';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {SEXES, STATUSES} from '../../../contract/records.js';
 import {Loaded} from '../../components/feedback/Loaded';
 import {ChoiceField} from '../../components/fields/ChoiceField';
+import {DateField} from '../../components/fields/DateField';
 import {FieldPair} from '../../components/fields/FieldPair';
 import {NumberField} from '../../components/fields/NumberField';
 import {Suggestions} from '../../components/fields/Suggestions';
@@ -60,7 +62,7 @@ const HorseForm = ({seed, onSaved}) => {
       />
     );
   // The office's own word, such as "Rig", stays on offer.
-  const choice = (field, words) => (
+  const choice = (field, words, props) => (
     <ChoiceField
       label={t(`field.${field}`)}
       options={[...new Set([...words, seed.horse[field]])].map(word => ({
@@ -68,7 +70,11 @@ const HorseForm = ({seed, onSaved}) => {
         label: showWord(word) || t('entry.notSet'),
       }))}
       {...entry.bind(field)}
+      {...props}
     />
+  );
+  const date = field => (
+    <DateField isOptional label={t(`field.${field}`)} {...entry.bind(field)} />
   );
 
   return (
@@ -85,8 +91,11 @@ const HorseForm = ({seed, onSaved}) => {
       </FieldPair>
       <FieldPair below={[suggestionsFor('colour')]}>
         {text('colour')}
-        {choice('status', STATUSES)}
+        {choice('status', STATUSES, {onChange: entry.setStatus})}
       </FieldPair>
+      {date('arrivedOn')}
+      {(entry.values.status !== 'active' || entry.values.leftOn) &&
+        date('leftOn')}
       <FieldPair below={['sire', 'dam'].map(suggestionsFor)}>
         {text('sire')}
         {text('dam')}
@@ -95,6 +104,9 @@ const HorseForm = ({seed, onSaved}) => {
       {text('location')}
       {suggestionsFor('location')}
       <SharesEditor entry={entry} />
+      {entry.saleQuestion && (
+        <SaleDialog title={t('sale.askTitle')} {...entry.saleQuestion} />
+      )}
     </FormPage>
   );
 };

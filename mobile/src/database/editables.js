@@ -3,7 +3,7 @@ import {deleteRow, insertRow, updateRow} from './rows.js';
 import {nextRevision} from './syncMeta.js';
 import {LISTS, pickFields} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
-import {changedFields} from '../../../contract/merge.js';
+import {changedFields, withPartners} from '../../../contract/merge.js';
 import {sortKeyOf} from '../../../contract/nameKeys.js';
 
 // Horses and owners are edited, tracked and exported alike.
@@ -23,7 +23,7 @@ export const findEditable = async (sql, kind, id) => {
 
 /** The agreed value of each field that differs from it, or null if none does. */
 const previousOf = (kind, agreed, current) => {
-  const fields = changedFields(kind, agreed, current);
+  const fields = withPartners(kind, changedFields(kind, agreed, current));
   return fields.length > 0 ? pickFields(agreed, fields) : null;
 };
 

@@ -1,8 +1,8 @@
 import {findCharge} from './charges.js';
 import {findEditable} from './editables.js';
 import {findNote} from './notes.js';
-import {withOwnerNames} from './owners.js';
 import {countRows, insertRow} from './rows.js';
+import {withOwnerNames} from './shareNames.js';
 import {pickFields} from '../../../contract/fields.js';
 
 // What an export overwrote or was warned of stays here until a user has read

@@ -3,6 +3,7 @@ import {findEditable} from './editables.js';
 import {isHorseReferredTo, listSharesOfHorse} from './horses.js';
 import {listNotesOfHorse} from './notes.js';
 import {listEdits} from './pending.js';
+import {withOwnerNames} from './shareNames.js';
 import {readSyncMeta} from './syncMeta.js';
 
 const RECENT_CHARGES = 5;
@@ -18,7 +19,12 @@ export const readHorseDetail = async (sql, id) => {
     ...horse,
     horseBirthday,
     pricesAt,
-    edits: await listEdits(sql, horse),
+    edits: await listEdits(sql, 'horse', horse),
+    earlierShares: await withOwnerNames(
+      sql,
+      'earlierShares',
+      horse.earlierShares,
+    ),
     shares: await listSharesOfHorse(sql, id),
     charges: charges.slice(0, RECENT_CHARGES),
     hasMoreCharges: charges.length > RECENT_CHARGES,

@@ -98,6 +98,9 @@ const KEPT_CHARGE_COLUMNS = `id, horseId, itemCode, date, quantity, rate, amount
 const SECOND_RELEASE = [
   'ALTER TABLE horses DROP COLUMN updatedAt',
   'ALTER TABLE owners DROP COLUMN updatedAt',
+  'ALTER TABLE horses ADD COLUMN arrivedOn TEXT',
+  'ALTER TABLE horses ADD COLUMN leftOn TEXT',
+  "ALTER TABLE horses ADD COLUMN earlierShares TEXT NOT NULL DEFAULT '[]'",
 
   // `version` and `mark` are the relay's names for the copy and for what it was sent.
   // `pricesDue` is the revision since which the prices held may be behind.

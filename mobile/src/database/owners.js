@@ -24,23 +24,3 @@ export const listOwnersOfHorse = async (sql, horseId) => {
   );
   return rows.map(row => asEditable('owner', row));
 };
-
-/**
- * A field's value for display: if it is a horse's shares, each gets its owner's
- * name, from the copy or else from `otherOwners`.
- */
-export const withOwnerNames = async (sql, field, value, otherOwners = []) => {
-  if (field !== 'ownerships') {
-    return value;
-  }
-  const shares = await sql.all(
-    `SELECT value ->> 'ownerId' AS ownerId, name, value ->> 'sharePercent' AS sharePercent
-     FROM json_each(?) LEFT JOIN owners ON owners.id = ownerId
-     ORDER BY sharePercent DESC, sortKey`,
-    JSON.stringify(value),
-  );
-  return shares.map(share => ({
-    ...share,
-    name: share.name ?? otherOwners.find(({id}) => id === share.ownerId)?.name,
-  }));
-};

@@ -1,7 +1,8 @@
 import {deleteCharge, selectCharges} from './charges.js';
 import {asEditable, revertEditable} from './editables.js';
 import {selectNotes} from './notes.js';
-import {withOwnerNames} from './owners.js';
+import {withOwnerNames} from './shareNames.js';
+import {isSame} from '../../../contract/merge.js';
 
 /** What is not yet at the office. Each condition has its own partial index. */
 export const IS_PENDING = {
@@ -59,14 +60,16 @@ export const listBlocking = async sql => {
 };
 
 /** Each changed field of a horse or owner, as `{field, before, after}`. */
-export const listEdits = async (sql, record) => {
+export const listEdits = async (sql, kind, record) => {
   const edits = [];
   for (const [field, before] of Object.entries(record.previous ?? {})) {
-    edits.push({
-      field,
-      before: await withOwnerNames(sql, field, before),
-      after: await withOwnerNames(sql, field, record[field]),
-    });
+    if (!isSame(kind, field, before, record[field])) {
+      edits.push({
+        field,
+        before: await withOwnerNames(sql, field, before),
+        after: await withOwnerNames(sql, field, record[field]),
+      });
+    }
   }
   return edits;
 };

@@ -1,6 +1,6 @@
 import {FIELDS, normaliseField} from '../../../contract/fieldTypes.js';
 
-const JSON_SHAPES = ['list', 'shares'];
+const JSON_SHAPES = ['list', 'shares', 'history'];
 
 /** The declared fields that a row has, each in its comparable form. */
 export const recordOfRow = (kind, row) => {

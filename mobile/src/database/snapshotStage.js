@@ -8,12 +8,15 @@ import {SNAPSHOT_LISTS} from '../../../contract/snapshot.js';
 // As JSON text, a number keeps every digit, and `true` or "5" fails a column's check.
 const numberText = name => `nullif(nullif(value -> '$.${name}', 'null'), '""')`;
 
+const listText = name => `coalesce(nullif(value -> '$.${name}', 'null'), '[]')`;
+
 const READERS = {
   id: name => `jsonb_extract(value, '$.${name}')`,
   plain: name => `value ->> '$.${name}'`,
   year: name => `nullif(value ->> '$.${name}', '')`,
   text: name => `coalesce(value ->> '$.${name}', '')`,
-  list: name => `coalesce(nullif(value -> '$.${name}', 'null'), '[]')`,
+  list: listText,
+  history: listText,
   number: numberText,
   shares: () => `(
     SELECT json_group_array(json_object('ownerId', ownerId, 'sharePercent', json(sharePercent)))

@@ -4,6 +4,7 @@ import {confirmAndRun, postFailure} from './feedback';
 import {useLocalQuery} from './localQuery';
 import {useRuntime, useSession} from './runtime';
 import {useTransfer} from './transfer';
+import {LISTS, TRACKED_KINDS} from '../../../contract/fields.js';
 import {
   deleteExportRemarks,
   listExportRemarks,
@@ -23,8 +24,10 @@ export const usePendingChanges = () => {
   const isAdmin = useSession()?.role === 'admin';
   return useLocalQuery(['pending'], async sql => {
     const lists = await listPending(sql);
-    for (const record of [...lists.horses, ...lists.owners]) {
-      record.edits = await listEdits(sql, record);
+    for (const kind of TRACKED_KINDS) {
+      for (const record of lists[LISTS[kind]]) {
+        record.edits = await listEdits(sql, kind, record);
+      }
     }
     const total = Object.values(lists).flat().length;
     const waiting = isAdmin

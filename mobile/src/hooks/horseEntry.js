@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {readNumbers, useEntry} from './entry';
@@ -16,13 +17,14 @@ import {readSyncMeta} from '../database/syncMeta';
 import {horseAge} from '../rules/age';
 import {today} from '../rules/dates';
 import {readNumber} from '../rules/typedNumbers';
-import {findEditableProblems, saveHorse} from '../services/editables';
+import {findEditableProblems} from '../services/editables';
+import {findSaleProblems, saveHorse} from '../services/horses';
 
 export const useHorseSeed = ({id, name}) =>
   useFormSeed(async sql => {
     const horse = id
       ? await findEditable(sql, 'horse', id)
-      : normaliseFields('horse', {name, status: 'active'});
+      : normaliseFields('horse', {name, status: 'active', arrivedOn: today()});
     return (
       horse && {
         horse,
@@ -56,12 +58,47 @@ const readTyped = entered => {
   return {values, problems};
 };
 
+const needsSaleDay = ({changeState, isSealed, ownerships}) =>
+  ownerships.length > 0 && (changeState !== 'new' || isSealed);
+
+/** `ask` resolves to `{soldOn}`, to `{}` for a correction, or to nothing if cancelled. */
+const useSaleQuestion = horse => {
+  const [question, setQuestion] = useState(null);
+  const ask = () =>
+    new Promise(resolve => {
+      const answer = sale => {
+        setQuestion(null);
+        resolve(sale);
+      };
+      setQuestion({
+        findProblems: day => findSaleProblems(horse, day),
+        onDay: soldOn => answer({soldOn}),
+        onCorrection: () => answer({}),
+        onClose: () => answer(),
+      });
+    });
+  return [question, ask];
+};
+
+// A horse that goes has its last day today, and one that comes back starts a new stay.
+const stayFor = (held, status) => {
+  const stay = pickFields(held, ['arrivedOn', 'leftOn']);
+  if ((status === 'active') === (held.status === 'active')) {
+    return stay;
+  }
+  return status === 'active'
+    ? {arrivedOn: today(), leftOn: null}
+    : {...stay, leftOn: stay.leftOn ?? today()};
+};
+
 export const useHorseEntry = (seed, onSaved) => {
   const {t} = useTranslation();
   const runtime = useRuntime();
   const read = useRead();
   const {id} = seed.horse;
   const mayUseName = useNameQuestion('horse', seed.horse);
+
+  const [saleQuestion, askSaleDay] = useSaleQuestion(seed.horse);
 
   const save = async entered => {
     const {values, problems} = readTyped(entered);
@@ -72,11 +109,18 @@ export const useHorseEntry = (seed, onSaved) => {
           changedFields('horse', seed.horse, {...seed.horse, ...values}),
         )
       : values;
-    problems.push(...findEditableProblems('horse', changes, {isNew: !id}));
+    problems.push(
+      ...findEditableProblems('horse', changes, {isNew: !id, held: seed.horse}),
+    );
     if (problems.length > 0) {
       return {problems};
     }
     if (changes.name && !(await mayUseName(changes.name.trim()))) {
+      return undefined;
+    }
+    const sale =
+      changes.ownerships && needsSaleDay(seed.horse) ? await askSaleDay() : {};
+    if (!sale) {
       return undefined;
     }
     const newOwners = (entered.ownerships ?? [])
@@ -86,6 +130,7 @@ export const useHorseEntry = (seed, onSaved) => {
       id,
       changes,
       newOwners,
+      ...sale,
       seen: seed.horse,
     });
     postToast(t('horse.saved'));
@@ -101,6 +146,15 @@ export const useHorseEntry = (seed, onSaved) => {
 
   return {
     ...entry,
+    saleQuestion,
+    setStatus: status => {
+      const before = entry.latest.current;
+      const staysAsIs = (status === 'active') === (before.status === 'active');
+      const stay = id
+        ? stayFor(seed.horse, status)
+        : {leftOn: status === 'active' ? null : today()};
+      entry.set({status, ...(!staysAsIs && stay)});
+    },
     age: horseAge(foalYear, seed.horseBirthday, today()),
     /** An owner without an id is created when the horse is saved. */
     addShare: async ({id: ownerId, name, email}) => {

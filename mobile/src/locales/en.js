@@ -4,6 +4,7 @@ import {enFailures} from './enFailures';
 import {enHorses} from './enHorses';
 import {enLog} from './enLog';
 import {enNotes} from './enNotes';
+import {enSales} from './enSales';
 import {enSync} from './enSync';
 import {WARNING_MESSAGES} from '../../../contract/problems.js';
 
@@ -13,6 +14,7 @@ export const en = {
   ...enHorses,
   ...enLog,
   ...enNotes,
+  ...enSales,
   ...enSync,
   failure: enFailures,
   warning: WARNING_MESSAGES,
@@ -31,10 +33,12 @@ export const en = {
     blank: 'blank',
     noName: '(no name)',
     search: 'Search by name',
+    clear: 'Clear {{label}}',
     clearSearch: 'Clear search',
     shownOf: '{{shown}} of {{total}}',
     noMatch: 'No match for “{{typed}}”',
     noMatchHint: 'Check the spelling, or try a part of the name.',
+    profile: 'Profile',
     balance: 'Balance',
     asOf: 'As of {{time}}',
     noPrices: 'Comes with the next import or connection',
@@ -105,7 +109,10 @@ export const en = {
     dam: 'Dam',
     location: 'Stable location',
     status: 'Status',
+    arrivedOn: 'Arrived',
+    leftOn: 'Last day',
     ownerships: 'Owner shares',
+    earlierShares: 'Earlier shares',
     phone: 'Phone',
     email: 'E-mail',
     noteEmails: 'E-mails for notes',

@@ -1,6 +1,12 @@
-import {DASH, showAmount, showPercent, showRate} from './format';
+import {
+  DASH,
+  showAmount,
+  showCalendarDate,
+  showPercent,
+  showRate,
+} from './format';
 import {i18n} from './i18n';
-import {SEXES, STATUSES} from '../../../contract/records.js';
+import {RECORDS, SEXES, STATUSES} from '../../../contract/records.js';
 
 // The words for records, their values and what went wrong.
 
@@ -25,21 +31,42 @@ export const showCounts = counts => {
     : last;
 };
 
+export const showShares = shares =>
+  shares
+    .map(
+      ({name, sharePercent}) =>
+        `${name ?? t('horse.removedOwner')} ${showPercent(sharePercent)}`,
+    )
+    .join(', ');
+
+const showHistory = history =>
+  history
+    .map(({until, ownerships}) =>
+      t('sale.heldUntil', {
+        shares: showShares(ownerships),
+        date: showCalendarDate(until),
+      }),
+    )
+    .join('; ');
+
+const SHOW_BY_TYPE = {
+  shares: showShares,
+  history: showHistory,
+  emails: addresses => addresses.join(', '),
+  choice: showWord,
+  date: showCalendarDate,
+};
+
 /** The value of one field of a horse or an owner. Shares carry their owners' names. */
 export const showFieldValue = (field, value) => {
-  const showShare = ({name, sharePercent}) =>
-    `${name ?? t('horse.removedOwner')} ${showPercent(sharePercent)}`;
-  const shown = {
-    ownerships: () => value.map(showShare).join(', '),
-    noteEmails: () => value.join(', '),
-    sex: () => showWord(value),
-    status: () => showWord(value),
-  }[field];
-  return (shown ? shown() : String(value ?? '')) || t('common.blank');
+  const {type} = RECORDS.horse.fields[field] ?? RECORDS.owner.fields[field];
+  return (SHOW_BY_TYPE[type] ?? String)(value ?? '') || t('common.blank');
 };
 
 export const showProblem = problem =>
-  t(`problem.${problem.code}`, {replace: problem});
+  t(`problem.${problem.code}`, {
+    replace: {...problem, date: showCalendarDate(problem.date)},
+  });
 
 export const showFailure = failure =>
   t([`failure.${failure.code}`, 'failure.unexpected'], {replace: {...failure}});

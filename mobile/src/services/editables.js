@@ -4,6 +4,7 @@ import {pickFields} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {OLDEST_HORSE_YEARS} from '../../../contract/limits.js';
 import {changedFields, mergeExported} from '../../../contract/merge.js';
+import {fieldsToCheck} from '../../../contract/shareHistory.js';
 import {
   changeEditable,
   findEditable,
@@ -12,6 +13,7 @@ import {
 import {addExportRemarks} from '../database/exportRemarks.js';
 import {newId} from '../database/rows.js';
 import {Failure} from '../failure.js';
+import {findYearProblems} from '../rules/dates.js';
 
 // The relay leaves this rule to the phone: a package may wait over New Year.
 const findFoalYearProblems = ({foalYear}) => {
@@ -22,16 +24,28 @@ const findFoalYearProblems = ({foalYear}) => {
     : [];
 };
 
-/** The problems of `changes`, or of the whole record if it is new. */
-export const findEditableProblems = (kind, changes, {isNew}) => {
+const findStayProblems = (held, changes) => {
+  const {arrivedOn, leftOn} = {...held, ...changes};
+  const changed = ['arrivedOn', 'leftOn'].filter(field => changes[field]);
+  return changed.length > 0 && arrivedOn && leftOn && leftOn < arrivedOn
+    ? [{field: changed.at(-1), code: 'beforeArrival'}]
+    : changed.flatMap(field => findYearProblems(field, changes[field]));
+};
+
+/** The problems of `changes` to a `held` record, or of the whole record if it is new. */
+export const findEditableProblems = (kind, changes, {isNew, held = {}}) => {
   const values = trimValues(kind, changes);
+  const fields = isNew
+    ? undefined
+    : fieldsToCheck(held, values, Object.keys(values));
   return [
-    ...findEntryProblems(kind, values, isNew ? undefined : Object.keys(values)),
+    ...findEntryProblems(kind, values, fields),
     ...findFoalYearProblems(values),
+    ...findStayProblems(held, values),
   ];
 };
 
-const add = async (sql, kind, id, values) => {
+export const addRecord = async (sql, kind, id, values) => {
   refuseProblems(findEditableProblems(kind, values, {isNew: true}));
   await insertEditable(sql, kind, id, trimValues(kind, values));
   return id;
@@ -46,18 +60,18 @@ export const requireEditable = async (sql, kind, id) => {
 };
 
 // Only the given fields are touched, so the rest stays as the office has it.
-const change = async (sql, kind, {id, changes, seen}) => {
+export const changeRecord = async (sql, kind, {id, changes, seen}) => {
   const record = await requireEditable(sql, kind, id);
   const entered = trimValues(kind, changes);
   const next = {...record, ...entered};
   const fields = changedFields(kind, record, next);
   refuseProblems(
-    findEditableProblems(kind, pickFields(entered, fields), {isNew: false}),
+    findEditableProblems(kind, pickFields(entered, fields), {held: record}),
   );
   // An import may have changed the same field while the form was open.
   const {overwritten} = mergeExported(kind, record, {
     ...next,
-    previous: pickFields(seen ?? record, fields),
+    previous: pickFields({...record, ...seen}, fields),
   });
   await addExportRemarks(
     sql,
@@ -74,20 +88,11 @@ const change = async (sql, kind, {id, changes, seen}) => {
   return id;
 };
 
-const save = async (sql, kind, edit) =>
+export const saveRecord = async (sql, kind, edit) =>
   edit.id
-    ? change(sql, kind, edit)
-    : add(sql, kind, await newId(sql), edit.changes);
+    ? changeRecord(sql, kind, edit)
+    : addRecord(sql, kind, await newId(sql), edit.changes);
 
 /** Adds an owner, or with `id` changes one that the user had `seen` so. Resolves to the id. */
 export const saveOwner = (runtime, owner) =>
-  runtime.db.write(sql => save(sql, 'owner', owner));
-
-/** Like `saveOwner`. `newOwners` are those created in the horse's form, as `{id, name, email}`. */
-export const saveHorse = (runtime, {newOwners = [], ...horse}) =>
-  runtime.db.write(async sql => {
-    for (const {id, ...values} of newOwners) {
-      await add(sql, 'owner', id, values);
-    }
-    return save(sql, 'horse', horse);
-  });
+  runtime.db.write(sql => saveRecord(sql, 'owner', owner));

@@ -1,5 +1,6 @@
 import {saveCharge} from './charges';
-import {saveHorse, saveOwner} from './editables';
+import {saveOwner} from './editables';
+import {saveHorse} from './horses';
 import {sendQueuedNotes} from './noteQueue';
 import {call} from '../../../backend/testing/http';
 import {shareStandIn} from '../../../backend/testing/standIn';
@@ -52,6 +53,9 @@ const SAMPLES = {
   number: (name, turn, {isPrice}) => (isPrice ? PRICE_DIGITS : 2) + turn / 2,
   shares: (name, turn) => [
     {ownerId: KEYS.owner, sharePercent: turn ? 100 : 100 / 3},
+  ],
+  history: (name, turn) => [
+    {until: SAMPLES.date(name, turn), ownerships: SAMPLES.shares(name, 0)},
   ],
 };
 

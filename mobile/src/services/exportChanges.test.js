@@ -1,5 +1,6 @@
 import {removeCharge} from './charges';
-import {saveHorse, saveOwner} from './editables';
+import {saveOwner} from './editables';
+import {saveHorse} from './horses';
 import {sendQueuedNotes} from './noteQueue';
 import {revertHorse} from './revert';
 import {sessionOf} from './runtime';

@@ -1,0 +1,10 @@
+import {DAY_MS} from './limits.js';
+
+// A day is its YYYY-MM-DD text, which sorts rightly and has no time zone.
+
+export const addDays = (day, count) =>
+  new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+
+/** Both ends count. */
+export const countDays = (first, last) =>
+  (Date.parse(last) - Date.parse(first)) / DAY_MS + 1;

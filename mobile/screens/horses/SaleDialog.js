@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ActionButton} from '../../components/ActionButton';
+import {AppText} from '../../components/AppText';
+import {DateField} from '../../components/fields/DateField';
+import {Dialog} from '../../components/layout/Dialog';
+import {today} from '../../src/rules/dates';
+
+/** Asks from which day new shares hold. With `onCorrection` they may also have no day. */
+export const SaleDialog = ({
+  title,
+  day = today(),
+  findProblems,
+  onDay,
+  onCorrection,
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const [value, setValue] = useState(day);
+  const [problem, setProblem] = useState();
+  const save = () => {
+    const [found] = findProblems(value);
+    return found ? setProblem(found) : onDay(value);
+  };
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      buttons={
+        <>
+          <ActionButton label={t('sale.save')} onPress={save} />
+          {onCorrection && (
+            <ActionButton
+              look="outline"
+              label={t('sale.correction')}
+              onPress={onCorrection}
+            />
+          )}
+          <ActionButton
+            look="link"
+            label={t('common.cancel')}
+            onPress={onClose}
+          />
+        </>
+      }>
+      {onCorrection && <AppText color="secondary">{t('sale.explain')}</AppText>}
+      <DateField
+        label={t('sale.day')}
+        value={value}
+        latest={today()}
+        problem={problem}
+        notice={t('sale.programHint')}
+        onChange={chosen => {
+          setValue(chosen);
+          setProblem(undefined);
+        }}
+      />
+    </Dialog>
+  );
+};
