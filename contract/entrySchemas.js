@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {countCharacters} from './characters.js';
+import {countCharacters, isBlank} from './characters.js';
 import {decimalPlaces} from './decimals.js';
 import {WHOLE_HORSE, totalShares} from './shares.js';
 
@@ -34,7 +34,7 @@ export const text = ({limit, isRequired}) =>
       ({input}) => problem('tooLong', {limit, count: countCharacters(input)}),
     ),
     v.metadata({maxLength: limit}),
-    v.check(value => !isRequired || value.trim() !== '', problem('required')),
+    v.check(value => !isRequired || !isBlank(value), problem('required')),
   );
 
 export const isEmailAddress = address =>

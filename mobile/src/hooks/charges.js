@@ -14,7 +14,7 @@ import {
   listEnteredCharges,
 } from '../database/charges';
 import {today} from '../rules/dates';
-import {readNumber} from '../rules/typedNumbers';
+import {asTypedNumber, readNumber} from '../rules/typedNumbers';
 import {removeCharge, saveCharge} from '../services/charges';
 
 export {isWaitingForAdmin} from '../database/pending';
@@ -34,7 +34,7 @@ export const useChargeSeed = ({id, horseId = ''}) =>
 const asTypedRate = (rate = null) =>
   rate === null || findEntryProblems('charge', {rate}, ['rate']).length > 0
     ? ''
-    : rateDigits(rate);
+    : asTypedNumber(rateDigits(rate));
 
 const totalOf = (typed, item) => {
   const {value: quantity = null} = readNumber('quantity', typed.quantity);
@@ -57,7 +57,7 @@ export const useChargeEntry = (charge, onDone) => {
       horseId: charge.horseId,
       date: charge.date,
       itemCode: charge.itemCode,
-      quantity: String(charge.quantity),
+      quantity: asTypedNumber(String(charge.quantity)),
       ...(seesPrices && {
         rate: asTypedRate(charge.rate),
         wasDefaultRate: Boolean(charge.wasDefaultRate),

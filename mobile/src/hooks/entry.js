@@ -3,6 +3,7 @@ import {useRef, useState} from 'react';
 import {logFailure} from './failureLog';
 import {keyOf, useFieldPlaces} from './fieldPlaces';
 import {pickFields} from '../../../contract/fields.js';
+import {isSameValue, standingProblems} from '../rules/standingProblems';
 import {readNumber} from '../rules/typedNumbers';
 
 /** Reads the typed numbers among `values`, and collects what is wrong with them. */
@@ -37,16 +38,15 @@ export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
   const places = useFieldPlaces(fields);
 
   const changedIn = current =>
-    fields.filter(
-      field => JSON.stringify(current[field]) !== JSON.stringify(start[field]),
-    );
+    fields.filter(field => !isSameValue(current[field], start[field]));
 
   const set = changes => {
-    latest.current = {...latest.current, ...changes};
+    const before = latest.current;
+    latest.current = {...before, ...changes};
     setValues(latest.current);
     setStatus(held => ({
       ...held,
-      problems: held.problems.filter(({field}) => !(field in changes)),
+      problems: standingProblems(held.problems, before, changes),
     }));
   };
 

@@ -6,6 +6,7 @@ import {
   showRate,
 } from './format';
 import {i18n} from './i18n';
+import {isBlank} from '../../../contract/characters.js';
 import {RECORDS, SEXES, STATUSES} from '../../../contract/records.js';
 
 // The words for records, their values and what went wrong.
@@ -18,7 +19,8 @@ export const showWord = word =>
 
 export const showAge = age =>
   age === null ? '' : t('horse.age', {count: age});
-export const showName = name => name || t('common.noName');
+export const showName = name =>
+  isBlank(name ?? '') ? t('common.noName') : name;
 
 /** "1 owner and 2 charges", from counts by list. */
 export const showCounts = counts => {

@@ -1,3 +1,4 @@
+import {isBlank} from '../../../contract/characters.js';
 import {findEntryProblems} from '../../../contract/entries.js';
 import {mapValues} from '../../../contract/fields.js';
 import {FIELDS} from '../../../contract/fieldTypes.js';
@@ -16,7 +17,10 @@ const trimValue = value => {
   if (Array.isArray(value)) {
     return value.map(trimValue);
   }
-  return typeof value === 'string' ? value.trim() : value;
+  if (typeof value !== 'string') {
+    return value;
+  }
+  return isBlank(value) ? '' : value.trim();
 };
 
 export const trimValues = (kind, values) =>
