@@ -4,7 +4,7 @@ import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon} from './Icon';
 import {InitialsDisc} from './InitialsDisc';
-import {StatePill} from './StatePill';
+import {Pill, StatePill} from './StatePill';
 import {Tappable} from './Tappable';
 import {FIELD_HEIGHT, space, useIsCramped} from '../src/theme';
 
@@ -13,8 +13,12 @@ const RowContent = ({
   title,
   titleVariant,
   state,
+  badge,
   details = [],
+  detailLines,
+  highlight,
   value,
+  icon,
   hasChevron,
 }) => {
   const isValueBelow = useIsCramped() && disc !== undefined;
@@ -33,18 +37,26 @@ const RowContent = ({
             {title}
           </AppText>
           <StatePill state={state} />
+          {badge ? <Pill text={badge} tone="muted" /> : null}
         </View>
         {details.filter(Boolean).map((detail, line) => (
           <AppText
             key={line}
+            numberOfLines={detailLines}
             variant={line === 0 && disc === undefined ? 'detail' : 'caption'}
             color={line === 0 ? 'secondary' : 'muted'}>
             {detail}
           </AppText>
         ))}
+        {highlight && (
+          <AppText variant="caption" color="primary">
+            {highlight}
+          </AppText>
+        )}
         {isValueBelow && figure}
       </View>
       {!isValueBelow && figure}
+      {icon && <Icon name={icon} color="primary" />}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="muted" />
@@ -56,10 +68,13 @@ const RowContent = ({
 
 const nameOf = ({title, details}) => `${title} ${details}`;
 
-/** A line of a Section: a title with its state and details, and a value on the right. */
+/**
+ * A line of a Section: a title with its state and details, and a value on the
+ * right. An `icon` replaces the chevron where a tap leaves the app.
+ */
 export const Row = ({onPress, ...content}) => (
   <Tappable name={nameOf(content)} onPress={onPress}>
-    <RowContent {...content} hasChevron={Boolean(onPress)} />
+    <RowContent {...content} hasChevron={Boolean(onPress) && !content.icon} />
   </Tappable>
 );
 

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import {HorseChanges} from './HorseChanges';
 import {HorseOwners} from './HorseOwners';
 import {ActionButton} from '../../components/ActionButton';
 import {BalanceRow} from '../../components/BalanceRow';
@@ -8,6 +7,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Loaded} from '../../components/feedback/Loaded';
 import {DetailHead} from '../../components/layout/DetailHead';
 import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {RecordChanges} from '../../components/RecordChanges';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useHorseDetail} from '../../src/hooks/horses';
@@ -60,7 +60,9 @@ const Horse = ({horse, navigation}) => {
           },
         ]}
       />
-      {changeState === 'modified' && <HorseChanges horse={horse} />}
+      {changeState === 'modified' && (
+        <RecordChanges kind="horse" record={horse} />
+      )}
       <Section>
         {'balance' in horse && changeState !== 'new' && (
           <BalanceRow record={horse} />
@@ -95,7 +97,7 @@ const Horse = ({horse, navigation}) => {
           <Row key={note.id} {...noteRow(t, note, navigation)} />
         ))}
       </Section>
-      {changeState === 'new' && <HorseChanges horse={horse} />}
+      {changeState === 'new' && <RecordChanges kind="horse" record={horse} />}
     </Page>
   );
 };

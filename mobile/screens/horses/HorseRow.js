@@ -10,20 +10,17 @@ import {
   showWord,
 } from '../../src/locales/phrases';
 
-export const HorseRow = memo(({horse, navigation}) => {
+/** `reason` is what a search matched, if not the name. The row does not say that twice. */
+export const HorseRow = memo(({horse, reason, navigation}) => {
   const {t} = useTranslation();
-  const {
-    id,
-    name,
-    sex,
-    age,
-    location,
-    status,
-    mainOwner,
-    ownerCount,
-    namesakeDam,
-  } = horse;
+  const {id, name, sex, age, location, status, dam} = horse;
+  const {mainOwner, ownerCount, hasNamesake} = horse;
+  const matched = reason?.field;
   const otherOwners = ownerCount > 1 ? ` +${ownerCount - 1}` : '';
+  const owners =
+    ownerCount > 0
+      ? (mainOwner ?? t('horse.removedOwner')) + otherOwners
+      : t('horse.noOwner');
   return (
     <CardRow
       disc={name}
@@ -34,13 +31,12 @@ export const HorseRow = memo(({horse, navigation}) => {
           status !== 'active' && showWord(status),
           showWord(sex),
           showAge(age),
-          location,
+          matched !== 'location' && location,
         ),
-        namesakeDam && t('horse.outOf', {dam: namesakeDam}),
-        ownerCount > 0
-          ? (mainOwner ?? t('horse.removedOwner')) + otherOwners
-          : t('horse.noOwner'),
+        hasNamesake && dam && matched !== 'dam' && t('horse.outOf', {dam}),
+        !(matched === 'owner' && ownerCount === 1) && owners,
       ]}
+      highlight={reason && t(`matched.${matched}`, {text: reason.text})}
       value={
         horse.changeState === 'new' ? undefined : showPriceOf(horse, 'balance')
       }

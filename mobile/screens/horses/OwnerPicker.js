@@ -5,32 +5,70 @@ import {Modal} from 'react-native';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
+import {Notice} from '../../components/feedback/Notice';
 import {Outcome} from '../../components/feedback/Outcome';
 import {SearchField} from '../../components/fields/SearchField';
+import {EMAIL_INPUT, TextField} from '../../components/fields/TextField';
 import {ListPage} from '../../components/layout/ListPage';
 import {Footer, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
-import {useOwnerList} from '../../src/hooks/owners';
-import {useNameSearch} from '../../src/hooks/search';
+import {useOwnerChoice} from '../../src/hooks/ownerChoice';
 import {showName} from '../../src/locales/phrases';
+
+const NewOwner = ({choice: {name, owners, email, create}}) => {
+  const {t} = useTranslation();
+  const [isAsked, setIsAsked] = useState(false);
+  // Above the keyboard, the field would hide owners who match.
+  const showsEmail = isAsked || owners.length === 0 || email.value !== '';
+  return (
+    <Footer>
+      {showsEmail ? (
+        <TextField
+          label={t('shares.email')}
+          limit={TEXT_LIMITS.owner.email}
+          autoFocus={isAsked}
+          {...email}
+          {...EMAIL_INPUT}
+        />
+      ) : (
+        <ActionButton
+          look="link"
+          label={t('shares.withEmail')}
+          onPress={() => setIsAsked(true)}
+        />
+      )}
+      <ActionButton label={t('shares.create', {name})} onPress={create} />
+    </Footer>
+  );
+};
+
+const KnownOwner = ({choice: {named, holder}, onPick}) => {
+  const {t} = useTranslation();
+  if (named.length === 1) {
+    return (
+      <Footer>
+        <ActionButton
+          label={t('shares.choose', {name: named[0].name})}
+          onPress={() => onPick(named[0])}
+        />
+      </Footer>
+    );
+  }
+  return holder ? (
+    <Footer>
+      <Notice text={t('shares.holder', {name: holder.name})} />
+    </Footer>
+  ) : null;
+};
 
 /** Picks an owner who has none of `shares`, or names a new one, over the horse's form. */
 export const OwnerPicker = ({shares, onPick, onClose}) => {
   const {t} = useTranslation();
-  const query = useOwnerList();
-  const [typed, setTyped] = useState('');
-  const matches = useNameSearch(query.data, typed);
-  const free = matches.filter(
-    ({id}) => !shares.some(({ownerId}) => ownerId === id),
-  );
-  const name = typed.trim();
-  const isNewName =
-    name !== '' &&
-    !matches.some(owner => owner.name.toLowerCase() === name.toLowerCase());
-  const emptyTitle =
-    matches.length > 0
-      ? t('shares.alreadyOwner')
-      : t('common.noMatch', {typed: name});
+  const choice = useOwnerChoice(shares, onPick);
+  const {typed, name} = choice;
+  const emptyTitle = choice.areAllTaken
+    ? t('shares.alreadyOwner')
+    : t('common.noMatch', {typed: name});
 
   return (
     <Modal
@@ -38,25 +76,26 @@ export const OwnerPicker = ({shares, onPick, onClose}) => {
       aria-label={t('shares.pickTitle')}
       onRequestClose={onClose}>
       <ScreenFrame title={t('shares.pickTitle')} onBack={onClose}>
-        <Loaded query={query}>
+        <Loaded query={choice.query}>
           {() => (
             <ListPage
               controls={
                 <SearchField
                   label={t('shares.find')}
                   value={typed}
-                  onChange={setTyped}
+                  onChange={choice.setTyped}
                   limit={TEXT_LIMITS.owner.name}
                   autoCapitalize="words"
                 />
               }
-              records={free}
+              records={choice.owners}
               filterKey={typed}
               renderRow={owner => (
                 <CardRow
                   disc={owner.name}
                   title={showName(owner.name)}
                   details={[owner.email || owner.phone]}
+                  detailLines={1}
                   onPress={() => onPick(owner)}
                 />
               )}
@@ -69,13 +108,10 @@ export const OwnerPicker = ({shares, onPick, onClose}) => {
             />
           )}
         </Loaded>
-        {isNewName && (
-          <Footer>
-            <ActionButton
-              label={t('shares.create', {name})}
-              onPress={() => onPick({name})}
-            />
-          </Footer>
+        {choice.canCreate ? (
+          <NewOwner choice={choice} />
+        ) : (
+          <KnownOwner choice={choice} onPick={onPick} />
         )}
       </ScreenFrame>
     </Modal>

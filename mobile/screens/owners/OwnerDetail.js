@@ -5,62 +5,109 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Loaded} from '../../components/feedback/Loaded';
 import {DetailHead} from '../../components/layout/DetailHead';
 import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {RecordChanges} from '../../components/RecordChanges';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {useOwnerDetail} from '../../src/hooks/owners';
-import {showPercent} from '../../src/locales/format';
-import {showName} from '../../src/locales/phrases';
+import {useContacting, useOwnerDetail} from '../../src/hooks/owners';
+import {
+  joinDetails,
+  showCalendarDate,
+  showPercent,
+} from '../../src/locales/format';
+import {showName, showWord} from '../../src/locales/phrases';
+import {callLinkOf, mailLinkOf} from '../../src/rules/contactLinks';
+
+const CALL = {way: 'call', icon: 'phone-outline', linkOf: callLinkOf};
+const MAIL = {way: 'mail', icon: 'email-outline', linkOf: mailLinkOf};
 
 const contactLines = ({phone, email, noteEmails, address1, address2}) =>
-  Object.entries({
-    'field.phone': [phone],
-    'field.email': [email],
-    'field.noteEmails': noteEmails,
-    'owner.address': [address1, address2],
-  })
-    .map(([label, lines]) => [label, lines.filter(Boolean).join('\n')])
-    .filter(([, text]) => text);
+  [
+    {label: 'field.phone', text: phone, ...CALL},
+    {label: 'field.email', text: email, ...MAIL},
+    ...noteEmails.map(text => ({label: 'owner.forNotes', text, ...MAIL})),
+    {
+      label: 'owner.address',
+      text: [address1, address2].filter(Boolean).join('\n'),
+    },
+  ].filter(({text}) => text);
+
+const ContactRow = ({label, text, way, icon, linkOf}) => {
+  const {t} = useTranslation();
+  const contact = useContacting();
+  const link = linkOf?.(text);
+  return (
+    <Row
+      title={t(label)}
+      details={[text]}
+      {...(link && {icon, onPress: () => contact(way, link)})}
+    />
+  );
+};
+
+const OwnedHorse = ({horse, navigation}) => {
+  const {t} = useTranslation();
+  const {id, name, status, leftOn, hasNamesake, dam, foalYear} = horse;
+  const hasLeft = status !== 'active';
+  return (
+    <Row
+      title={showName(name)}
+      badge={hasLeft && showWord(status)}
+      details={[
+        hasNamesake &&
+          joinDetails(
+            dam && t('horse.outOf', {dam}),
+            foalYear && t('owner.foaled', {year: foalYear}),
+            horse.location,
+          ),
+        hasLeft && leftOn && t('owner.left', {date: showCalendarDate(leftOn)}),
+      ]}
+      value={showPercent(horse.sharePercent)}
+      onPress={() => navigation.navigate('HorseDetail', {id})}
+    />
+  );
+};
+
+const Owner = ({owner, navigation}) => {
+  const {t} = useTranslation();
+  const {id, changeState} = owner;
+  const changes = <RecordChanges kind="owner" record={owner} />;
+  return (
+    <Page>
+      <DetailHead record={owner} />
+      <ButtonRow
+        buttons={[
+          {
+            icon: 'pencil',
+            label: t('common.edit'),
+            onPress: () => navigation.navigate('OwnerEdit', {id}),
+          },
+        ]}
+      />
+      {changeState === 'modified' && changes}
+      <Section>
+        {'balance' in owner && changeState !== 'new' && (
+          <BalanceRow record={owner} />
+        )}
+        {contactLines(owner).map((line, index) => (
+          <ContactRow key={index} {...line} />
+        ))}
+      </Section>
+      <Section label={t('list.horses')} emptyText={t('owner.noHorses')}>
+        {owner.horses.map((horse, index) => (
+          <OwnedHorse key={index} horse={horse} navigation={navigation} />
+        ))}
+      </Section>
+      {changeState === 'new' && changes}
+    </Page>
+  );
+};
 
 export const OwnerDetail = ({route, navigation}) => {
   const {t} = useTranslation();
-  const {id} = route.params;
   return (
     <ScreenFrame title={t('owner.title')}>
-      <Loaded query={useOwnerDetail(id)}>
-        {owner => (
-          <Page>
-            <DetailHead record={owner} />
-            <ButtonRow
-              buttons={[
-                {
-                  icon: 'pencil',
-                  label: t('common.edit'),
-                  onPress: () => navigation.navigate('OwnerEdit', {id}),
-                },
-              ]}
-            />
-            <Section>
-              {'balance' in owner && owner.changeState !== 'new' && (
-                <BalanceRow record={owner} />
-              )}
-              {contactLines(owner).map(([label, text]) => (
-                <Row key={label} title={t(label)} details={[text]} />
-              ))}
-            </Section>
-            <Section label={t('list.horses')} emptyText={t('owner.noHorses')}>
-              {owner.horses.map((horse, index) => (
-                <Row
-                  key={index}
-                  title={showName(horse.name)}
-                  value={showPercent(horse.sharePercent)}
-                  onPress={() =>
-                    navigation.navigate('HorseDetail', {id: horse.id})
-                  }
-                />
-              ))}
-            </Section>
-          </Page>
-        )}
+      <Loaded query={useOwnerDetail(route.params.id)}>
+        {owner => <Owner owner={owner} navigation={navigation} />}
       </Loaded>
     </ScreenFrame>
   );

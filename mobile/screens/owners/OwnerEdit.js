@@ -2,20 +2,20 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {NOTE_EMAILS_PER_OWNER, TEXT_LIMITS} from '../../../contract/limits.js';
-import {ActionButton} from '../../components/ActionButton';
+import {ActionButton, IconOnlyButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
 import {FieldMessage} from '../../components/fields/FieldFrame';
 import {EMAIL_INPUT, TextField} from '../../components/fields/TextField';
 import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
-import {useOwnerEntry, useOwnerSeed} from '../../src/hooks/owners';
+import {useOwnerEntry, useOwnerSeed} from '../../src/hooks/ownerEntry';
 import {space} from '../../src/theme';
 
 const OwnerForm = ({owner, onSaved}) => {
   const {t} = useTranslation();
   const entry = useOwnerEntry(owner, onSaved);
-  const {noteEmails} = entry.values;
+  const {noteEmails} = entry;
   const listPlace = entry.place('noteEmails');
 
   const text = (field, props) => (
@@ -26,38 +26,28 @@ const OwnerForm = ({owner, onSaved}) => {
       {...props}
     />
   );
-  const addressInput = store => ({
-    ...EMAIL_INPUT,
-    onChange: (address, cut) => {
-      entry.noteAddressEdit(address, Boolean(cut));
-      store(address);
-    },
-  });
-  const storeNoteEmail = row => address =>
-    entry.set({
-      noteEmails: noteEmails.map((held, index) =>
-        index === row ? address : held,
-      ),
-    });
 
   return (
     <FormPage entry={entry}>
       {text('name', {autoCapitalize: 'words', autoCorrect: false})}
       {text('phone', {inputMode: 'tel'})}
-      {text(
-        'email',
-        addressInput(email => entry.set({email})),
-      )}
+      {text('email', {...EMAIL_INPUT, onChange: entry.setEmail})}
       {text('address1', {autoCapitalize: 'words'})}
       {text('address2', {autoCapitalize: 'words'})}
-      {noteEmails.map((address, row) => (
+      {noteEmails.map(({row, onRemove, ...field}, shownAt) => (
         <TextField
           key={row}
-          label={t('owner.noteEmail', {number: row + 1})}
+          label={t('owner.noteEmail', {number: shownAt + 1})}
           limit={TEXT_LIMITS.owner.noteEmails}
-          value={address}
-          {...entry.place(`noteEmails.${row}`)}
-          {...addressInput(storeNoteEmail(row))}
+          after={
+            <IconOnlyButton
+              icon="close"
+              label={t('owner.removeNoteEmail', {number: shownAt + 1})}
+              onPress={onRemove}
+            />
+          }
+          {...field}
+          {...EMAIL_INPUT}
         />
       ))}
       <View ref={listPlace.anchorRef} collapsable={false} style={styles.more}>
@@ -67,7 +57,7 @@ const OwnerForm = ({owner, onSaved}) => {
             look="compact"
             icon="plus"
             label={t('owner.addNoteEmail')}
-            onPress={() => entry.set({noteEmails: [...noteEmails, '']})}
+            onPress={entry.addNoteEmail}
           />
         )}
         <AppText variant="caption" color="muted">

@@ -26,6 +26,7 @@ export const OwnerList = ({navigation}) => {
       title={showName(owner.name)}
       state={owner.changeState}
       details={[owner.phone, owner.email]}
+      detailLines={1}
       value={
         owner.changeState === 'new' ? undefined : showPriceOf(owner, 'balance')
       }

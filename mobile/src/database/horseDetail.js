@@ -1,6 +1,7 @@
 import {listChargesOfHorse} from './charges.js';
 import {findEditable} from './editables.js';
 import {isHorseReferredTo, listSharesOfHorse} from './horses.js';
+import {listOwnersLeftOver} from './newOwners.js';
 import {listNotesOfHorse} from './notes.js';
 import {listEdits} from './pending.js';
 import {withOwnerNames} from './shareNames.js';
@@ -29,6 +30,7 @@ export const readHorseDetail = async (sql, id) => {
     charges: charges.slice(0, RECENT_CHARGES),
     hasMoreCharges: charges.length > RECENT_CHARGES,
     notes: await listNotesOfHorse(sql, id),
+    ownersLeftOver: await listOwnersLeftOver(sql, id),
     isReferredTo: await isHorseReferredTo(sql, id),
   };
 };

@@ -2,34 +2,50 @@ import {IS_OF_HORSE} from './charges.js';
 import {SEARCH_KEY} from './nameKeys.js';
 import {countRows} from './rows.js';
 import {normaliseField} from '../../../contract/fieldTypes.js';
-import {sortKeyOf} from '../../../contract/nameKeys.js';
 
-const IS_ACTIVE = "lower(trim(status)) = 'active'";
+export const IS_ACTIVE = "lower(trim(status)) = 'active'";
 
-const asListed = row =>
-  Object.assign(row, {
-    foalYear: normaliseField('horse', 'foalYear', row.foalYear),
-    sex: normaliseField('horse', 'sex', row.sex),
-    status: normaliseField('horse', 'status', row.status),
-  });
+export const HAS_NAMESAKE = `EXISTS (SELECT 1 FROM horses AS namesake
+  WHERE namesake.sortKey = horses.sortKey AND namesake.rowid <> horses.rowid)`;
 
-/** Every horse by name, with what a row of the list shows. */
+// One JSON text crosses from SQLite much faster than thousands of rows.
+const mapOwnersByRow = async sql => {
+  const {owners} = await sql.get(
+    `SELECT json_group_object(rowid, json_object('name', name, 'sortKey', sortKey))
+       AS owners FROM owners`,
+  );
+  return JSON.parse(owners);
+};
+
+/**
+ * Every horse by name, with what the list shows and searches. `owners` are in
+ * the order of the horse's page, and undefined where the office has removed one.
+ */
 export const listHorses = async sql => {
+  const ownersByRow = await mapOwnersByRow(sql);
   const rows = await sql.all(`
-    SELECT id, name, ${SEARCH_KEY}, foalYear, sex, location, status, balance,
-      changeState, json_array_length(ownerships) AS ownerCount,
-      (SELECT owners.name FROM json_each(ownerships)
-        JOIN owners ON owners.id = value ->> 'ownerId'
-        ORDER BY value ->> 'sharePercent' DESC, owners.sortKey LIMIT 1) AS mainOwner,
-      CASE WHEN EXISTS (SELECT 1 FROM horses AS namesake
-        WHERE namesake.sortKey = horses.sortKey AND namesake.rowid <> horses.rowid)
-        THEN dam END AS namesakeDam
+    SELECT id, name, ${SEARCH_KEY} AS searchKey, foalYear, sex, sire, dam,
+      location, status, balance, changeState, ${HAS_NAMESAKE} AS hasNamesake,
+      (SELECT json_group_array(owners.rowid
+          ORDER BY value ->> 'sharePercent' DESC, owners.sortKey)
+        FROM json_each(ownerships)
+        LEFT JOIN owners ON owners.id = value ->> 'ownerId') AS owners
     FROM horses ORDER BY sortKey, rowid`);
-  return rows.map(asListed);
+  return rows.map(row => {
+    const owners = JSON.parse(row.owners).map(rowid => ownersByRow[rowid]);
+    return Object.assign(row, {
+      foalYear: normaliseField('horse', 'foalYear', row.foalYear),
+      sex: normaliseField('horse', 'sex', row.sex),
+      status: normaliseField('horse', 'status', row.status),
+      owners,
+      ownerCount: owners.length,
+      mainOwner: owners[0]?.name,
+    });
+  });
 };
 
 export const listHorseNames = sql =>
-  sql.all(`SELECT id, name, ${SEARCH_KEY}, dam, location,
+  sql.all(`SELECT id, name, ${SEARCH_KEY} AS searchKey, dam, location,
       ${IS_ACTIVE} AS isActive,
       count(*) OVER (PARTITION BY sortKey) > 1 AS hasNamesake
     FROM horses ORDER BY isActive DESC, sortKey`);
@@ -43,17 +59,6 @@ export const listSharesOfHorse = (sql, horseId) =>
      LEFT JOIN owners ON owners.id = ownerId
      WHERE horseId = ? ORDER BY sharePercent DESC, sortKey`,
     horseId,
-  );
-
-export const hasOtherHorseNamed = async (sql, name, id) =>
-  Boolean(
-    await sql.get(
-      `SELECT 1 FROM horses
-       WHERE sortKey = ? AND (sortKey <> '' OR name = ?) AND id IS NOT ?`,
-      sortKeyOf(name),
-      name,
-      id ?? null,
-    ),
   );
 
 export const isHorseReferredTo = async (sql, id) =>

@@ -135,6 +135,9 @@ const SECOND_RELEASE = [
     packageId TEXT NOT NULL UNIQUE, sequence INTEGER, follows INTEGER,
     acceptedAt INTEGER NOT NULL, refusal TEXT, awaitsAnswer INTEGER, body TEXT NOT NULL
   )`,
+
+  // The horse in whose form a new owner was made.
+  'ALTER TABLE owners ADD COLUMN createdForHorse TEXT',
 ];
 
 /** Step n brings a database from version n to n + 1. A released step never changes. */

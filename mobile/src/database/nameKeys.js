@@ -1,15 +1,16 @@
-import {sortKeyOf} from '../../../contract/nameKeys.js';
+import {LISTS} from '../../../contract/fields.js';
+import {comparableName} from '../../../contract/nameKeys.js';
 
 /** `searchKeyOf` in SQL, from a stored sort key. */
-export const SEARCH_KEY = "replace(sortKey, ' ', '') AS searchKey";
+export const SEARCH_KEY = "replace(sortKey, ' ', '')";
 
-/** Keeps the records whose name holds every typed word, in any order. */
-export const filterByName = (records, typed) => {
-  const words = sortKeyOf(typed).split(' ').filter(Boolean);
-  // Punctuation alone is looked for as it is, rather than matching everything.
-  return words.length === 0
-    ? records.filter(({name}) => name.includes(typed.trim()))
-    : records.filter(({searchKey}) =>
-        words.every(word => searchKey.includes(word)),
-      );
-};
+/** Whether a horse or owner other than `id` has this name, as the search compares. */
+export const isNameInUse = async (sql, kind, name, id) =>
+  Boolean(
+    await sql.get(
+      `SELECT 1 FROM ${LISTS[kind]}
+       WHERE iif(sortKey = '', trim(name), ${SEARCH_KEY}) = ? AND id IS NOT ?`,
+      comparableName(name),
+      id ?? null,
+    ),
+  );

@@ -1,20 +1,26 @@
 import {asEditable} from './editables.js';
+import {HAS_NAMESAKE, IS_ACTIVE} from './horses.js';
 import {SEARCH_KEY} from './nameKeys.js';
+import {recordOfRow} from './recordRows.js';
 import {countRows} from './rows.js';
 
 export const listOwners = sql =>
-  sql.all(`SELECT id, name, ${SEARCH_KEY}, phone, email, balance, changeState
+  sql.all(`SELECT id, name, ${SEARCH_KEY} AS searchKey, phone, email, balance, changeState
     FROM owners ORDER BY sortKey, rowid`);
 
 export const countOwners = sql => countRows(sql, 'owners');
 
-export const listHorsesOfOwner = (sql, ownerId) =>
-  sql.all(
-    `SELECT horses.id, name, value ->> 'sharePercent' AS sharePercent
+/** Those in training first. */
+export const listHorsesOfOwner = async (sql, ownerId) => {
+  const rows = await sql.all(
+    `SELECT horses.id, name, status, leftOn, dam, foalYear, location,
+       ${HAS_NAMESAKE} AS hasNamesake, value ->> 'sharePercent' AS sharePercent
      FROM horses, json_each(ownerships)
-     WHERE value ->> 'ownerId' = ? ORDER BY sortKey`,
+     WHERE value ->> 'ownerId' = ? ORDER BY ${IS_ACTIVE} DESC, sortKey`,
     ownerId,
   );
+  return rows.map(row => ({...row, ...recordOfRow('horse', row)}));
+};
 
 export const listOwnersOfHorse = async (sql, horseId) => {
   const rows = await sql.all(

@@ -5,7 +5,7 @@ const TRACKING = ['sortKey', 'revision', 'isSealed', 'previous', 'changeState'];
 // The phone's own columns that screens need. Any other is out of their reach.
 const OPEN_BOOKKEEPING = {
   horse: TRACKING,
-  owner: TRACKING,
+  owner: [...TRACKING, 'createdForHorse'],
   chargeItem: [],
   charge: [
     'entryNumber',

@@ -1,8 +1,4 @@
-import {useTranslation} from 'react-i18next';
-
-import {confirmAndRun} from './feedback';
 import {useLocalQuery} from './localQuery';
-import {useRuntime} from './runtime';
 import {listChargesOfHorse} from '../database/charges';
 import {findEditable} from '../database/editables';
 import {readHorseDetail} from '../database/horseDetail';
@@ -10,17 +6,18 @@ import {listHorseNames, listHorses} from '../database/horses';
 import {readSyncMeta} from '../database/syncMeta';
 import {horseAge} from '../rules/age';
 import {today} from '../rules/dates';
-import {revertHorse} from '../services/revert';
+import {indexHorses} from '../rules/horseSearch';
 
+/** Every horse as `horses`, with what `useHorseFinder` needs to search them. */
 export const useHorseList = () =>
   useLocalQuery(['horses'], async sql => {
     const {horseBirthday} = await readSyncMeta(sql);
     const date = today();
-    return (await listHorses(sql)).map(horse =>
-      Object.assign(horse, {
-        age: horseAge(horse.foalYear, horseBirthday, date),
-      }),
-    );
+    const horses = await listHorses(sql);
+    for (const horse of horses) {
+      horse.age = horseAge(horse.foalYear, horseBirthday, date);
+    }
+    return indexHorses(horses);
   });
 
 export const useHorseDetail = id =>
@@ -42,21 +39,3 @@ export const useHorseCharges = id =>
 
 export const useHorseNames = () =>
   useLocalQuery(['horseNames'], listHorseNames);
-
-/** Undoes the edits of a horse, or removes a new one. Resolves to whether it did. */
-export const useRevertHorse = ({id, name, changeState}) => {
-  const {t} = useTranslation();
-  const runtime = useRuntime();
-  const [verb, done] =
-    changeState === 'new' ? ['remove', 'removed'] : ['undo', 'undone'];
-  return () =>
-    confirmAndRun(
-      {
-        title: t(`horse.${verb}Title`, {name}),
-        message: t(`horse.${verb}Message`, {name}),
-        action: t(`horse.${verb}`),
-        done: t(`horse.${done}`),
-      },
-      () => revertHorse(runtime, id),
-    );
-};

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {confirm} from './feedback';
 import {useRead} from './localQuery';
-import {hasOtherHorseNamed} from '../database/horses';
+import {isNameInUse} from '../database/nameKeys';
 
 /** Gives a function that asks before a record takes a name in use, and resolves to whether it may. */
 export const useNameQuestion = (kind, record) => {
@@ -14,13 +14,13 @@ export const useNameQuestion = (kind, record) => {
   return async name => {
     const isFree =
       name === allowedName.current ||
-      !(await read(sql => hasOtherHorseNamed(sql, name, record.id)));
+      !(await read(sql => isNameInUse(sql, kind, name, record.id)));
     const isAllowed =
       isFree ||
       (await confirm({
-        title: t('horse.namesakeTitle'),
+        title: t('changes.namesakeTitle'),
         message: t(`${kind}.namesakeMessage`, {name}),
-        action: t('horse.saveAnyway'),
+        action: t('changes.saveAnyway'),
         look: 'primary',
       }));
     if (isAllowed) {

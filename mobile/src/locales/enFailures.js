@@ -38,6 +38,8 @@ export const enFailures = {
     'This is in an export that may already have reached the office, so it is locked. Open Export and tap Send to finish that export.',
   exported: 'This charge has been exported. Only the office can change it now.',
   horseInUse: 'This horse has charges or notes, so it cannot be removed.',
+  ownerInUse:
+    'This owner has or had a share in a horse, so they cannot be removed.',
   noteOnItsWay: 'This note is already on its way.',
 
   mediaTooLarge: 'That file is {{size}} MB. The limit is {{limit}} MB.',

@@ -8,9 +8,14 @@ export const enHorses = {
     empty: 'No horses yet – import or add one',
     active: 'Active',
     all: 'All',
+    scope: 'Horses to show',
+    searchHint: 'Name, barn, owner, sire or dam',
     noneActive: 'No active horses',
     inactiveMatch_one: '1 horse that is not active matches.',
     inactiveMatch_other: '{{count}} horses that are not active match.',
+    otherMatch_one: '1 horse matches, but is not active in this barn.',
+    otherMatch_other:
+      '{{count}} horses match, but none is active in this barn.',
     showAll: 'Show all',
     notActive: 'not active',
     addNamed: 'Add “{{name}}”',
@@ -24,22 +29,34 @@ export const enHorses = {
     noCharges: 'No charges yet',
     allCharges: 'See all charges',
     saved: 'Horse saved',
-    unexportedEdits: 'Unexported edits',
     sealed:
       'This horse is in an export that may already have reached the office. You can edit it, but not undo or remove it until that export is finished.',
+    remove: 'Remove horse',
+    removeMessage:
+      'The office has never had this horse, so it will be gone for good.',
+    removed: 'Horse removed',
+    namesakeMessage: 'The stable already has a horse called {{name}}.',
+    find: 'Find a horse',
+  },
+  changes: {
+    unexported: 'Unexported edits',
     undo: 'Undo edits',
     undoTitle: 'Undo your edits?',
     undoMessage: '{{name}} goes back to what the office has.',
     undone: 'Edits undone',
-    remove: 'Remove horse',
     removeTitle: 'Remove {{name}}?',
-    removeMessage:
-      'The office has never had this horse, so it will be gone for good.',
-    removed: 'Horse removed',
+    ownersGoToo_one:
+      'The new owner {{names}} has no other horse, and will be removed too.',
+    ownersGoToo_other:
+      'These new owners have no other horse, and will be removed too: {{names}}.',
     namesakeTitle: 'This name is in use',
-    namesakeMessage: 'The stable already has a horse called {{name}}.',
     saveAnyway: 'Save anyway',
-    find: 'Find a horse',
+  },
+  matched: {
+    location: 'Location: {{text}}',
+    owner: 'Owner: {{text}}',
+    sire: 'Sire: {{text}}',
+    dam: 'Dam: {{text}}',
   },
   shares: {
     addOwner: 'Add owner',
@@ -51,6 +68,10 @@ export const enHorses = {
     alreadyOwner: 'Already has a share',
     pickTitle: 'Choose an owner',
     create: 'Create owner “{{name}}”',
+    choose: 'Choose “{{name}}”',
+    holder: '{{name}} is already among this horse’s owners.',
+    email: 'New owner’s e-mail (optional)',
+    withEmail: 'Give the new owner an e-mail address',
     noneLeft: 'Type a name to create an owner',
   },
   owner: {
@@ -62,9 +83,25 @@ export const enHorses = {
     address: 'Address',
     noHorses: 'No horses',
     noteEmail: 'E-mail for notes {{number}}',
+    forNotes: 'E-mail for notes',
+    removeNoteEmail: 'Remove e-mail for notes {{number}}',
     addNoteEmail: 'Add e-mail for notes',
     noteEmailsHint:
       'Notes go to these addresses, or to the main one if there are none.',
     saved: 'Owner saved',
+    foaled: 'Foaled {{year}}',
+    left: 'Last day {{date}}',
+    // An iPhone gives the same answer when its user cancels the call.
+    notOpened: {
+      call: 'No call was started. This device may have no app for calls.',
+      mail: 'No e-mail was started. This device may have no mail app.',
+    },
+    sealed:
+      'This owner is in an export that may already have reached the office. You can edit them, but not undo or remove them until that export is finished.',
+    remove: 'Remove owner',
+    removeMessage:
+      'The office has never had this owner, so they will be gone for good.',
+    removed: 'Owner removed',
+    namesakeMessage: 'The stable already has an owner called {{name}}.',
   },
 };

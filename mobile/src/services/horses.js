@@ -11,6 +11,7 @@ import {
   lastSaleDay,
   withoutLastSale,
 } from '../../../contract/shareHistory.js';
+import {markCreatedFor} from '../database/newOwners.js';
 import {findYearProblems, today} from '../rules/dates.js';
 
 /** What is wrong with selling shares of this horse from `date`. A day's second sale replaces its first. */
@@ -29,6 +30,16 @@ export const findSaleProblems = (horse, date, {mayReplace = true} = {}) => {
   return problems.filter(Boolean).slice(0, 1);
 };
 
+const saveSale = async (sql, edit, soldOn) => {
+  const held = await requireEditable(sql, 'horse', edit.id);
+  refuseProblems(findSaleProblems(held, soldOn));
+  return changeRecord(sql, 'horse', {
+    ...edit,
+    changes: {...edit.changes, earlierShares: historyAfterSale(held, soldOn)},
+    seen: {...edit.seen, earlierShares: held.earlierShares},
+  });
+};
+
 /**
  * Like `saveOwner`. `newOwners` are those created in the horse's form, as
  * `{id, name, email}`. Changed shares hold from `soldOn`, or else are a correction.
@@ -38,16 +49,13 @@ export const saveHorse = (runtime, {newOwners = [], soldOn, ...edit}) =>
     for (const {id, ...values} of newOwners) {
       await addRecord(sql, 'owner', id, values);
     }
-    if (!soldOn) {
-      return saveRecord(sql, 'horse', edit);
+    const horseId = soldOn
+      ? await saveSale(sql, edit, soldOn)
+      : await saveRecord(sql, 'horse', edit);
+    for (const {id} of newOwners) {
+      await markCreatedFor(sql, id, horseId);
     }
-    const held = await requireEditable(sql, 'horse', edit.id);
-    refuseProblems(findSaleProblems(held, soldOn));
-    return changeRecord(sql, 'horse', {
-      ...edit,
-      changes: {...edit.changes, earlierShares: historyAfterSale(held, soldOn)},
-      seen: {...edit.seen, earlierShares: held.earlierShares},
-    });
+    return horseId;
   });
 
 const changeLastSale = (runtime, id, changesFrom) =>

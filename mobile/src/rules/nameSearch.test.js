@@ -1,4 +1,4 @@
-import {filterByName} from './nameKeys';
+import {filterByName} from './nameSearch';
 import {searchKeyOf} from '../../../contract/nameKeys';
 
 const NAMES = [
