@@ -23,7 +23,9 @@ const findClippedText = () =>
       text =>
         text.checkVisibility() &&
         text.scrollWidth > text.clientWidth + 1 &&
-        !text.matches('input'),
+        !text.matches('input') &&
+        // In a list, an e-mail address ends in an ellipsis rather than breaking.
+        !/^\S+@\S+$/.test(text.textContent),
     )
     .map(text => `clipped: ${text.textContent}`);
 

@@ -108,3 +108,24 @@ for (const role of ['admin', 'staff']) {
     await user.sees('No unexported changes');
   });
 }
+
+test('a barn’s chip and the search narrow the list together', async () => {
+  const user = await suite.start('staff');
+  await user.tap('View horses');
+  await user.tap('Barn C', 'radio');
+  await user.sees('10 of 563 horses');
+  await user.fill('Search by name', 'box 1');
+  await user.sees('Location: Barn C, box 1');
+  assert.match(await rows(user).first().innerText(), /Barn C, box 1\n/);
+});
+
+test('in the owner list an address keeps to one line, and ends in an ellipsis', async () => {
+  const user = await suite.start('admin');
+  await user.visit('Owners');
+  const address = user.text('chateaulierrebloodstock@example.com');
+  assert.ok((await address.boundingBox()).height < 20);
+  assert.equal(
+    await address.evaluate(text => getComputedStyle(text).textOverflow),
+    'ellipsis',
+  );
+});

@@ -9,7 +9,7 @@ export const enHorses = {
     active: 'Active',
     all: 'All',
     scope: 'Horses to show',
-    searchHint: 'Name, barn, owner, sire or dam',
+    searchHint: 'Search by name, barn or owner',
     noneActive: 'No active horses',
     inactiveMatch_one: '1 horse that is not active matches.',
     inactiveMatch_other: '{{count}} horses that are not active match.',
