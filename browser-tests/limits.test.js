@@ -4,7 +4,11 @@ import {test} from 'node:test';
 import {shareBrowser} from './testing/suite.js';
 import {LONG_OWNER_NAME, smallStable} from '../backend/testing/smallStable.js';
 
-const suite = shareBrowser(smallStable());
+const LONG_SIRE = 'Wonderful Meadow Wanderer Of The Western Marches (IRE)';
+const stable = smallStable();
+Object.assign(stable.horses[0], {sire: LONG_SIRE, location: 'Barn B\nBox 8'});
+
+const suite = shareBrowser(stable);
 const letters = count => 'a'.repeat(count);
 
 const openField = async (label, ...path) => {
@@ -140,4 +144,69 @@ test('a pasted serial loses its spaces and dashes', async () => {
   await user.field('Serial number').click();
   await user.paste(' ab12-cd34 ');
   assert.equal(await user.field('Serial number').inputValue(), 'ab12cd34');
+});
+
+test('in a full field, the next letter or a paste moves nothing', async () => {
+  const {user, keyboard, holds, cursor} = await openField(
+    'Colour',
+    'Horses',
+    'Add horse',
+  );
+  await user.paste('Dappled grey or roan');
+  await keyboard.press('Home');
+  await keyboard.press('ArrowRight');
+  await keyboard.press('ArrowRight');
+  await keyboard.type('ppp');
+  assert.equal(await cursor(), 2);
+  await user.paste('ppled');
+  assert.equal(await cursor(), 2);
+  await user.sees('Limit of 20 characters reached');
+  await keyboard.press('Backspace');
+  await holds('Dppled grey or roan');
+});
+
+test('the notices of two fields side by side can both be read', async () => {
+  const {user} = await openField('Sire', 'Horses', 'Add horse');
+  await user.paste(letters(50));
+  await user.field('Dam').click();
+  await user.paste(letters(50));
+  const notices = user.text('Pasted text was shortened to 40 characters');
+  await notices.nth(1).waitFor();
+  const sire = await notices.nth(0).boundingBox();
+  const dam = await notices.nth(1).boundingBox();
+  assert.ok(sire.x + sire.width <= dam.x);
+});
+
+test('the office’s long value shows whole, and its line break as a space', async () => {
+  const {user, keyboard, holds} = await openField(
+    'Stable location',
+    'Horses',
+    /Amber Meridian/,
+    'Edit',
+  );
+  await keyboard.press('End');
+  await keyboard.type('1');
+  await holds('Barn B Box 81');
+  assert.equal(await user.field('Sire').inputValue(), LONG_SIRE);
+  for (const width of [390, 320]) {
+    await user.page.setViewportSize({width, height: 844});
+    const hidden = await user
+      .field('Sire')
+      .evaluate(input => input.scrollHeight - input.clientHeight);
+    assert.equal(hidden, 0);
+  }
+});
+
+test('where a dot groups thousands, 1.250 is ambiguous and a saved 1.125 is not', async () => {
+  const user = await suite.start('admin', {locale: 'de-DE'});
+  await user.visit('Horses', /Amber Meridian/, 'Add charge');
+  await user.choose('Charge item', 'Wormer');
+  await user.fill('Rate', '1.250');
+  await user.tap('Save');
+  await user.sees('“1.250” is ambiguous. Type 1250 or 1.25 instead.');
+  await user.fill('Rate', '1.1250');
+  await user.tap('Save');
+  await user.sees('Charge saved');
+  await user.visit('Charges', /Amber Meridian/);
+  assert.equal(await user.field('Rate').inputValue(), '1.1250');
 });

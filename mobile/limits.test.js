@@ -1,7 +1,7 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {call, chargeOf, packageOf} from '../backend/testing/http';
-import {LONG_OWNER_NAME} from '../backend/testing/smallStable';
+import {LONG_OWNER_NAME, smallStable} from '../backend/testing/smallStable';
 import {findEntryProblems} from '../contract/entries';
 import {TEXT_LIMITS} from '../contract/limits';
 import {
@@ -161,7 +161,7 @@ test('the share and foal year limits hold in the field and the relay', async () 
       shares(value),
       at > 1,
     ]),
-    ...[2024, 202, 20245].map((foalYear, at) => [
+    ...[2024, 202].map((foalYear, at) => [
       'Foal year',
       foalYear,
       {foalYear},
@@ -175,6 +175,16 @@ test('the share and foal year limits hold in the field and the relay', async () 
       isRefused ? 422 : 200,
     );
   }
+});
+
+test('a foal year stops at four digits, and the relay refuses five', async () => {
+  await app.start('admin');
+  await visit('Horses', 'Add horse');
+  await fill({'Foal year': ' 2024 '});
+  await fill({'Foal year': '20245'});
+  expect(await field('Foal year')).toHaveDisplayValue('2024');
+  await sees('Limit of four digits reached');
+  expect((await askRelay('horse', {foalYear: 20245})).status).toBe(422);
 });
 
 test('a number is explained, never cut', async () => {
@@ -198,24 +208,70 @@ test('the counter shows from 80% on, and always for a note’s body', async () =
   await sees('64 / 80');
 });
 
-test('native maxLength is set only while a field is full and nothing is selected', async () => {
-  await app.start('staff');
-  await visit('Horses', 'Add horse');
-  const maxLength = async () => (await field('Colour')).props.maxLength;
-  await fill({Colour: '🐎'.repeat(19)});
-  expect(await maxLength()).toBeUndefined();
-  await fill({Colour: '🐎'.repeat(20)});
-  expect(await maxLength()).toBe(40);
-  fireEvent(await field('Colour'), 'selectionChange', {
-    nativeEvent: {selection: {start: 0, end: 4}},
-  });
-  expect(await maxLength()).toBeUndefined();
-  await fill({Colour: `Chestnut${'🐎'.repeat(18)}`});
-  expect((await field('Colour')).props).toMatchObject({
-    value: `Ch${'🐎'.repeat(18)}`,
-    selection: {start: 2, end: 2},
-  });
+test.each([
+  ['horse', 'name', 'Name'],
+  ['owner', 'name', 'Name'],
+  ['note', 'subject', 'Subject'],
+])('a %s’s %s that shows nothing is missing', async (kind, name, label) => {
+  await app.start('admin');
+  await visit(...FORMS[kind].path);
+  await fill({[label]: '\u200b \u3164\u2800'});
+  await tap(kind === 'note' ? 'Send' : 'Save');
+  await sees('This is required.');
+  expect((await field(label)).props['aria-invalid']).toBe(true);
+
+  for (const blank of '\u200b\u200d\u2060\u00ad\u202e\ufe0f\u3164\u2800\u{e0041}\u0007') {
+    const {json} = await askRelay(kind, {[name]: blank});
+    expect(json.problems).toMatchObject([{field: name, code: 'required'}]);
+  }
+  expect((await askRelay(kind, {[name]: '❤️'})).status).toBe(200);
 });
+
+test('the office’s odd values are shown readably, and only usable ones suggested', async () => {
+  const snapshot = smallStable();
+  const [amber, bold, desert] = snapshot.horses;
+  amber.location = 'Barn B\r\nBox 8';
+  Object.assign(bold, {name: '\u200b\u3164', location: 'Barn '.repeat(9)});
+  desert.location = '\u200b';
+  await app.start('admin', snapshot);
+  await visit('Horses');
+  await sees('(no name)');
+
+  await tap('Add horse');
+  fireEvent(await field('Stable location'), 'focus');
+  await tap('Barn B Box 8');
+  expect((await field('Stable location')).props.value).toBe('Barn B Box 8');
+  await fill({'Stable location': ''});
+  fireEvent(await field('Stable location'), 'focus');
+  await sees('Barn B Box 8');
+  expect(isShown(/^Barn Barn|^\u200b$/)).toBe(false);
+
+  await visit('Horses', /Amber Meridian/, 'Edit');
+  expect((await field('Stable location')).props.value).toBe('Barn B Box 8');
+  await fill({'Stable location': 'Barn B Box 89'});
+  await tap('Save');
+  await runExport();
+  expect(app.stable.received('horses')).toMatchObject([
+    {location: 'Barn B Box 89'},
+  ]);
+});
+
+test.each(['E-mail', 'E-mail for notes 1'])(
+  '%s keeps the plain address of a paste',
+  async label => {
+    await app.start('staff');
+    await visit(...FORMS.owner.path);
+    for (const pasted of [
+      `${'Pat Doe '.repeat(12)}<pat@example.com>`,
+      'mailto:pat@example.com',
+      'pat@\u200bexample.com',
+    ]) {
+      await fill({[label]: ''});
+      await fill({[label]: pasted});
+      expect((await field(label)).props.value).toBe('pat@example.com');
+    }
+  },
+);
 
 test('a shortened e-mail address cannot be saved until it is corrected', async () => {
   await app.start('staff');

@@ -1,10 +1,9 @@
-import {useContext} from 'react';
 import {View} from 'react-native';
 
 import {showProblem} from '../../src/locales/phrases';
 import {FIELD_HEIGHT, radius, space, themed} from '../../src/theme';
 import {AppText} from '../AppText';
-import {FieldSide} from './FieldPair';
+import {useFreeSide} from './FieldPair';
 import {useAnnouncement} from '../feedback/useAnnouncement';
 
 /** The bordered box that every kind of field sits in. */
@@ -26,8 +25,8 @@ export const FieldBox = ({isFocused, hasProblem, style, children}) => {
 /** The line under a field. It is always there, so that a notice moves nothing. */
 export const FieldMessage = ({problem, notice}) => {
   const styles = useStyles();
-  const side = useContext(FieldSide);
   const message = problem ? showProblem(problem) : notice;
+  const side = useFreeSide(Boolean(message));
   useAnnouncement(message);
   return (
     <View aria-live="polite" style={[styles.message, !problem && styles[side]]}>
@@ -88,7 +87,7 @@ const useStyles = themed(colors => ({
   },
   wrong: {borderColor: colors.error, boxShadow: `0 0 0 1px ${colors.error}`},
   message: {paddingTop: space.xxs},
-  // Under a half-width field, a notice runs on under its neighbour instead of wrapping.
+  // Under a half-width field, a notice runs on under a silent neighbour instead of wrapping.
   start: {width: '200%'},
   end: {width: '200%', alignSelf: 'flex-end'},
   endText: {textAlign: 'right'},

@@ -1,10 +1,28 @@
-import {Children, createContext} from 'react';
+import {
+  Children,
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {space, useIsCramped} from '../../src/theme';
 
-/** 'start' or 'end' for a field that shares its line, otherwise null. */
-export const FieldSide = createContext(null);
+const FieldSide = createContext(null);
+
+/**
+ * For the message line of a field that shares its line: the field's side,
+ * 'start' or 'end', as long as its neighbour leaves the line free.
+ */
+export const useFreeSide = hasMessage => {
+  const {side, isNeighbourSilent, setHasMessage} = useContext(FieldSide) ?? {};
+  useLayoutEffect(() => {
+    setHasMessage?.(hasMessage);
+    return () => setHasMessage?.(false);
+  }, [hasMessage, setHasMessage]);
+  return hasMessage && isNeighbourSilent ? side : null;
+};
 
 /**
  * Two fields side by side, or stacked where there is no room. Each of `below`
@@ -13,9 +31,23 @@ export const FieldSide = createContext(null);
 export const FieldPair = ({below = [], children}) => {
   const [first, second] = Children.toArray(children);
   const isPaired = !useIsCramped() && second !== undefined;
+  const [firstHasMessage, setFirstHasMessage] = useState(false);
+  const [secondHasMessage, setSecondHasMessage] = useState(false);
+  const sides = {
+    start: {
+      isNeighbourSilent: !secondHasMessage,
+      setHasMessage: setFirstHasMessage,
+    },
+    end: {
+      isNeighbourSilent: !firstHasMessage,
+      setHasMessage: setSecondHasMessage,
+    },
+  };
   const place = (field, side) => (
     <View style={isPaired && styles.half}>
-      <FieldSide value={isPaired ? side : null}>{field}</FieldSide>
+      <FieldSide value={isPaired ? {side, ...sides[side]} : null}>
+        {field}
+      </FieldSide>
     </View>
   );
   return (

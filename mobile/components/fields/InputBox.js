@@ -1,22 +1,24 @@
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {Platform, TextInput} from 'react-native';
 
 import {FieldBox} from './FieldFrame';
-import {countCharacters} from '../../../contract/characters.js';
-import {fitEdit} from '../../src/rules/textEdit';
+import {useLimitedInput} from './useLimitedInput';
+import {plainAddress} from '../../../contract/plainAddress.js';
 import {FIELD_HEIGHT, space, themed, type, useColors} from '../../src/theme';
 
 const IS_WEB = Platform.OS === 'web';
 
 /**
  * The app's only raw text input. It holds each edit to `limit`, and tells
- * `onChange(text, cut)` whether something typed or pasted did not fit.
+ * `onChange(text, cut)` whether something typed or pasted did not fit. An
+ * e-mail input keeps only the address of what is pasted.
  */
 export const InputBox = ({
   value,
   onChange,
   limit,
   clean,
+  isAllOrNothing,
   hasProblem,
   inputRef,
   inputMode,
@@ -32,56 +34,26 @@ export const InputBox = ({
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const [hasSelection, setHasSelection] = useState(false);
-  const [placedCursor, setPlacedCursor] = useState();
-  const selection = useRef(null);
-
-  const handleText = typed => {
-    const {text, cursor, cut} = limit
-      ? fitEdit({
-          before: value,
-          after: typed,
-          selection: selection.current,
-          limit,
-          clean,
-        })
-      : {text: typed};
-    selection.current = null;
-    setPlacedCursor(
-      cursor === undefined ? undefined : {start: cursor, end: cursor},
-    );
-    onChange(text, cut);
-  };
-
-  const handleSelection = ({nativeEvent}) => {
-    const {start, end} = nativeEvent.selection;
-    selection.current = {
-      start: Math.min(start, end),
-      end: Math.max(start, end),
-    };
-    setHasSelection(start !== end);
-    setPlacedCursor(undefined);
-  };
+  const limited = useLimitedInput({
+    value,
+    onChange,
+    limit,
+    clean,
+    isAllOrNothing,
+    extract: inputMode === 'email' ? plainAddress : undefined,
+  });
 
   const handleFocus = hasFocus => {
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
   };
 
-  // Native maxLength would cut a paste unseen. It is set only when nothing can
-  // fit anyway, so that a key pressed in a full field does not flicker.
-  const isFull = !IS_WEB && !hasSelection && countCharacters(value) >= limit;
-
   return (
     <FieldBox isFocused={isFocused} hasProblem={hasProblem} style={boxStyle}>
       {before}
       <TextInput
         ref={inputRef}
-        value={value}
-        onChangeText={handleText}
-        selection={placedCursor}
-        onSelectionChange={handleSelection}
-        maxLength={isFull ? value.length : undefined}
+        {...limited}
         // In a browser this prop selects late, which could swallow the first digit typed.
         selectTextOnFocus={selectsOnFocus && !IS_WEB}
         onFocus={event => {

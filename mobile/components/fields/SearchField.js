@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {isBlank} from '../../../contract/characters.js';
 import {space} from '../../src/theme';
 import {IconOnlyButton} from '../ActionButton';
 import {Icon} from '../Icon';
@@ -11,11 +12,12 @@ import {InputBox} from './InputBox';
 /** What is typed here can become a new record's name, so it keeps to that name's `limit`. */
 export const SearchField = ({label, value, onChange, limit, ...input}) => {
   const {t} = useTranslation();
-  const [cut, setCut] = useState();
+  const [lastCut, setLastCut] = useState(null);
+  const cut = lastCut?.text === value && lastCut.cut;
   const name = label ?? t('common.search');
   const change = (text, how) => {
-    setCut(how);
-    onChange(text);
+    setLastCut({text, cut: how});
+    onChange(isBlank(text) ? '' : text);
   };
   return (
     <View>
@@ -47,7 +49,7 @@ export const SearchField = ({label, value, onChange, limit, ...input}) => {
       {cut && value !== '' && (
         <FieldMessage
           notice={t(
-            cut === 'pasted' ? 'entry.shortened' : 'entry.limitReached',
+            cut === 'shortened' ? 'entry.shortened' : 'entry.limitReached',
             {limit},
           )}
         />

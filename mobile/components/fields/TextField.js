@@ -1,13 +1,16 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 
 import {FieldFrame} from './FieldFrame';
 import {InputBox} from './InputBox';
-import {asMultiline, countCharacters} from '../../../contract/characters.js';
+import {
+  asMultiline,
+  asOneLine,
+  countCharacters,
+} from '../../../contract/characters.js';
 
 const COUNTER_FROM = 0.8;
-const CHARACTERS_PER_LINE = 24;
 
 export const EMAIL_INPUT = {
   inputMode: 'email',
@@ -30,16 +33,16 @@ export const TextField = ({
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [lastCut, setLastCut] = useState(null);
-  const used = countCharacters(value);
+  // An input would drop the line breaks in the office's text, and join its words.
+  const shown = limit && !isLongText ? asOneLine(value) : value;
+  const used = countCharacters(shown);
   // The office's text may be over the limit. It wraps, so that all of it shows.
-  const [importedLines] = useState(
-    used > limit ? Math.ceil(used / CHARACTERS_PER_LINE) : 0,
-  );
+  const [wraps] = useState(used > limit);
 
-  const cut = lastCut?.text === value ? lastCut.cut : undefined;
+  const cut = lastCut?.text === shown ? lastCut.cut : undefined;
   const notices = [
     [used > limit && (isFocused || cut), 'entry.overLimit'],
-    [cut === 'pasted', 'entry.shortened'],
+    [cut === 'shortened', 'entry.shortened'],
     [cut || (used === limit && isFocused), 'entry.limitReached'],
   ];
   const notice = notices.find(([applies]) => applies)?.[1];
@@ -55,18 +58,18 @@ export const TextField = ({
       anchorRef={anchorRef}>
       <InputBox
         accessibilityLabel={label}
-        value={value}
+        value={shown}
         limit={limit}
         hasProblem={Boolean(problem)}
         onChange={(text, how) => {
           setLastCut({text, cut: how});
-          onChange(text, how);
+          onChange(text === shown ? value : text, how);
         }}
         onFocusChange={hasFocus => {
           setIsFocused(hasFocus);
           onFocusChange?.(hasFocus);
         }}
-        {...(importedLines > 0 && {multiline: true, rows: importedLines})}
+        {...(wraps && {multiline: true, style: styles.wrapping})}
         {...input}
         {...(isLongText && {
           multiline: true,
@@ -80,5 +83,7 @@ export const TextField = ({
 };
 
 const styles = StyleSheet.create({
+  // On a phone, a multiline input grows with its text by itself.
+  wrapping: Platform.select({web: {fieldSizing: 'content'}, default: {}}),
   longText: {minHeight: 132, textAlignVertical: 'top'},
 });

@@ -31,9 +31,12 @@ export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
   const [values, setValues] = useState(start);
   const [status, setStatus] = useState({problems: []});
   const latest = useRef(start);
-  // Refs, since a second tap or the leave guard can ask before the next render.
-  const isBusy = useRef(false);
-  const isFinished = useRef(false);
+  // A ref, since a second tap or the leave guard can ask before the next render.
+  const progress = useRef({
+    saving: null,
+    isFinished: false,
+    isLeaving: false,
+  }).current;
   const fields = Object.keys(start);
   const places = useFieldPlaces(fields);
 
@@ -51,15 +54,14 @@ export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
   };
 
   const finish = saved => {
-    isFinished.current = true;
-    onSaved?.(saved);
+    progress.isFinished = true;
+    // A user who has pressed Back has already chosen where to go.
+    if (!progress.isLeaving) {
+      onSaved?.(saved);
+    }
   };
 
-  const submit = async () => {
-    if (isBusy.current || isFinished.current) {
-      return;
-    }
-    isBusy.current = true;
+  const saveEntered = async () => {
     setStatus({problems: [], isSaving: true});
     const {current} = latest;
     const outcome = await save(
@@ -67,7 +69,6 @@ export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
     ).catch(failure =>
       failure.code === 'invalid' ? {problems: failure.problems} : {failure},
     );
-    isBusy.current = false;
     setStatus({problems: [], ...outcome});
     if (outcome?.problems) {
       places.revealFirst(outcome.problems);
@@ -75,6 +76,15 @@ export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
       logFailure(stage, outcome.failure);
     } else if (outcome?.saved) {
       finish(outcome.saved);
+    }
+  };
+
+  const submit = async () => {
+    if (!progress.isFinished) {
+      progress.saving ??= saveEntered().finally(() => {
+        progress.saving = null;
+      });
+      await progress.saving;
     }
   };
 
@@ -96,7 +106,7 @@ export const useEntry = ({initial, isNew, save, onSaved, stage = 'save'}) => {
     }),
     /** Ends the form without saving it, as when its record has been deleted. */
     close: () => finish(),
-    isFinished,
+    progress,
     scroller: places.scroller,
     reveal: places.reveal,
     failure: status.failure,

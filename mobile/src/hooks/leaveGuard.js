@@ -1,23 +1,42 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {confirm} from './feedback';
 
-/** Asks before a `useEntry` form with unsaved edits is left. */
-export const useLeaveGuard = ({hasEdits, isFinished}) => {
+/**
+ * Asks before a `useEntry` form with unsaved edits is left, unless it
+ * `keepsDraft`. Leaving during a save waits for it, and stays if it fails.
+ */
+export const useLeaveGuard = ({hasEdits, progress}, {keepsDraft} = {}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  usePreventRemove(hasEdits, async ({data}) => {
-    const mayLeave =
-      isFinished.current ||
-      (await confirm({
+  const wouldLoseEdits = hasEdits && !keepsDraft;
+
+  useEffect(() => {
+    const mayLeave = () =>
+      progress.saving?.then(() => progress.isFinished) ??
+      confirm({
         title: t('entry.leaveTitle'),
         message: t('entry.leaveMessage'),
         action: t('entry.leave'),
         cancelLabel: t('entry.keepEditing'),
-      }));
-    if (mayLeave) {
-      navigation.dispatch(data.action);
-    }
-  });
+      });
+
+    // usePreventRemove decides at render, which can be too early for a save.
+    return navigation.addListener('beforeRemove', async event => {
+      if (progress.isFinished || !(progress.saving || wouldLoseEdits)) {
+        progress.isLeaving = true;
+        return;
+      }
+      event.preventDefault();
+      if (!progress.isLeaving) {
+        progress.isLeaving = true;
+        progress.isLeaving = await mayLeave();
+        if (progress.isLeaving) {
+          navigation.dispatch(event.data.action);
+        }
+      }
+    });
+  }, [navigation, progress, t, wouldLoseEdits]);
 };

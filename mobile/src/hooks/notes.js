@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useWakeChore} from './background';
 import {useEntry} from './entry';
 import {confirmAndRun, postFailure, postToast} from './feedback';
+import {useLeaveGuard} from './leaveGuard';
 import {useFormSeed, useLocalQuery, useRead} from './localQuery';
 import {useRuntime} from './runtime';
 import {pickFields} from '../../../contract/fields.js';
@@ -102,6 +103,7 @@ export const useNoteEntry = (note, onDone) => {
       return {saved: id};
     },
   });
+  useLeaveGuard(entry, {keepsDraft: true});
 
   const keepDraft = useRef(async () => {
     const values = entry.latest.current;

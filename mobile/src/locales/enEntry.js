@@ -13,6 +13,7 @@ export const enEntry = {
     limitReached: 'Limit of {{limit}} characters reached',
     shortened: 'Pasted text was shortened to {{limit}} characters',
     overLimit: 'Once changed, it must fit in {{limit}} characters',
+    yearFull: 'Limit of four digits reached',
     numberTooLong: 'That is too long for a number',
     choose: 'Choose',
     notSet: 'Not set',

@@ -86,7 +86,7 @@ export const showPriceOf = (record, field) =>
   field in record ? showAmount(record[field]) : undefined;
 
 export const showHorseOf = ({horseName}) =>
-  horseName ?? t('horse.removedHorse');
+  typeof horseName === 'string' ? showName(horseName) : t('horse.removedHorse');
 
 export const showChargeName = ({description, itemName, itemCode}) =>
   description || itemName || itemCode || t('charge.title');

@@ -1,27 +1,51 @@
 import {characterBoundaries, clipText} from './graphemes.js';
 import {asOneLine, countCharacters} from '../../../contract/characters.js';
 
+// The most that a keyboard rewrites when it corrects or converts a word.
+const WORD_LENGTH = 16;
+
 const explainsEdit = (before, after, {start, end}) =>
+  start <= end &&
   end <= before.length &&
   after.length >= before.length - (end - start) &&
   after.startsWith(before.slice(0, start)) &&
   after.endsWith(before.slice(end));
 
-const differingRange = (before, after) => {
-  const shortest = Math.min(before.length, after.length);
-  let start = 0;
-  while (start < shortest && before[start] === after[start]) {
-    start += 1;
+const countAlike = (most, isAlike) => {
+  let count = 0;
+  while (count < most && isAlike(count)) {
+    count += 1;
   }
-  let tail = 0;
-  while (
-    tail < shortest - start &&
-    before[before.length - 1 - tail] === after[after.length - 1 - tail]
-  ) {
-    tail += 1;
-  }
-  return {start, end: before.length - tail};
+  return count;
 };
+
+/**
+ * The range of `before` that an edit replaced. The texts alone cannot tell
+ * beside a repeated letter, so the cursor and the selection are asked first.
+ */
+const replacedRange = ({before, after, selection, cursor}) => {
+  const shortest = Math.min(before.length, after.length);
+  const head = countAlike(shortest, at => before[at] === after[at]);
+  const tail = countAlike(
+    shortest - head,
+    at => before[before.length - 1 - at] === after[after.length - 1 - at],
+  );
+  const end = before.length - (after.length - cursor);
+  const byCursor = end >= 0 && {start: Math.min(head, cursor, end), end};
+  return [
+    selection?.end === end && selection,
+    byCursor,
+    selection,
+    {start: head, end: before.length - tail},
+  ].find(range => range && explainsEdit(before, after, range));
+};
+
+/** Whether the keyboard rewrote a word that the user had not selected. */
+const isCorrection = (selection, {start, end}, inserted) =>
+  Boolean(selection) &&
+  selection.start === selection.end &&
+  start < end &&
+  Math.max(end - start, inserted.length) <= WORD_LENGTH;
 
 const widenToWholeCharacters = (text, {start, end}) => {
   const boundaries = characterBoundaries(text);
@@ -33,31 +57,29 @@ const widenToWholeCharacters = (text, {start, end}) => {
 
 /**
  * Holds one edit of a field (`before` became `after`) to its limit by cutting
- * only what the edit inserted. `selection` is the one just before the edit.
+ * only what the edit inserted. `selection` is the one just before the edit, and
+ * `cursor` the one just after. `clean` tidies what was inserted, and `extract`
+ * takes the wanted part out of the whole text. Both come before the cut.
  *
- * `cursor` is set when the text differs from `after`. `cut` is 'typed' or
- * 'pasted' when something did not fit.
+ * Gives the `text`, and a `cursor` when that differs from `after`. If something
+ * did not fit, `cut` is 'shortened', or 'refused' when none of it went in.
  */
-export const fitEdit = ({
-  before,
-  after,
-  selection,
-  limit,
-  clean = asOneLine,
-}) => {
+export const fitEdit = ({extract, ...edit}) => {
+  const {before, after, selection, limit, clean = asOneLine} = edit;
+  const extracted = extract ? extract(after) : after;
   const fits = after.length <= 2 * limit && countCharacters(after) <= limit;
-  if (fits && clean(after) === after) {
+  if (fits && extracted === after && clean(after) === after) {
     return {text: after};
   }
 
-  const range =
-    selection && explainsEdit(before, after, selection)
-      ? selection
-      : differingRange(before, after);
-  const onlyDeletes =
-    after.length === before.length - (range.end - range.start);
-  if (onlyDeletes) {
+  const range = replacedRange(edit);
+  const tailLength = before.length - range.end;
+  if (after.length === range.start + tailLength) {
     return {text: after};
+  }
+  if (extracted !== after) {
+    const cursor = Math.max(0, extracted.length - tailLength);
+    return {cursor, ...fitEdit({...edit, after: extracted, cursor})};
   }
 
   const {start, end} = widenToWholeCharacters(before, range);
@@ -66,17 +88,19 @@ export const fitEdit = ({
   const inserted = clean(after.slice(start, after.length - tail.length));
   const room = Math.max(0, limit - countCharacters(head + tail));
   const kept = clipText(inserted, room);
-
-  // A widened range holds old text, which a cut must not take with it.
-  const oldTextSurvives =
-    kept === inserted || (start === range.start && end === range.end);
-  const fitted =
-    kept && oldTextSurvives
-      ? {text: head + kept + tail, cursor: start + kept.length}
-      : {text: before, cursor: end};
+  const unchanged = {text: before, cursor: end};
+  const fitted = {text: head + kept + tail, cursor: start + kept.length};
   if (kept === inserted) {
-    return fitted;
+    return kept ? fitted : unchanged;
   }
-  const isOneKey = characterBoundaries(inserted.slice(0, 64)).length <= 2;
-  return {...fitted, cut: isOneKey ? 'typed' : 'pasted'};
+
+  // A widened range or a corrected word holds old text, which a cut would take with it.
+  const mayShorten =
+    !edit.isAllOrNothing &&
+    start === range.start &&
+    end === range.end &&
+    !isCorrection(selection, range, inserted);
+  return kept && mayShorten
+    ? {...fitted, cut: 'shortened'}
+    : {...unchanged, cut: 'refused'};
 };

@@ -7,6 +7,7 @@ import {
   asSerial,
   countCharacters,
 } from '../../../contract/characters.js';
+import {plainAddress} from '../../../contract/plainAddress.js';
 
 const FAMILY = '👩‍👩‍👧';
 const letters = count => 'a'.repeat(count);
@@ -33,12 +34,50 @@ test('a cut in the middle takes from the insertion and leaves the cursor at its 
   expect(edit('Bold Mara', [5, 5], 'x'.repeat(50))).toEqual({
     text: `Bold ${'x'.repeat(31)}Mara`,
     cursor: 36,
-    cut: 'pasted',
+    cut: 'shortened',
   });
   expect(edit(letters(40), [3, 3], 'b')).toEqual({
     text: letters(40),
     cursor: 3,
-    cut: 'typed',
+    cut: 'refused',
+  });
+});
+
+test.each([null, {start: 3, end: 3}])(
+  'beside the same letter, the cursor tells where a key went (selection %j)',
+  selection => {
+    expect(
+      fitEdit({
+        before: 'abbbc',
+        after: 'abbbbc',
+        cursor: 2,
+        selection,
+        limit: 5,
+      }),
+    ).toEqual({text: 'abbbc', cursor: 1, cut: 'refused'});
+  },
+);
+
+test('a paste of which nothing fits is refused, not shortened', () => {
+  expect(edit(letters(40), [3, 3], 'more words').cut).toBe('refused');
+  expect(edit(letters(39), [3, 3], `${FAMILY}b`).cut).toBe('refused');
+  expect(edit('12', [1, 1], letters(50), {isAllOrNothing: true})).toEqual({
+    text: '12',
+    cursor: 1,
+    cut: 'refused',
+  });
+});
+
+test('an address is taken out of a paste before the cut', () => {
+  const options = {extract: plainAddress};
+  expect(paste(`${letters(50)} <pat@example.com>`, options)).toEqual({
+    text: 'pat@example.com',
+    cursor: 15,
+  });
+  expect(edit(`${letters(38)}z`, [1, 1], 'b\u200bc', options)).toEqual({
+    text: `ab${letters(37)}z`,
+    cursor: 2,
+    cut: 'shortened',
   });
 });
 
