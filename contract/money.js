@@ -17,3 +17,9 @@ export const rateDigits = rate =>
 
 export const amountDigits = amount =>
   new Big(amount).round(2, Big.roundHalfUp).toFixed(2);
+
+/** What charges come to, or null if any amount is unknown. */
+export const totalAmount = amounts =>
+  amounts.includes(null)
+    ? null
+    : amounts.reduce((sum, amount) => sum.plus(amount), new Big(0)).toNumber();

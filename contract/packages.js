@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {sequence} from './api.js';
+import {findPeriodProblems} from './chargeDays.js';
 import {findEntryProblems} from './entries.js';
 import {opaqueId} from './entrySchemas.js';
 import {
@@ -59,6 +60,7 @@ const envelopeOf = kind => ({
   ...(kind === 'charge' && {
     rateSignature: v.nullish(v.string()),
     wasDefaultRate: v.nullish(v.boolean()),
+    isMeantTwice: v.nullish(v.boolean()),
   }),
 });
 
@@ -100,6 +102,20 @@ export const describeProblem = (kind, record, problem) => {
   };
 };
 
+const findValueProblems = (kind, record) => {
+  if (kind === 'charge') {
+    // A reversal takes its values from the original, whatever the rules say of them.
+    return record.reverses
+      ? []
+      : [...findEntryProblems(kind, record), ...findPeriodProblems(record)];
+  }
+  const fields =
+    RECORDS[kind].isTracked && record.previous
+      ? fieldsToCheck(record.previous, record, exportedFields(kind, record))
+      : undefined;
+  return findEntryProblems(kind, record, fields);
+};
+
 export const findRecordProblems = (kind, record) => {
   const isEdit = RECORDS[kind].isTracked && record.previous;
   const known = isEdit ? ENTERED_FIELDS[kind] : KNOWN_NAMES[kind];
@@ -109,17 +125,7 @@ export const findRecordProblems = (kind, record) => {
   );
   const problems =
     unknown === undefined
-      ? findEntryProblems(
-          kind,
-          record,
-          isEdit
-            ? fieldsToCheck(
-                record.previous,
-                record,
-                exportedFields(kind, record),
-              )
-            : undefined,
-        )
+      ? findValueProblems(kind, record)
       : [{field: unknown.slice(0, 100), code: 'unknownField'}];
   return problems.map(problem => describeProblem(kind, record, problem));
 };

@@ -28,6 +28,7 @@ export const PROBLEM_MESSAGES = {
   unknownField: 'The relay does not take this field from a phone.',
   unsignedRate: 'Only an Admin can export this charge.',
   noRecipient: 'Choose at least one recipient.',
+  afterLastDay: 'The first day cannot be after the last.',
   futureDay: 'Choose today or an earlier day.',
   beforeArrival: 'The last day cannot be before the arrival.',
   beforeLastSale:
@@ -50,6 +51,14 @@ export const WARNING_MESSAGES = {
     'The office has changed this item’s default. The charge went as it was saved.',
   laterEditStands:
     'This change was sent again, but someone has made a later one, which stands.',
+  likelyDouble:
+    'Someone has already exported this item for this horse and day. Both were kept; an Admin can reverse one.',
+  alreadyReversed:
+    'This charge had been reversed already. It is credited once.',
+  notReversible:
+    'A reversal cannot be reversed. Enter the charge again instead.',
+  nothingToCredit:
+    'The relay knows no amount for the original charge, so nothing was credited. Check that the office does not bill it.',
   chargeDiffers:
     'The office already has this charge with other values, and keeps those.',
 };

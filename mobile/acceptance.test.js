@@ -25,9 +25,11 @@ import {offerPhoto} from './testing/media';
 
 const app = shareApp();
 
-const addCharge = async values => {
+const BOLD = "Bold O'Mara (IRE)";
+
+const addCharge = async (values, horse = 'Amber Meridian') => {
   await visit('Charges', 'Add charge');
-  await choose('Horse', 'Amber Meridian');
+  await choose('Horse', horse);
   await choose('Charge item', 'Wormer');
   await fill(values);
   await tap('Save');
@@ -94,8 +96,8 @@ test('4. 3 × 45.50 shows 136.50 and raises the Home counter', async () => {
 });
 
 test('5. a Staff charge shows its default rate to an Admin, whoever imported', async () => {
-  const addAsStaffAndViewAsAdmin = async ({hasSignal}) => {
-    await addCharge({Quantity: '2'});
+  const addAsStaffAndViewAsAdmin = async ({hasSignal, horse}) => {
+    await addCharge({Quantity: '2'}, horse);
     await signOut();
     await setSignal(hasSignal);
     await app.signIn('admin');
@@ -111,7 +113,9 @@ test('5. a Staff charge shows its default rate to an Admin, whoever imported', a
   await runImport();
   await signOut();
   await app.signIn('staff');
-  expect(await addAsStaffAndViewAsAdmin({hasSignal: false})).toHaveLength(2);
+  expect(
+    await addAsStaffAndViewAsAdmin({hasSignal: false, horse: BOLD}),
+  ).toHaveLength(2);
 });
 
 test('6. a horse’s name stops at 40 characters', async () => {
@@ -168,7 +172,7 @@ test('9. pending changes hold an import back until the user chooses', async () =
   await tap('Save');
   await sees('01632 960002');
   await addCharge({Quantity: '1'});
-  await addCharge({Quantity: '2'});
+  await addCharge({Quantity: '2'}, BOLD);
 
   await visit('Import', 'Import now');
   await sees(/^1 owner and 2 charges are not at the office yet/);
@@ -186,7 +190,7 @@ test('9. pending changes hold an import back until the user chooses', async () =
 test('10. an export that is cut and sent again records each charge once', async () => {
   await app.start('staff');
   await addCharge({Quantity: '1'});
-  await addCharge({Quantity: '2'});
+  await addCharge({Quantity: '2'}, BOLD);
   app.relay.failNext('POST /export', 'loseAnswer');
   await visit('Export', 'Send');
   await sees(/Your changes are safe/);

@@ -74,6 +74,9 @@ test('Staff find no price on any screen, straight after an Admin has used the ph
     await choose('Charge item', 'Training day');
     await fill({Rate: '177.77'});
     await tap('Save');
+    if (nextStop.length === 0) {
+      await tap('Save anyway');
+    }
     await control('New note');
     await visit(...nextStop);
   }

@@ -37,6 +37,12 @@ export const findUser = (db, stableId, username) =>
     username,
   );
 
+export const listUsers = (db, stableId) =>
+  db.all(
+    'SELECT id, username, role FROM users WHERE stableId = ? ORDER BY username',
+    stableId,
+  );
+
 export const updatePasswordHash = (db, userId, passwordHash) =>
   db.write(() => {
     db.run(

@@ -20,6 +20,15 @@ export const iterateRows = (db, list) =>
     list,
   );
 
+/** Each record that has a value for an open field, as `{key, json}` of that value. */
+export const iterateValues = (db, list, field) =>
+  db.iterate(
+    `SELECT key, concat('{', open, '}') -> :field AS json
+     FROM records INDEXED BY recordsInOrder
+     WHERE list = :list AND instr(open, concat('"', :field, '":'))`,
+    {list, field},
+  );
+
 /** Without an `open` part, the row says that the record was removed. */
 export const storeRow = (db, revision, {list, key, open = null, prices = ''}) =>
   db.run(

@@ -49,12 +49,23 @@ const FIRST_STEP = `
   );
   CREATE INDEX resentExports ON exports (firstSequence) WHERE firstSequence IS NOT NULL;
 
-  -- Every charge and note ever exported, so that none is recorded twice.
+  -- Every charge and note ever exported, and under 'reversed' each charge that
+  -- was cancelled, so that nothing is recorded twice.
   CREATE TABLE recordedEntries (
     list TEXT NOT NULL,
     id TEXT NOT NULL,
     charge TEXT,
     PRIMARY KEY (list, id)
+  ) WITHOUT ROWID;
+
+  -- The days of each exported charge that stands, to notice a second one like it.
+  CREATE TABLE chargedDays (
+    horseId TEXT NOT NULL,
+    itemCode TEXT NOT NULL,
+    date TEXT NOT NULL,
+    id TEXT NOT NULL,
+    firstDay TEXT NOT NULL,
+    PRIMARY KEY (horseId, itemCode, date, id)
   ) WITHOUT ROWID;
 
   -- The latest edit of each field, by the sequence that it first had.

@@ -65,7 +65,7 @@ test('it gives what differs, the keys of what went, and a horse with all its sha
   expect(changesIn(await fetchSince('admin', version))).toEqual({
     records: {
       owners: [book.owners[1]],
-      horses: [book.horses[0]],
+      horses: [{...book.horses[0], earlierShares: [expect.any(Object)]}],
       ownerships: book.ownerships.slice(0, 2),
     },
     removed: {charges: ['december']},

@@ -4,6 +4,7 @@ import {gunzip} from 'node:zlib';
 import {LRUCache} from 'lru-cache';
 
 import {heldQuery} from '../../contract/api.js';
+import {listUsers} from '../database/accounts.js';
 import {parseRequest} from '../services/refusal.js';
 
 const CACHE_BYTES = 16 * 1024 * 1024;
@@ -40,8 +41,12 @@ export const snapshotRoutes = async (app, {relay}) => {
   app.route({
     method: ['GET', 'HEAD'],
     url: '/snapshot',
-    handler: async ({user: {serial, role}, method, headers, query}, reply) => {
-      const reader = {role, ...parseRequest(heldQuery, query)};
+    handler: async ({user, method, headers, query}, reply) => {
+      const {serial, role, stableId} = user;
+      const users = Object.fromEntries(
+        listUsers(relay.db, stableId).map(({id, username}) => [id, username]),
+      );
+      const reader = {role, users, ...parseRequest(heldQuery, query)};
       const prepared = await relay.run(serial, 'prepareSnapshot', reader);
       const isHeld = headers['if-none-match'] === prepared.etag;
       if (isHeld || method === 'HEAD') {

@@ -1,29 +1,43 @@
+import {storedRecords} from './stableRecords.js';
 import {KEPT_FIELDS, pickFields} from '../../contract/fields.js';
 import {exportedFields} from '../../contract/merge.js';
 import {historyFor} from '../../contract/shareHistory.js';
 import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
+import {iterateValues} from '../database/records.js';
 
 // An office or a phone that knows nothing of a field must not make it vanish.
 
 const today = () => new Date().toISOString().slice(0, 10);
 
+const keepShareHistories = (lists, held) => {
+  for (const [id, [horse]] of lists.horses) {
+    const before =
+      horse.earlierShares === undefined && held.findTracked('horse', id);
+    if (before) {
+      const earlierShares = historyFor(
+        before,
+        lists.ownerships.get(id),
+        today(),
+      );
+      lists.horses.set(id, [{...horse, earlierShares}]);
+    }
+  }
+};
+
 /** Gives each record of a new snapshot the values that it leaves out and the relay holds. */
-export const keepOmittedFields = (lists, held) => {
+export const keepOmittedFields = (db, lists) => {
+  keepShareHistories(lists, storedRecords(db));
   for (const [list, {kind}] of Object.entries(SNAPSHOT_LISTS)) {
-    const fields = KEPT_FIELDS[kind];
-    for (const [key, [record]] of fields.length > 0 ? lists[list] : []) {
-      const omitted = fields.filter(field => record[field] === undefined);
-      const before = omitted.length > 0 && held.findTracked(kind, key);
-      if (before) {
-        const kept = pickFields(before, omitted);
-        if (omitted.includes('earlierShares')) {
-          kept.earlierShares = historyFor(
-            before,
-            lists.ownerships.get(key),
-            today(),
-          );
+    const groups = [...lists[list].values()];
+    for (const field of KEPT_FIELDS[kind]) {
+      const isOmitted = groups.some(([record]) => record[field] === undefined);
+      for (const {key, json} of isOmitted
+        ? iterateValues(db, list, field)
+        : []) {
+        const [record] = lists[list].get(key) ?? [];
+        if (record && record[field] === undefined) {
+          lists[list].set(key, [{...record, [field]: JSON.parse(json)}]);
         }
-        lists[list].set(key, [{...record, ...kept}]);
       }
     }
   }

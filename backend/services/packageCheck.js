@@ -7,7 +7,7 @@ import {
   exportRequest,
   findRecordProblems,
 } from '../../contract/packages.js';
-import {signRate} from '../../contract/rateSignature.js';
+import {createSigner, expectedSignature} from '../../contract/rateSignature.js';
 
 const [QUOTE, BACKSLASH] = Buffer.from('"\\');
 const DEPTH_STEPS = new Int8Array(256);
@@ -35,25 +35,26 @@ export const checkRecordCount = bytes => {
   refuseProblems(count > RECORDS_PER_EXPORT ? [{message}] : []);
 };
 
-const findRateProblems = (user, charge) =>
+const findRateProblems = (user, sign, charge) =>
   user.role === 'admin' ||
-  (charge.rate ?? null) === null ||
-  isSameSecret(charge.rateSignature ?? '', signRate(user.rateKey, charge))
+  ((charge.rate ?? null) === null && !charge.reverses) ||
+  isSameSecret(charge.rateSignature ?? '', expectedSignature(sign, charge))
     ? []
     : [
         describeProblem('charge', charge, {
-          field: 'rate',
+          field: charge.reverses ? 'reverses' : 'rate',
           code: 'unsignedRate',
         }),
       ];
 
 const findProblems = (user, sent) => {
   const problems = [];
+  const sign = createSigner(user.rateKey);
   for (const kind of EXPORTED_KINDS) {
     for (const record of sent[LISTS[kind]]) {
       problems.push(
         ...findRecordProblems(kind, record),
-        ...(kind === 'charge' ? findRateProblems(user, record) : []),
+        ...(kind === 'charge' ? findRateProblems(user, sign, record) : []),
       );
       if (problems.length >= MOST_PROBLEMS) {
         return problems;

@@ -5,7 +5,7 @@ import {keepOmittedFields} from './keptFields.js';
 import {storeDifferences} from './recordDifferences.js';
 import {refuseProblems} from './refusal.js';
 import {reviewPresumed} from './resends.js';
-import {stableRecords, storedRecords} from './stableRecords.js';
+import {stableRecords} from './stableRecords.js';
 import {appliedThrough as sequenceSchema} from '../../contract/api.js';
 import {LISTS, TRACKED_KINDS, mapValues} from '../../contract/fields.js';
 import {DAY_MS, HISTORY_DAYS} from '../../contract/limits.js';
@@ -66,7 +66,7 @@ export const publishSnapshot = (db, snapshot) => {
         rememberRate(db, code, defaultRate);
       }
     }
-    keepOmittedFields(lists, storedRecords(db));
+    keepOmittedFields(db, lists);
     reviewPresumed(db, records, appliedThrough);
     listUnapplied(db, appliedThrough).forEach(sent => layOver(records, sent));
     storeDifferences(db, lists);

@@ -18,8 +18,9 @@ const isPlain = value => value === null || typeof value !== 'object';
 // Only declared fields are kept. A nested object could carry a price past them.
 const membersOf = (record, fields) => {
   const picked = {};
-  for (const {name, shape, normalise} of fields) {
-    const value = record[name];
+  for (const {name, shape, normalise, isKept} of fields) {
+    // Most records lack these, so a blank is not stored.
+    const value = isKept ? record[name] ?? undefined : record[name];
     if (isPlain(value)) {
       picked[name] = value;
     } else if (shape === 'list' && Array.isArray(value)) {

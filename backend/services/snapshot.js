@@ -16,17 +16,21 @@ const MOST_RECORDS_IN_SMALL_LIST = 2500;
 const LISTS = Object.entries(SNAPSHOT_LISTS);
 const OWN_LISTS = LISTS.filter(([, {isUnique}]) => isUnique);
 
-const readHead = db => {
+const readHead = (db, {users}) => {
   const publish = findPublish(db);
   if (!publish) {
     const message = 'The office has not published any data yet.';
     throw new Refusal(404, 'not_published', message);
   }
-  return pickFields(publish, ['snapshotId', 'createdAt', 'horseBirthday']);
+  return {
+    ...pickFields(publish, ['snapshotId', 'createdAt', 'horseBirthday']),
+    users,
+  };
 };
 
-const describe = (db, hasPrices) => {
-  const head = readHead(db);
+const describe = (db, reader) => {
+  const hasPrices = reader.role === 'admin';
+  const head = readHead(db, reader);
   const state = JSON.stringify([head, versionsAfter(db, null, hasPrices)]);
   return {
     createdAt: head.createdAt,
@@ -62,11 +66,14 @@ const changesSince = (db, held, hasPrices) => [
 ];
 
 /** The changes since a version, or the whole snapshot, as JSON in UTF-8. */
-export const buildSnapshot = (db, {role, since}) =>
+export const buildSnapshot = (db, reader) =>
   db.read(() => {
-    const hasPrices = role === 'admin';
-    const held = readVersion(db, since);
-    const head = {...readHead(db), ...versionsAfter(db, held, hasPrices)};
+    const hasPrices = reader.role === 'admin';
+    const held = readVersion(db, reader.since);
+    const head = {
+      ...readHead(db, reader),
+      ...versionsAfter(db, held, hasPrices),
+    };
     const pieces = [
       `${JSON.stringify(head).slice(0, -1)},`,
       ...(held
@@ -83,7 +90,7 @@ export const buildSnapshot = (db, {role, since}) =>
 
 export const buildGzippedSnapshot = (db, reader) => {
   const {plain, ...described} = db.read(() => ({
-    ...describe(db, reader.role === 'admin'),
+    ...describe(db, reader),
     plain: buildSnapshot(db, reader),
   }));
   return {...described, gzipped: gzipSync(plain, {level: GZIP_LEVEL})};
@@ -107,5 +114,5 @@ export const prepareSnapshot = (db, reader) =>
     );
     return held && !isLarge
       ? buildGzippedSnapshot(db, reader)
-      : {...describe(db, hasPrices), isWhole: !held, isLarge};
+      : {...describe(db, reader), isWhole: !held, isLarge};
   });

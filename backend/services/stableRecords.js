@@ -1,5 +1,5 @@
 import {fromRow, toRow} from './recordRows.js';
-import {LISTS} from '../../contract/fields.js';
+import {KEPT_FIELDS, LISTS, pickFields} from '../../contract/fields.js';
 import {mergeExported} from '../../contract/merge.js';
 import {findRow, storeRow} from '../database/records.js';
 
@@ -37,7 +37,17 @@ export const stableRecords = ({findAll, store}) => {
     }
   };
 
-  return {find, findTracked, applyEdit, addCharge};
+  /** Gives a charge back what a restore took from it and its office never had. */
+  const fillKeptFields = charge => {
+    const held = find('charges', charge.id);
+    if (held) {
+      store('charges', charge.id, [
+        {...pickFields(charge, KEPT_FIELDS.charge), ...held},
+      ]);
+    }
+  };
+
+  return {find, findTracked, applyEdit, addCharge, fillKeptFields};
 };
 
 /** The records as they are served. What is stored counts as changed at `revision`. */

@@ -27,6 +27,8 @@ export const tourApp = async (user, role, look) => {
   await stop('horse-edit', 'Shares must total 100');
   await user.tap('Split evenly');
   await user.tap('Save');
+  await stop('sale', 'When did the shares change?');
+  await user.tap('Save from this day');
   await stop('horse-edited', 'Unexported edits');
 
   await user.tap('Add charge');

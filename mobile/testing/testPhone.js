@@ -4,7 +4,7 @@ import {findEditable} from '../src/database/editables.js';
 import {listExportRemarks} from '../src/database/exportRemarks.js';
 import {countPending} from '../src/database/pending.js';
 import {readSyncMeta} from '../src/database/syncMeta.js';
-import {saveCharge} from '../src/services/charges.js';
+import {addCharges, changeCharges} from '../src/services/charges.js';
 import {exportChanges} from '../src/services/exportChanges.js';
 import {fillPrices} from '../src/services/fillPrices.js';
 import {saveHorse} from '../src/services/horses.js';
@@ -40,6 +40,7 @@ const CHARGE = {
   date: '2027-01-01',
   quantity: 2,
   description: 'Wormer',
+  isMeantTwice: true,
 };
 
 export const NOTE = {
@@ -119,9 +120,14 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
     editHorse: (id, changes) => saveHorse(device.runtime, {id, changes}),
     addHorse: changes =>
       saveHorse(device.runtime, {changes: {status: 'active', ...changes}}),
-    addCharge: changes =>
-      saveCharge(device.runtime, {changes: {...CHARGE, ...changes}}),
-    editCharge: (id, changes) => saveCharge(device.runtime, {id, changes}),
+    addCharges: charges =>
+      addCharges(
+        device.runtime,
+        charges.map(charge => ({...CHARGE, ...charge})),
+      ),
+    addCharge: async charge => (await device.addCharges([charge]))[0],
+    editCharge: (id, changes, options) =>
+      changeCharges(device.runtime, [{id, ...changes}], options),
     queueNote: (id, values) =>
       queueNote(device.runtime, id, {...NOTE, ...values}),
     export: () => exportChanges(device.runtime),

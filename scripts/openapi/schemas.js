@@ -43,13 +43,14 @@ const shapesOf = (kind, names) =>
   );
 
 const exportedRecord = (kind, isSent) => {
-  const {changeState, previous, rateSignature, wasDefaultRate} =
+  const {changeState, previous, rateSignature, wasDefaultRate, isMeantTwice} =
     exportRequest.entries[LISTS[kind]].item.entries;
   const fields = ENTRY_SCHEMAS[kind];
   return v.object({
     ...shapesOf(kind, SENT_FIELDS[kind]),
     ...fields,
-    ...(isSent && rateSignature && {rateSignature, wasDefaultRate}),
+    ...(isSent &&
+      rateSignature && {rateSignature, wasDefaultRate, isMeantTwice}),
     ...(previous && {
       changeState,
       previous: v.optional(
@@ -87,6 +88,7 @@ const byOwnList = itemOf =>
   );
 const servedSnapshot = v.object({
   ...snapshot.entries,
+  users: v.record(v.string(), v.string()),
   version: v.string(),
   pricesVersion: v.optional(v.string()),
   removed: byOwnList(() => v.string()),

@@ -1,7 +1,9 @@
+import {valuesOfReversal} from './reversals.js';
 import {ENTERED_FIELDS, PHONE_SET_FIELDS} from '../../../contract/fields.js';
 import {FIELDS, normaliseFields} from '../../../contract/fieldTypes.js';
 import {isSame} from '../../../contract/merge.js';
 import {chargeAmount} from '../../../contract/money.js';
+import {areDaysCharged, markDaysCharged} from '../../database/chargedDays.js';
 import {findEntry, recordEntry} from '../../database/exports.js';
 import {findLastRate} from '../../database/records.js';
 
@@ -11,12 +13,26 @@ const differs = (sent, recorded) =>
   ENTERED_FIELDS.charge.some(
     field =>
       !(FIELDS.charge[field].isPrice && (sent[field] ?? null) === null) &&
+      !(FIELDS.charge[field].isKept && recorded[field] === undefined) &&
       !isSame('charge', field, sent[field], recorded[field]),
   );
 
 const findDefaultRate = (db, item, code) => {
   const rate = item ? item.defaultRate : findLastRate(db, code);
   return typeof rate === 'number' ? rate : null;
+};
+
+const priceOf = ({db, records}, sent, warnIf) => {
+  const item = records.find('chargeItems', sent.itemCode);
+  const defaultRate = findDefaultRate(db, item, sent.itemCode);
+  const rate = sent.rate ?? defaultRate;
+  warnIf(!records.find('horses', sent.horseId), 'horseRemoved');
+  warnIf(!item, 'itemRemoved');
+  warnIf(item && rate === null, 'itemUnpriced');
+  warnIf(sent.wasDefaultRate && rate !== defaultRate, 'defaultChanged');
+  warnIf(!sent.isMeantTwice && areDaysCharged(db, sent), 'likelyDouble');
+  markDaysCharged(db, sent);
+  return {rate, amount: chargeAmount(sent.quantity, rate)};
 };
 
 export const takeCharge = (intake, sent) => {
@@ -28,27 +44,30 @@ export const takeCharge = (intake, sent) => {
     findEntry(db, 'charges', sent.id)?.charge ??
     records.find('charges', sent.id);
   if (recorded) {
-    warnIf(differs(sent, recorded), 'chargeDiffers');
+    if (intake.isResent) {
+      records.fillKeptFields(sent);
+    }
+    warnIf(!sent.reverses && differs(sent, recorded), 'chargeDiffers');
     return undefined;
   }
 
-  const item = records.find('chargeItems', sent.itemCode);
-  const defaultRate = findDefaultRate(db, item, sent.itemCode);
-  const rate = sent.rate ?? defaultRate;
+  const values = (sent.reverses ? valuesOfReversal : priceOf)(
+    intake,
+    sent,
+    warnIf,
+  );
+  if (!values) {
+    return undefined;
+  }
   const charge = {
     id: sent.id,
     ...normaliseFields('charge', sent, PHONE_SET_FIELDS.charge),
-    rate,
-    amount: chargeAmount(sent.quantity, rate),
     createdBy: sent.createdBy ?? user.id,
+    ...values,
   };
   recordEntry(db, 'charges', charge.id, charge);
   if (!intake.isInSnapshot) {
     records.addCharge(charge);
   }
-  warnIf(!records.find('horses', charge.horseId), 'horseRemoved');
-  warnIf(!item, 'itemRemoved');
-  warnIf(item && rate === null, 'itemUnpriced');
-  warnIf(sent.wasDefaultRate && rate !== defaultRate, 'defaultChanged');
   return charge;
 };

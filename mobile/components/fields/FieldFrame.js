@@ -23,18 +23,19 @@ export const FieldBox = ({isFocused, hasProblem, style, children}) => {
 };
 
 /** The line under a field. It is always there, so that a notice moves nothing. */
-export const FieldMessage = ({problem, notice}) => {
+export const FieldMessage = ({problem, notice, hint}) => {
   const styles = useStyles();
   const message = problem ? showProblem(problem) : notice;
   const side = useFreeSide(Boolean(message));
+  const tone = problem ? 'error' : 'pending';
   useAnnouncement(message);
   return (
     <View aria-live="polite" style={[styles.message, !problem && styles[side]]}>
       <AppText
         variant="caption"
-        color={problem ? 'error' : 'pending'}
+        color={message ? tone : 'muted'}
         style={!problem && side === 'end' && styles.endText}>
-        {message || '\u00a0'}
+        {message || hint || '\u00a0'}
       </AppText>
     </View>
   );
@@ -47,6 +48,7 @@ export const FieldFrame = ({
   asideTone = 'muted',
   problem,
   notice,
+  hint,
   anchorRef,
   children,
 }) => {
@@ -64,7 +66,7 @@ export const FieldFrame = ({
         ) : null}
       </View>
       {children}
-      <FieldMessage problem={problem} notice={notice} />
+      <FieldMessage problem={problem} notice={notice} hint={hint} />
     </View>
   );
 };

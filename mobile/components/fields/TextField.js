@@ -26,6 +26,7 @@ export const TextField = ({
   limit,
   isLongText,
   problem,
+  hint,
   anchorRef,
   onFocusChange,
   ...input
@@ -55,6 +56,7 @@ export const TextField = ({
       asideTone={used >= limit ? 'pending' : 'muted'}
       problem={problem}
       notice={notice && t(notice, {limit})}
+      hint={hint}
       anchorRef={anchorRef}>
       <InputBox
         accessibilityLabel={label}

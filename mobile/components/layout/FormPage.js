@@ -8,7 +8,13 @@ import {Footer, Page} from './ScreenFrame';
 import {Notice} from '../feedback/Notice';
 
 /** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
-export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
+export const FormPage = ({
+  entry,
+  submitLabel,
+  isBlocked,
+  secondary,
+  children,
+}) => {
   const {t} = useTranslation();
   const {primary, onPrimary} = useColors();
   // Greyed out, a button at work looks stuck and its spinner is hard to see.
@@ -23,6 +29,9 @@ export const FormPage = ({entry, submitLabel, isBlocked, children}) => {
       <Footer>
         {entry.failure && (
           <Notice tone="error" text={showFailure(entry.failure)} />
+        )}
+        {secondary && (
+          <ActionButton look="link" disabled={entry.isSaving} {...secondary} />
         )}
         <ActionButton
           label={submitLabel ?? t('common.save')}

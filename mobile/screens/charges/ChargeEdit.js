@@ -1,121 +1,54 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
-import {enteredChargeRow} from './chargeRows';
-import {TEXT_LIMITS} from '../../../contract/limits.js';
-import {ActionButton} from '../../components/ActionButton';
+import {ChargeChange} from './ChargeChange';
+import {LockedCharge} from './LockedCharge';
+import {NewCharges} from './NewCharges';
 import {Loaded} from '../../components/feedback/Loaded';
-import {Notice} from '../../components/feedback/Notice';
-import {DateField} from '../../components/fields/DateField';
-import {FieldPair} from '../../components/fields/FieldPair';
-import {HorseField} from '../../components/fields/HorseField';
-import {NumberField} from '../../components/fields/NumberField';
-import {SearchChoiceField} from '../../components/fields/SearchChoiceField';
-import {TextField} from '../../components/fields/TextField';
-import {FormPage} from '../../components/layout/FormPage';
-import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {useChargeEntry, useChargeSeed} from '../../src/hooks/charges';
-import {showAmount} from '../../src/locales/format';
-import {space} from '../../src/theme';
+import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {useCharges, useChargesSeed} from '../../src/hooks/charges';
+import {useNewChargeSeed} from '../../src/hooks/newCharges';
 
-const ChargeForm = ({charge, onDone}) => {
-  const {t} = useTranslation();
-  const entry = useChargeEntry(charge, onDone);
-  const {items, values} = entry;
-  const itemOptions = useMemo(
-    () =>
-      (items ?? []).map(({code, name, searchKey}) => ({
-        value: code,
-        label: name,
-        name,
-        searchKey,
-      })),
-    [items],
-  );
-  const date = {label: t('field.date'), ...entry.bind('date')};
+const New = ({params, navigation}) => (
+  <Loaded query={useNewChargeSeed(params)}>
+    {seed => (
+      <NewCharges
+        seed={seed}
+        onSaved={next =>
+          next ? navigation.replace('ChargeEdit', next) : navigation.goBack()
+        }
+      />
+    )}
+  </Loaded>
+);
 
+const isLocked = ({exportState, reverses}) =>
+  exportState !== 'pending' || reverses;
+
+// An export can lock the charges, or free them, while they are on screen.
+const Saved = ({params, navigation}) => {
+  const {data: current} = useCharges(params);
   return (
-    <FormPage entry={entry}>
-      <HorseField {...entry.bind('horseId')} />
-      <DateField {...date} />
-      <SearchChoiceField
-        label={t('field.itemCode')}
-        searchLabel={t('charge.findItem')}
-        missingLabel={values.itemCode}
-        options={itemOptions}
-        {...entry.bind('itemCode')}
-        onChange={entry.chooseItem}
-      />
-      <FieldPair>
-        <NumberField
-          name="quantity"
-          label={t('field.quantity')}
-          {...entry.bind('quantity')}
-        />
-        {'rate' in values && (
-          <NumberField
-            name="rate"
-            label={t('field.rate')}
-            placeholder={t('charge.defaultRate')}
-            {...entry.bind('rate')}
-            onChange={entry.typeRate}
-          />
-        )}
-      </FieldPair>
-      <TextField
-        label={t('field.description')}
-        limit={TEXT_LIMITS.charge.description}
-        {...entry.bind('description')}
-      />
-      <View style={styles.end}>
-        {items?.length === 0 && <Notice text={t('charge.noItems')} />}
-        <Section>
-          {'amount' in entry && (
-            <Row title={t('charge.total')} value={showAmount(entry.amount)} />
-          )}
-        </Section>
-        {charge.id && (
-          <ActionButton
-            look="danger"
-            label={t('charge.delete')}
-            onPress={entry.remove}
-          />
-        )}
-      </View>
-    </FormPage>
+    <Loaded query={useChargesSeed(params)}>
+      {charges => {
+        const locked = (current ?? charges).find(isLocked);
+        return locked ? (
+          <LockedCharge charge={locked} />
+        ) : (
+          <ChargeChange charges={charges} onDone={() => navigation.goBack()} />
+        );
+      }}
+    </Loaded>
   );
 };
 
-const LockedCharge = ({charge}) => {
-  const {t} = useTranslation();
-  return (
-    <Page>
-      <Section>
-        <Row {...enteredChargeRow(charge)} />
-      </Section>
-      <Notice text={t(`failure.${charge.exportState}`)} />
-    </Page>
-  );
-};
-
+/** Opens a charge by `id` or a batch by `batchId`, or else adds charges. */
 export const ChargeEdit = ({route: {params}, navigation}) => {
   const {t} = useTranslation();
+  const isSaved = params.id || params.batchId;
+  const Body = isSaved ? Saved : New;
   return (
-    <ScreenFrame title={t(params.id ? 'charge.title' : 'charge.add')}>
-      <Loaded query={useChargeSeed(params)}>
-        {charge =>
-          charge.id && charge.exportState !== 'pending' ? (
-            <LockedCharge charge={charge} />
-          ) : (
-            <ChargeForm charge={charge} onDone={() => navigation.goBack()} />
-          )
-        }
-      </Loaded>
+    <ScreenFrame title={t(isSaved ? 'charge.title' : 'charge.add')}>
+      <Body params={params} navigation={navigation} />
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({end: {gap: space.lg}});

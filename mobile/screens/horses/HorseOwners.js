@@ -10,7 +10,7 @@ import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useLastSale} from '../../src/hooks/sales';
 import {showCalendarDate, showPercent} from '../../src/locales/format';
-import {showShares} from '../../src/locales/phrases';
+import {showOwnerName, showShares} from '../../src/locales/phrases';
 import {space} from '../../src/theme';
 
 const EarlierShares = ({horse}) => {
@@ -69,7 +69,7 @@ export const HorseOwners = ({horse}) => {
         {horse.shares.map(({ownerId, name, sharePercent}, index) => (
           <Row
             key={index}
-            title={name ?? t('horse.removedOwner')}
+            title={showOwnerName(name)}
             value={showPercent(sharePercent)}
             onPress={
               name === null

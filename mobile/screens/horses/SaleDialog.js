@@ -50,7 +50,7 @@ export const SaleDialog = ({
         value={value}
         latest={today()}
         problem={problem}
-        notice={t('sale.programHint')}
+        hint={t('sale.programHint')}
         onChange={chosen => {
           setValue(chosen);
           setProblem(undefined);

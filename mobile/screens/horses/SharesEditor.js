@@ -15,12 +15,13 @@ import {FieldMessage} from '../../components/fields/FieldFrame';
 import {NumberField} from '../../components/fields/NumberField';
 import {Section} from '../../components/Section';
 import {StatePill} from '../../components/StatePill';
+import {showOwnerName} from '../../src/locales/phrases';
 import {readNumber} from '../../src/rules/typedNumbers';
 import {TOUCH_SIZE, space} from '../../src/theme';
 
 const ShareRow = ({share, onChange, onRemove, ...place}) => {
   const {t} = useTranslation();
-  const name = share.name ?? t('horse.removedOwner');
+  const name = showOwnerName(share.name);
   return (
     <NumberField
       name="sharePercent"
@@ -55,7 +56,7 @@ const ShareRow = ({share, onChange, onRemove, ...place}) => {
 const RunningTotal = ({shares, anchorRef, problem}) => {
   const {t} = useTranslation();
   const total = totalShares(
-    shares.map(({typed}) => readNumber('sharePercent', typed).value),
+    shares.map(({typed}) => readNumber('sharePercent', typed).number),
   );
   const unevenTone = problem ? 'error' : 'pending';
   const tone = total === WHOLE_HORSE ? 'success' : unevenTone;

@@ -71,6 +71,33 @@ test('the question can be cancelled, or answered with a correction', async () =>
   expect(isShown('Earlier shares')).toBe(false);
 });
 
+test('the running total is the true sum, also of shares that break a rule', async () => {
+  await app.start('staff');
+  await visit('Horses', /Amber Meridian/, 'Edit');
+  await fill({
+    'Share of Larkfield Racing': '100',
+    'Share of Hollow Oak Stud': '150',
+  });
+  await sees('Total 250%');
+  await fill({
+    'Share of Larkfield Racing': '33.33333',
+    'Share of Hollow Oak Stud': '33.33333',
+  });
+  await sees('Total 66.66666%');
+});
+
+test('a horse’s page has its owners and charges above its pedigree', async () => {
+  await app.start('staff');
+  await visit('Horses', /Amber Meridian/);
+  await sees('Profile');
+  const headings = screen.getAllByText(/^(Owners|Recent charges|Sire)$/);
+  expect(headings.map(({props}) => props.children)).toEqual([
+    'Owners',
+    'Recent charges',
+    'Sire',
+  ]);
+});
+
 test('a horse arrives, leaves and returns today unless told otherwise', async () => {
   await app.start('staff');
   await visit('Horses', 'Add horse');
@@ -91,6 +118,13 @@ test('a horse arrives, leaves and returns today unless told otherwise', async ()
   await tap(/Amber Meridian/);
   await tap('Edit');
   await choose('Status', 'Active');
+  await tap('Save');
+  await sees(/No day rate covers 1–9 Dec 2026/);
+  await tap('Charge those days');
+  await choose('Charge item', 'Training day');
+  await sees('9 days');
+  await tap('Save');
+  await sees('Charge saved');
   await tap('Save');
   await sees(/Last day: 9 Dec 2026 → blank/);
   await runExport();

@@ -1,36 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
 import {FieldFrame} from '../../components/fields/FieldFrame';
-import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {Tappable} from '../../components/Tappable';
+import {TickRow} from '../../components/TickRow';
 import {useAddressees} from '../../src/hooks/notes';
-import {space} from '../../src/theme';
-
-const Recipient = ({name, address, isChosen, onToggle}) => (
-  <Tappable
-    name={address}
-    accessibilityRole="checkbox"
-    aria-checked={isChosen}
-    onPress={onToggle}>
-    <View style={styles.line}>
-      <Icon
-        name={isChosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={24}
-        color={isChosen ? 'primary' : 'muted'}
-      />
-      <View style={styles.words}>
-        {name ? <AppText>{name}</AppText> : null}
-        <AppText variant="detail" color="secondary">
-          {address}
-        </AppText>
-      </View>
-    </View>
-  </Tappable>
-);
 
 export const Recipients = ({horseId, value, onChange, problem, anchorRef}) => {
   const {t} = useTranslation();
@@ -58,10 +32,11 @@ export const Recipients = ({horseId, value, onChange, problem, anchorRef}) => {
       <Section emptyText={t(horseId ? 'note.noOwners' : 'note.chooseHorse')}>
         {[...listed, ...others.map(address => ({address}))].map(
           (row, index) => (
-            <Recipient
+            <TickRow
               key={index}
-              {...row}
-              isChosen={value.includes(row.address)}
+              title={row.name}
+              detail={row.address}
+              isTicked={value.includes(row.address)}
               onToggle={() => toggle(row.address)}
             />
           ),
@@ -75,13 +50,3 @@ export const Recipients = ({horseId, value, onChange, problem, anchorRef}) => {
     </FieldFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-  },
-  words: {flex: 1},
-});

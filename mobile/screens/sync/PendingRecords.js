@@ -1,18 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {RECORD_ROUTES} from './recordRoutes';
 import {LISTS} from '../../../contract/fields.js';
-import {ActionButton} from '../../components/ActionButton';
 import {CountStrip} from '../../components/CountStrip';
+import {PagedSection} from '../../components/PagedSection';
 import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
 import {joinDetails} from '../../src/locales/format';
 import {showEdit, showName, showWord} from '../../src/locales/phrases';
 import {enteredChargeRow} from '../charges/chargeRows';
-
-const ROWS_AT_A_TIME = 50;
 
 const editableRow = summarise => record => ({
   title: showName(record.name),
@@ -33,10 +29,11 @@ const ROWS = {
 const PendingSection = ({kind, records}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
   return (
-    <Section label={t(`list.${LISTS[kind]}`)}>
-      {records.slice(0, shown).map(record => (
+    <PagedSection
+      label={t(`list.${LISTS[kind]}`)}
+      records={records}
+      renderRow={record => (
         <Row
           key={record.id}
           {...ROWS[kind](record)}
@@ -44,15 +41,8 @@ const PendingSection = ({kind, records}) => {
             navigation.navigate(RECORD_ROUTES[kind], {id: record.id})
           }
         />
-      ))}
-      {records.length > shown && (
-        <ActionButton
-          look="link"
-          label={t('export.showMore')}
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
-        />
       )}
-    </Section>
+    />
   );
 };
 

@@ -76,8 +76,9 @@ export const setResendAside = async (sql, resend, reason) => {
   const charges = await sql.all(
     `SELECT horses.name AS horseName, value ->> 'date' AS date,
        value ->> 'quantity' AS quantity, value ->> 'description' AS description,
-       value ->> 'itemCode' AS itemCode
-     FROM json_each(?, '$.charges') LEFT JOIN horses ON horses.id = value ->> 'horseId'`,
+       value ->> 'itemCode' AS itemCode, chargeItems.description AS itemName
+     FROM json_each(?, '$.charges') LEFT JOIN horses ON horses.id = value ->> 'horseId'
+       LEFT JOIN chargeItems ON code = value ->> 'itemCode'`,
     resend.body,
   );
   const refusal = {reason, counts: countRecordsIn(resend), charges};

@@ -107,6 +107,7 @@ const SECOND_RELEASE = [
   'ALTER TABLE syncMeta ADD COLUMN version TEXT',
   'ALTER TABLE syncMeta ADD COLUMN mark TEXT',
   'ALTER TABLE syncMeta ADD COLUMN pricesDue INTEGER',
+  "ALTER TABLE syncMeta ADD COLUMN users TEXT NOT NULL DEFAULT '{}'",
   'UPDATE syncMeta SET pricesDue = revision WHERE pricesAt IS NULL OR etag IS NULL',
   'ALTER TABLE syncMeta DROP COLUMN etag',
 
@@ -117,15 +118,19 @@ const SECOND_RELEASE = [
     ${TEXT('description')}, createdBy TEXT,
     entryNumber INTEGER, revision INTEGER,
     exportState TEXT NOT NULL DEFAULT 'exported',
-    rateSignature TEXT, wasDefaultRate INTEGER, isSetAside INTEGER
+    fromDate TEXT, batchId TEXT, reverses TEXT,
+    rateSignature TEXT, wasDefaultRate INTEGER, isSetAside INTEGER, isMeantTwice INTEGER
   )`,
   `INSERT INTO newCharges (${KEPT_CHARGE_COLUMNS})
     SELECT ${KEPT_CHARGE_COLUMNS} FROM charges ORDER BY rowid`,
+  `UPDATE newCharges SET wasDefaultRate = 0
+    WHERE exportState <> 'exported' AND rate IS NOT NULL`,
   'DROP TABLE charges',
   'ALTER TABLE newCharges RENAME TO charges',
   'CREATE UNIQUE INDEX chargesById ON charges (id)',
   // A day's charges dirty most of this index's pages, so it is kept small.
   'CREATE INDEX chargesByHorse ON charges (substr(horseId, -4))',
+  'CREATE INDEX reversals ON charges (reverses) WHERE reverses IS NOT NULL',
   'CREATE INDEX enteredCharges ON charges (entryNumber) WHERE entryNumber IS NOT NULL',
   "CREATE INDEX pendingCharges ON charges (revision) WHERE exportState <> 'exported'",
 

@@ -46,8 +46,8 @@ test('a 1.0.0 database opens whole, and its pending changes still export', async
     {id: 'long'},
   ]);
   expect(await device.read(listChargeItems)).toMatchObject([
-    {defaultRate: 77.25},
     {defaultRate: 20},
+    {defaultRate: 77.25},
   ]);
   expect(await device.read(listEnteredCharges)).toMatchObject([
     {amount: 136.5, exportState: 'pending'},

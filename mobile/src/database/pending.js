@@ -1,4 +1,4 @@
-import {deleteCharge, selectCharges} from './charges.js';
+import {deleteCharges, selectCharges} from './charges.js';
 import {asEditable, revertEditable} from './editables.js';
 import {selectNotes} from './notes.js';
 import {withOwnerNames} from './shareNames.js';
@@ -75,9 +75,10 @@ export const listEdits = async (sql, kind, record) => {
 };
 
 export const discardPending = async (sql, {owners, horses, charges}) => {
-  for (const charge of charges) {
-    await deleteCharge(sql, charge.id);
-  }
+  await deleteCharges(
+    sql,
+    charges.map(({id}) => id),
+  );
   for (const horse of horses) {
     await revertEditable(sql, 'horse', horse);
   }

@@ -20,6 +20,7 @@ const asSent = (kind, row) => ({
   ...(row.previous && {previous: JSON.parse(row.previous)}),
   ...(row.rateSignature && {rateSignature: row.rateSignature}),
   ...(row.wasDefaultRate && {wasDefaultRate: true}),
+  ...(row.isMeantTwice && {isMeantTwice: true}),
 });
 
 const markRecords = (sql, table, records, values) =>
@@ -118,7 +119,12 @@ export const settlePackage = async (sql, {body}, {mark, warnings}) => {
   });
   // The relay kept other values for these, so the phone's rate is not what was billed.
   const differing = warnings.filter(({code}) => code === 'chargeDiffers');
-  await markRecords(sql, 'charges', differing, {rate: null});
+  // It also works out a reversal's price itself.
+  const reversals = sent.charges.filter(({reverses}) => reverses);
+  await markRecords(sql, 'charges', [...differing, ...reversals], {
+    rate: null,
+    amount: null,
+  });
   await sql.run('DELETE FROM sealedPackage');
   await updateSyncMeta(sql, {
     mark,

@@ -66,7 +66,7 @@ const HEAD_FIELDS = [
 
 const readHead = async sql => {
   const parts = await sql.all(
-    `SELECT name, type, iif(type = 'text', part, NULL) AS text,
+    `SELECT name, type, CASE WHEN type = 'text' THEN part WHEN name = 'users' AND type = 'object' THEN json(part) END AS text,
        length(part) > length(jsonb('[]')) AS isFilled
      FROM temp.snapshot`,
   );
@@ -83,6 +83,7 @@ const readHead = async sql => {
   }
   return {
     ...head,
+    users: find('users', 'object')?.text ?? '{}',
     isWhole: !find('removed', 'object'),
     hasItems: list => Boolean(find(list, 'array')?.isFilled),
   };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useEarlierStayOffer} from './earlierStay';
 import {readNumbers, useEntry} from './entry';
 import {postToast} from './feedback';
 import {useLeaveGuard} from './leaveGuard';
@@ -98,6 +99,7 @@ export const useHorseEntry = (seed, onSaved) => {
   const {id} = seed.horse;
   const mayUseName = useNameQuestion('horse', seed.horse);
 
+  const mayEndStay = useEarlierStayOffer(seed.horse);
   const [saleQuestion, askSaleDay] = useSaleQuestion(seed.horse);
 
   const save = async entered => {
@@ -116,6 +118,9 @@ export const useHorseEntry = (seed, onSaved) => {
       return {problems};
     }
     if (changes.name && !(await mayUseName(changes.name.trim()))) {
+      return undefined;
+    }
+    if (!(await mayEndStay(changes))) {
       return undefined;
     }
     const sale =

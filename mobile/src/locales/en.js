@@ -1,3 +1,4 @@
+import {enChargeForm} from './enChargeForm';
 import {enCharges} from './enCharges';
 import {enEntry} from './enEntry';
 import {enFailures} from './enFailures';
@@ -9,6 +10,7 @@ import {enSync} from './enSync';
 import {WARNING_MESSAGES} from '../../../contract/problems.js';
 
 export const en = {
+  ...enChargeForm,
   ...enCharges,
   ...enEntry,
   ...enHorses,
@@ -26,6 +28,7 @@ export const en = {
     cancel: 'Cancel',
     done: 'Done',
     retry: 'Retry',
+    showMore: 'Show more',
     edit: 'Edit',
     save: 'Save',
     loading: 'Loading',
@@ -119,6 +122,7 @@ export const en = {
     address1: 'Address line 1',
     address2: 'Address line 2',
     horseId: 'Horse',
+    fromDate: 'From',
     date: 'Date',
     itemCode: 'Charge item',
     quantity: 'Quantity',

@@ -4,6 +4,7 @@ import {PROBLEM_MESSAGES} from '../../../contract/problems.js';
 export const enEntry = {
   problem: {
     ...PROBLEM_MESSAGES,
+    noDays: 'No horse has a day to charge in this period.',
     repeatedAddress: 'This address is already listed above.',
     shortened:
       'This address did not fit in {{limit}} characters and was cut. Correct it or clear it.',

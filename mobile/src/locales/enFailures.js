@@ -32,6 +32,8 @@ export const enFailures = {
   locked: 'Too many wrong tries. Try again in {{seconds}} s.',
 
   invalid: 'Some fields need correcting.',
+  adminOnly: 'Only an Admin can do this.',
+  notReversible: 'Only an exported charge can be reversed, and only once.',
   recordGone:
     'This record is no longer on the phone. An import may have removed it.',
   sealed:

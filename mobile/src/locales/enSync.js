@@ -66,7 +66,6 @@ export const enSync = {
     sent: '{{what}} went to the office.',
     nothingNew: 'Nothing new went to the office.',
     change: '{{field}}: {{before}} → {{after}}',
-    showMore: 'Show more',
     remarks: 'Please check',
     overwritten:
       '{{field}}: someone else had changed it to “{{lost}}”. Yours, “{{kept}}”, replaced it.',

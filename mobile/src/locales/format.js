@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import {i18n} from './i18n';
+import {asOneLine} from '../../../contract/characters.js';
 import {amountDigits, rateDigits} from '../../../contract/money.js';
 import {DATE_FORMAT} from '../rules/dates';
 
@@ -25,6 +26,21 @@ export const showCalendarDate = text => {
   return date.isValid() ? date.format('D MMM YYYY') : text;
 };
 
+/** "1–31 Dec 2026", "28 Nov – 3 Dec 2026", or one day. */
+export const showDays = ({fromDate, date}) => {
+  const last = showCalendarDate(date);
+  if (!fromDate || fromDate === date) {
+    return last;
+  }
+  const [day, month, year] = showCalendarDate(fromDate).split(' ');
+  if (last.endsWith(` ${month} ${year}`)) {
+    return `${day}–${last}`;
+  }
+  return `${
+    last.endsWith(` ${year}`) ? `${day} ${month}` : showCalendarDate(fromDate)
+  } – ${last}`;
+};
+
 /** "today, 06:10", "yesterday, 18:00" or "3 Jan 2027, 09:15". */
 export const showTime = time => {
   const instant = moment(time);
@@ -41,4 +57,5 @@ export const showSeconds = seconds => moment.utc(seconds * 1000).format('m:ss');
 
 export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);
 
-export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
+export const joinDetails = (...details) =>
+  asOneLine(details.filter(Boolean).join(' · '));

@@ -22,6 +22,9 @@ export const showAge = age =>
 export const showName = name =>
   isBlank(name ?? '') ? t('common.noName') : name;
 
+export const showOwnerName = name =>
+  typeof name === 'string' ? showName(name) : t('horse.removedOwner');
+
 /** "1 owner and 2 charges", from counts by list. */
 export const showCounts = counts => {
   const parts = ['horses', 'owners', 'charges', 'notes']
@@ -37,7 +40,7 @@ export const showShares = shares =>
   shares
     .map(
       ({name, sharePercent}) =>
-        `${name ?? t('horse.removedOwner')} ${showPercent(sharePercent)}`,
+        `${showOwnerName(name)} ${showPercent(sharePercent)}`,
     )
     .join(', ');
 

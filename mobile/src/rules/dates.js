@@ -22,3 +22,18 @@ export const findYearProblems = (field, day) => {
     ? [{field, code: 'yearOutOfRange', first, last}]
     : [];
 };
+
+/** The first and last day of the month of `day`, or of one `offset` months from it. */
+export const monthOf = (day, offset = 0) => {
+  const month = moment(day, DATE_FORMAT).add(offset, 'months');
+  return {
+    fromDate: toDateText(month.clone().startOf('month')),
+    date: toDateText(month.endOf('month')),
+  };
+};
+
+const BILLING_DAYS = 10;
+
+/** Day rates are charged for last month early in a month, and later for this one. */
+export const billingMonth = (day = today()) =>
+  monthOf(day, Number(day.slice(8)) <= BILLING_DAYS ? -1 : 0);

@@ -1,4 +1,3 @@
-import {saveCharge} from './charges';
 import {saveOwner} from './editables';
 import {saveHorse} from './horses';
 import {sendQueuedNotes} from './noteQueue';
@@ -82,7 +81,8 @@ const FIND = {
 const ENTER = {
   owner: ({runtime}, changes) => saveOwner(runtime, {id: KEYS.owner, changes}),
   horse: ({runtime}, changes) => saveHorse(runtime, {id: KEYS.horse, changes}),
-  charge: ({runtime}, changes) => saveCharge(runtime, {changes}),
+  charge: async (device, values) =>
+    (await device.addCharges([values, values]))[0],
   note: async (device, values) => {
     await device.queueNote('note', values);
     await sendQueuedNotes(device.runtime);
@@ -157,7 +157,8 @@ describe.each(EXPORTED_KINDS)('an entered %s', kind => {
     const [received] = stable.received(LISTS[kind]);
     expect(received).toMatchObject({id, ...entered(kind)});
     for (const [name, {from}] of Object.entries(RECORDS[kind].fields)) {
-      expect([name, from && !received[name]]).not.toEqual([name, true]);
+      const isLost = from && !received[name] && name !== 'reverses';
+      expect([name, isLost]).not.toEqual([name, true]);
     }
     expect(await admin.remarks()).toEqual([]);
 
@@ -180,9 +181,7 @@ describe.each(EXPORTED_KINDS)('an entered %s', kind => {
 });
 
 test('a charge with padded codes is priced at the default, for its horse', async () => {
-  await saveCharge(admin.runtime, {
-    changes: {...entered('charge'), rate: null},
-  });
+  await admin.addCharge({...entered('charge'), rate: null});
   await admin.export();
   expect(stable.received('charges')).toMatchObject([
     {horseId: KEYS.horse, itemCode: KEYS.chargeItem, rate: PRICE_DIGITS},

@@ -1,4 +1,4 @@
-import {removeCharge} from './charges';
+import {removeCharges} from './charges';
 import {saveOwner} from './editables';
 import {saveHorse} from './horses';
 import {sendQueuedNotes} from './noteQueue';
@@ -128,7 +128,9 @@ describe('sealing', () => {
     const id = await device.addCharge();
     device.isOnline = false;
     expect(await failureOf(device.export())).toBe('offline');
-    expect(await device.editCharge(id, {quantity: 5})).toBe(id);
+    expect(await failureOf(device.editCharge(id, {quantity: 5}))).toBe(
+      'no failure',
+    );
   });
 
   test.each([
@@ -175,7 +177,9 @@ describe('sealing', () => {
       expect(await failureOf(device.editCharge(id, {quantity: 5}))).toBe(
         'sealed',
       );
-      expect(await failureOf(removeCharge(device.runtime, id))).toBe('sealed');
+      expect(await failureOf(removeCharges(device.runtime, [id]))).toBe(
+        'sealed',
+      );
       expect(await failureOf(revertHorse(device.runtime, horseId))).toBe(
         'sealed',
       );

@@ -43,6 +43,7 @@ export const updateCopy = (task, text, discardThrough) => {
       snapshotId: head.snapshotId,
       snapshotAt: head.createdAt,
       version: head.version,
+      users: head.users,
       horseBirthday: head.horseBirthday ?? HORSE_BIRTHDAYS[0],
       lastImportAt: new Date().toISOString(),
       ...(hasPrices

@@ -1,4 +1,3 @@
-import {saveCharge} from './charges';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {importedPhone} from '../../testing/testPhone';
@@ -88,7 +87,7 @@ test.each([
   async (wasDefaultRate, defaultRate, codes) => {
     const device = await importedPhone(relay, stable, 'admin');
     const id = await device.addCharge();
-    await saveCharge(device.runtime, {id, changes: {rate: 20}, wasDefaultRate});
+    await device.editCharge(id, {rate: 20}, {wasDefaultRate});
     stable.publish(withDefault(defaultRate));
     as(device, 'staff');
     await device.export();

@@ -5,7 +5,7 @@ import {listEnteredCharges} from '../../src/database/charges.js';
 import {findEditable} from '../../src/database/editables.js';
 import {listHorses} from '../../src/database/horses.js';
 import {listPending} from '../../src/database/pending.js';
-import {removeCharge} from '../../src/services/charges.js';
+import {removeCharges} from '../../src/services/charges.js';
 import {saveOwner} from '../../src/services/editables.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
 import {revertHorse} from '../../src/services/revert.js';
@@ -153,7 +153,7 @@ export const phoneActions = {
     ledger.charges.set(id, quantity);
   }),
   deleteCharge: changeCharge(async (ledger, device, id) => {
-    await removeCharge(device.runtime, id);
+    await removeCharges(device.runtime, [id]);
     ledger.charges.delete(id);
   }),
   sendNote: async ({ledger}, device, {pick}) => {
