@@ -49,7 +49,9 @@ export const checkEqualsOffice = ({stable, office}, device) => {
 };
 
 export const checkEntriesArrivedOnce = ({office: {books}, ledger}) => {
-  const received = books.charges.map(({id, quantity}) => ({id, quantity}));
+  const received = books.charges
+    .filter(({reverses}) => !reverses)
+    .map(({id, quantity}) => ({id, quantity}));
   const saved = [...ledger.charges].map(([id, quantity]) => ({id, quantity}));
   assertSame(
     byId(received),
@@ -65,6 +67,22 @@ export const checkEntriesArrivedOnce = ({office: {books}, ledger}) => {
   }
   const notes = books.notes.map(({id}) => id);
   assertSame(notes.sort(), ledger.notes.sort(), 'A note was lost or doubled');
+};
+
+export const checkReversedOnce = ({office: {books}, ledger}) => {
+  const credits = books.charges.filter(({reverses}) => reverses);
+  assertSame(
+    credits.map(({reverses}) => reverses).sort(),
+    [...new Set(ledger.reversals.values())].sort(),
+    'A reversal was lost or doubled',
+  );
+  for (const {reverses, rate} of credits) {
+    const original = books.charges.find(({id}) => id === reverses);
+    assert.ok(
+      rate === 0 || rate === -original.rate,
+      'A credit is at another rate',
+    );
+  }
 };
 
 export const checkNoEditLostUnreported = ({

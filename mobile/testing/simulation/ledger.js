@@ -12,6 +12,8 @@ export const createLedger = () => {
   return {
     charges: new Map(),
     rates: new Map(),
+    /** The charge that each reversal is meant to cancel. */
+    reversals: new Map(),
     notes: [],
     nextNumber: () => ++counter,
     /** `seen` is the value that the user replaced knowingly. */

@@ -1,11 +1,15 @@
 import assert from 'node:assert';
 
 import {checkEqualsFirstImport, checkEqualsOffice} from './checks.js';
-import {listEnteredCharges} from '../../src/database/charges.js';
+import {listChargesById, selectCharges} from '../../src/database/charges.js';
 import {findEditable} from '../../src/database/editables.js';
 import {listHorses} from '../../src/database/horses.js';
 import {listPending} from '../../src/database/pending.js';
-import {removeCharges} from '../../src/services/charges.js';
+import {
+  isReversible,
+  removeCharges,
+  reverseCharges,
+} from '../../src/services/charges.js';
 import {saveOwner} from '../../src/services/editables.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
 import {revertHorse} from '../../src/services/revert.js';
@@ -53,7 +57,10 @@ const changeCharge =
   change =>
   async (world, device, {pick}) => {
     const charge = choose(
-      (await device.read(listEnteredCharges)).slice(0, 2),
+      await device.read(
+        selectCharges,
+        'WHERE entryNumber NOT NULL AND reverses IS NULL ORDER BY entryNumber DESC LIMIT 2',
+      ),
       pick,
     );
     if (charge) {
@@ -147,6 +154,36 @@ export const phoneActions = {
     ledger.charges.set(id, quantity);
     ledger.rates.set(id, rate);
   },
+  addBatch: async ({ledger}, device, {pick}) => {
+    const isPriced =
+      sessionOf(device.runtime).role === 'admin' && pick % 2 === 0;
+    const rate = isPriced ? ledger.nextNumber() : null;
+    const charges = (await device.read(listHorses)).map(({id}) => ({
+      horseId: id,
+      fromDate: pick % 3 === 0 ? '2026-12-01' : null,
+      quantity: ledger.nextNumber(),
+      rate,
+    }));
+    (await device.addCharges(charges)).forEach((id, index) => {
+      ledger.charges.set(id, charges[index].quantity);
+      ledger.rates.set(id, rate);
+    });
+  },
+  reverseCharges: async ({ledger}, device, {pick, field}) => {
+    const reversible = (
+      await device.read(selectCharges, 'ORDER BY quantity')
+    ).filter(isReversible);
+    const originals = reversible.slice(pick % 3, (pick % 3) + field + 1);
+    if (originals.length > 0 && sessionOf(device.runtime).role === 'admin') {
+      const ids = await reverseCharges(
+        device.runtime,
+        originals.map(({id}) => id),
+      );
+      for (const {id, reverses} of await device.read(listChargesById, ids)) {
+        ledger.reversals.set(id, reverses);
+      }
+    }
+  },
   editCharge: changeCharge(async (ledger, device, id) => {
     const quantity = ledger.nextNumber();
     await device.editCharge(id, {quantity});
@@ -187,7 +224,10 @@ export const phoneActions = {
       );
       listed.charges
         .filter(charge => charge.exportState === 'pending')
-        .forEach(charge => world.ledger.charges.delete(charge.id));
+        .forEach(({id}) => {
+          world.ledger.charges.delete(id);
+          world.ledger.reversals.delete(id);
+        });
     }
     // What was entered after the import had committed is still there.
     if (!trouble.meanwhile) {

@@ -10,6 +10,7 @@ import {
   checkEqualsOffice,
   checkEntriesArrivedOnce,
   checkNoEditLostUnreported,
+  checkReversedOnce,
 } from './checks.js';
 import {createLedger} from './ledger.js';
 import {openBooks, snapshotOf} from './office.js';
@@ -52,6 +53,7 @@ const healAndCheck = async world => {
     await officeActions.officePublishes(world);
   }
   checkEntriesArrivedOnce(world);
+  checkReversedOnce(world);
   checkNoEditLostUnreported(world);
   for (const device of world.devices) {
     await device.import();

@@ -15,6 +15,8 @@ const entry = weighted([
   [1, step('addHorse', onRecord)],
   [2, step('editOwner', onRecord)],
   [4, step('addCharge', onRecord)],
+  [1, step('addBatch', onRecord)],
+  [2, step('reverseCharges', onRecord)],
   [3, step('editCharge', onRecord)],
   [1, step('deleteCharge', onRecord)],
 ]);
