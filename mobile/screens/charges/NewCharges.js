@@ -134,6 +134,9 @@ export const NewCharges = ({seed, onSaved}) => {
             <QuantityField entry={entry} />
             {rate}
           </FieldPair>
+          <View style={seesPrices && styles.amount}>
+            <AmountRow entry={entry} />
+          </View>
           {date}
         </>
       )}
@@ -158,11 +161,8 @@ export const NewCharges = ({seed, onSaved}) => {
       <DescriptionField entry={entry} />
       <View style={styles.end}>
         {mode === 'days' && <DayPlan entry={entry} />}
-        {mode === 'split' ? (
-          <SplitParts entry={entry} />
-        ) : (
-          <AmountRow entry={entry} />
-        )}
+        {mode === 'days' && <AmountRow entry={entry} />}
+        {mode === 'split' && <SplitParts entry={entry} />}
       </View>
     </FormPage>
   );
@@ -170,5 +170,6 @@ export const NewCharges = ({seed, onSaved}) => {
 
 const styles = StyleSheet.create({
   several: {marginTop: -space.xs, marginBottom: space.md},
+  amount: {paddingBottom: space.lg},
   end: {gap: space.lg},
 });
