@@ -8,3 +8,9 @@ export const addDays = (day, count) =>
 /** Both ends count. */
 export const countDays = (first, last) =>
   (Date.parse(last) - Date.parse(first)) / DAY_MS + 1;
+
+/** The relay's day. A phone goes by its own time zone. */
+export const utcToday = () => new Date().toISOString().slice(0, 10);
+
+/** The last day of the month before the one that `day` is in. */
+export const endOfMonthBefore = day => addDays(`${day.slice(0, 8)}01`, -1);

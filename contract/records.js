@@ -1,5 +1,6 @@
 export const SEXES = ['colt', 'filly', 'gelding', 'mare', 'stallion'];
 export const STATUSES = ['active', 'retired', 'departed'];
+export const ITEM_STATUSES = ['active', 'retired'];
 export const HORSE_BIRTHDAYS = ['01-01', '07-01', '08-01'];
 
 const ENTERED = {from: 'user'};
@@ -7,6 +8,9 @@ const REQUIRED = {from: 'user', isRequired: true};
 const KEPT = {from: 'user', isKept: true};
 const STAMPED = {from: 'app'};
 const PRICE = {type: 'number', isPrice: true};
+
+// The desk gives the time of each balance, in milliseconds. A program's are as of its snapshot.
+const BALANCE = {balance: PRICE, balanceAt: PRICE};
 
 const YEARS = {min: 1000, max: 9999, decimals: 0};
 const QUANTITIES = {above: 0, max: 9999, decimals: 3};
@@ -39,7 +43,7 @@ export const RECORDS = {
       noteEmails: {type: 'emails', limit: 80, most: 5, ...ENTERED},
       address1: {type: 'text', limit: 60, ...ENTERED},
       address2: {type: 'text', limit: 60, ...ENTERED},
-      balance: PRICE,
+      ...BALANCE,
     },
   },
   horse: {
@@ -63,7 +67,7 @@ export const RECORDS = {
       leftOn: {type: 'date', ...KEPT},
       ownerships: {type: 'shares', most: 5000, isOwnList: true, ...ENTERED},
       earlierShares: {type: 'history', mergesWith: 'ownerships', ...KEPT},
-      balance: PRICE,
+      ...BALANCE,
     },
   },
   // A snapshot lists shares apart from their horses, several to a key.
@@ -83,9 +87,12 @@ export const RECORDS = {
     key: 'code',
     isPublished: true,
     fields: {
-      code: {type: 'id'},
-      description: {type: 'text'},
+      code: {type: 'id', limit: 10},
+      description: {type: 'text', limit: 60},
       defaultRate: PRICE,
+      status: {type: 'choice', choices: ITEM_STATUSES},
+      accountCode: {type: 'text', limit: 10},
+      taxType: {type: 'text', limit: 50},
     },
   },
   charge: {

@@ -1,3 +1,5 @@
+import {canonicalSerial} from '../../contract/accounts.js';
+import {requireStableId} from '../services/accounts.js';
 import {hasRelayData} from '../services/dataFolder.js';
 import {openRelay} from '../services/relay.js';
 
@@ -34,3 +36,9 @@ export const withExistingRelay = (dataDir, work) => {
   }
   return withRelay(dataDir, work);
 };
+
+export const withStableDb = (dataDir, serial, work) =>
+  withExistingRelay(dataDir, relay => {
+    requireStableId(relay.db, serial);
+    return work(relay.stableDb(canonicalSerial(serial)));
+  });

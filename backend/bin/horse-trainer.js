@@ -5,6 +5,7 @@ import {program} from 'commander';
 
 import {defineAccountCommands} from './commands/accounts.js';
 import {defineDataCommands} from './commands/data.js';
+import {defineInvoiceCommands} from './commands/invoices.js';
 import {defineServerCommands} from './commands/servers.js';
 
 const {version} = JSON.parse(
@@ -20,6 +21,7 @@ program
 defineServerCommands(program);
 defineAccountCommands(program);
 defineDataCommands(program);
+defineInvoiceCommands(program);
 
 try {
   await program.parseAsync();

@@ -144,10 +144,10 @@ test('the demo keeps its data across a restart, and says so', async () => {
   expect(existsSync(inFolder('no'))).toBe(false);
 
   const second = await startCli(args);
-  const page = await call(second.url, 'GET /demo');
+  const copy = await call(second.url, 'GET /snapshot', {token});
   await second.stop();
   expect(second.output()).toContain('already has data, which was kept');
-  expect(page.text).toContain('New horse: &lt;b&gt;Tag');
+  expect(copy.json.horses.at(-1)).toMatchObject(horses[0]);
 });
 
 test.each([

@@ -13,13 +13,9 @@ export const areDaysCharged = (db, charge) =>
 
 export const markDaysCharged = (db, charge) =>
   db.run(
-    'INSERT INTO chargedDays VALUES (:horseId, :itemCode, :date, :id, :firstDay)',
+    'INSERT OR IGNORE INTO chargedDays VALUES (:horseId, :itemCode, :date, :id, :firstDay)',
     daysOf(charge),
   );
 
-export const freeChargedDays = (db, charge) =>
-  db.run(
-    `DELETE FROM chargedDays
-     WHERE horseId = :horseId AND itemCode = :itemCode AND date = :date AND id = :id`,
-    charge,
-  );
+export const freeChargedDays = (db, id) =>
+  db.run('DELETE FROM chargedDays WHERE id = ?', id);

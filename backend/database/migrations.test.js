@@ -47,6 +47,7 @@ test('a 1.0.0 database opens whole', async () => {
   expected.horses[0].location = 'Paddock';
   expected.charges.push(...exported.charges);
   expect(JSON.parse(buildSnapshot(records, user))).toEqual({
+    office: 'program',
     ...expected,
     version: expect.any(String),
   });

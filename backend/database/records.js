@@ -1,3 +1,5 @@
+import {wholeList} from './servedLists.js';
+
 export const findPublish = db => db.get('SELECT * FROM publish');
 
 export const replacePublish = (db, publish) =>
@@ -62,3 +64,7 @@ export const rememberRate = (db, code, rate) =>
 
 export const findLastRate = (db, code) =>
   db.get('SELECT rate FROM lastRates WHERE code = ?', code)?.rate;
+
+/** Every record of a list. */
+export const listRecords = (db, list) =>
+  JSON.parse(`[${wholeList(db, list, true)}]`);

@@ -67,6 +67,7 @@ const FIRST_STEP = `
     firstDay TEXT NOT NULL,
     PRIMARY KEY (horseId, itemCode, date, id)
   ) WITHOUT ROWID;
+  CREATE INDEX chargedDaysById ON chargedDays (id);
 
   -- The latest edit of each field, by the sequence that it first had.
   CREATE TABLE fieldEdits (
@@ -85,8 +86,57 @@ const FIRST_STEP = `
   CREATE TABLE lostCursors (cursor INTEGER PRIMARY KEY, lastKept INTEGER NOT NULL);
 `;
 
+const DESK_STEP = `
+  -- 'program' or 'desk', once either has been used.
+  ALTER TABLE office ADD COLUMN kind TEXT;
+  UPDATE office SET kind = 'program' WHERE EXISTS (SELECT 1 FROM publish);
+
+  CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
+
+  -- What the desk has still to bill. A charge that is neither here nor in postings
+  -- was billed by a program. isRebill marks a billed one that is to be billed afresh.
+  CREATE TABLE waiting (
+    chargeId TEXT PRIMARY KEY,
+    date TEXT NOT NULL,
+    receivedAt INTEGER NOT NULL,
+    isRebill INTEGER NOT NULL DEFAULT 0
+  );
+
+  CREATE TABLE runs (
+    number INTEGER PRIMARY KEY,
+    fingerprint TEXT NOT NULL,
+    isWithdrawn INTEGER NOT NULL DEFAULT 0,
+    dateOrder TEXT,
+    head TEXT NOT NULL,
+    invoices TEXT NOT NULL
+  );
+
+  -- What a run did with a charge. parts is who has paid what of it since then,
+  -- lines is what the run's invoices say, and waited is its row of waiting.
+  CREATE TABLE postings (
+    run INTEGER NOT NULL REFERENCES runs,
+    chargeId TEXT NOT NULL,
+    horseId TEXT,
+    waited TEXT NOT NULL,
+    parts TEXT NOT NULL,
+    lines TEXT NOT NULL,
+    charge TEXT NOT NULL,
+    UNIQUE (chargeId, run)
+  );
+  CREATE INDEX postingsByRun ON postings (run);
+  CREATE INDEX postingsByHorse ON postings (horseId);
+
+  -- Shares that a horse's billed charges are known to agree with.
+  CREATE TABLE billedShares (horseId TEXT PRIMARY KEY, shares TEXT NOT NULL) WITHOUT ROWID;
+
+  -- Runs that a restore took away: what they covered is not billed again.
+  CREATE TABLE lostRuns (through TEXT NOT NULL, createdAt INTEGER NOT NULL);
+`;
+
 /**
  * For a stable's own database. Step n brings it from version n to n + 1. A
  * released step never changes.
  */
-export const STABLE_MIGRATIONS = [db => db.exec(FIRST_STEP)];
+export const STABLE_MIGRATIONS = [FIRST_STEP, DESK_STEP].map(
+  script => db => db.exec(script),
+);

@@ -24,6 +24,7 @@ test('it is 404 until the office publishes, then served whole and compressed', a
   expect(json).toEqual({
     ...smallStable(),
     horseBirthday: '01-01',
+    office: 'program',
     users: {[admin.userId]: 'admin', [stable.session('staff').userId]: 'staff'},
     version: expect.any(String),
   });

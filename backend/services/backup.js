@@ -5,7 +5,12 @@ import {makeDataFolder, openAccounts} from './dataFolder.js';
 import {listSerials} from '../database/accounts.js';
 import {stampBackup, takeBackupStamp} from '../database/backups.js';
 import {listMediaFileNames} from '../database/mail.js';
-import {stableFile} from '../database/stableFiles.js';
+import {findOfficeKind, storeSettings} from '../database/settings.js';
+import {openStableFiles, stableFile} from '../database/stableFiles.js';
+
+/** The desk may have invoiced since, and must not do so again unasked. */
+export const holdInvoicing = (db, takenAt) =>
+  findOfficeKind(db) === 'desk' && storeSettings(db, {restoredFrom: takenAt});
 
 /** Writes a folder that `--data` can use as it is. */
 export const backUpRelay = (relay, targetDir) => {
@@ -15,10 +20,13 @@ export const backUpRelay = (relay, targetDir) => {
   const target = makeDataFolder(targetDir);
   relay.db.copyTo(target.accountsFile);
   const copy = openAccounts(target);
+  const copies = openStableFiles({folder: target.stablesDir, mostOpen: 1});
   try {
-    stampBackup(copy, new Date().toISOString());
+    const takenAt = new Date().toISOString();
+    stampBackup(copy, takenAt);
     for (const serial of listSerials(copy)) {
       relay.stableDb(serial).copyTo(stableFile(target.stablesDir, serial));
+      holdInvoicing(copies.get(serial), takenAt);
     }
     // Files never change and precede their rows, so all that the copy names exist.
     for (const name of listMediaFileNames(copy)) {
@@ -26,6 +34,7 @@ export const backUpRelay = (relay, targetDir) => {
     }
   } finally {
     copy.close();
+    copies.close();
   }
 };
 
@@ -34,6 +43,6 @@ export const takeRestoreNotice = ({db}) => {
   const takenAt = takeBackupStamp(db);
   return (
     takenAt &&
-    `This data is a backup of ${takenAt}. Everyone has to sign in again, and phones will then send again what it lacks. Redo what has changed since: remove the users who were removed, set the passwords and office keys that were changed, and add the stables and users that were added.`
+    `This data is a backup of ${takenAt}. Everyone has to sign in again, and phones will then send again what it lacks. Redo what has changed since: remove the users who were removed, set the passwords and office keys that were changed, and add the stables and users that were added. At each desk, load the sheets and make the reversals again; invoicing there waits for an Admin.`
   );
 };

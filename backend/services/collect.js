@@ -6,6 +6,7 @@ import {DAY_MS} from '../../contract/limits.js';
 import {lastSequence, readOfferedPage} from '../database/exports.js';
 import * as cursors from '../database/officeCursor.js';
 import {findPublish} from '../database/records.js';
+import {findOfficeKind} from '../database/settings.js';
 
 const PAGE = {count: 200, characters: 5_000_000};
 
@@ -35,7 +36,10 @@ const noteCursor = (db, cursor) => {
 /** Hands the office the exports after its cursor. Gives the answer as JSON. */
 export const collectPage = (db, after, page = PAGE) =>
   db.write(() => {
-    noteCursor(db, after);
+    // The desk has every export as it arrives, so a reader's cursor means nothing to it.
+    if (findOfficeKind(db) !== 'desk') {
+      noteCursor(db, after);
+    }
     const {rows, more} = readOfferedPage(db, after, page);
     cursors.raiseCollectedThrough(db, rows.at(-1)?.sequence ?? 0);
     return `{"exports":[${rows.map(({body}) => body)}],"more":${more}}`;

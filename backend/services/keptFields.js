@@ -1,4 +1,5 @@
 import {storedRecords} from './stableRecords.js';
+import {utcToday} from '../../contract/days.js';
 import {KEPT_FIELDS, pickFields} from '../../contract/fields.js';
 import {exportedFields} from '../../contract/merge.js';
 import {historyFor} from '../../contract/shareHistory.js';
@@ -6,8 +7,6 @@ import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
 import {iterateValues} from '../database/records.js';
 
 // An office or a phone that knows nothing of a field must not make it vanish.
-
-const today = () => new Date().toISOString().slice(0, 10);
 
 const keepShareHistories = (lists, held) => {
   for (const [id, [horse]] of lists.horses) {
@@ -17,7 +16,7 @@ const keepShareHistories = (lists, held) => {
       const earlierShares = historyFor(
         before,
         lists.ownerships.get(id),
-        today(),
+        utcToday(),
       );
       lists.horses.set(id, [{...horse, earlierShares}]);
     }
@@ -55,7 +54,7 @@ export const withShareHistory = (kind, exported, held) => {
   }
   return {
     ...exported,
-    earlierShares: historyFor(held, exported.ownerships, today()) ?? [],
+    earlierShares: historyFor(held, exported.ownerships, utcToday()) ?? [],
     ...(exported.previous && {
       previous: {...exported.previous, earlierShares: held.earlierShares ?? []},
     }),

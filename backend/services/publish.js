@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {checkAppliedThrough} from './collect.js';
 import {keepOmittedFields} from './keptFields.js';
+import {claimOffice} from './office.js';
 import {storeDifferences} from './recordDifferences.js';
 import {refuseProblems} from './refusal.js';
 import {reviewPresumed} from './resends.js';
@@ -54,6 +55,7 @@ export const publishSnapshot = (db, snapshot) => {
   });
 
   db.write(() => {
+    claimOffice(db, 'program');
     checkAppliedThrough(db, snapshot.appliedThrough ?? null);
     replacePublish(db, {
       snapshotId,

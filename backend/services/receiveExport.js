@@ -19,6 +19,7 @@ import {
 } from '../database/exports.js';
 import {findPublish} from '../database/records.js';
 import {addRevision} from '../database/revisions.js';
+import {findOfficeKind} from '../database/settings.js';
 
 // Each gives the record as the office will collect it, or nothing for one that it has.
 const TAKE = {
@@ -53,6 +54,7 @@ const recordPackage = (db, user, sent) => {
   const revision = addRevision(db, {isOpen: true, isPublish: false});
   const records = storedRecords(db, revision.number);
   const standing = standingOf(db, records, sent);
+  const isForDesk = findOfficeKind(db) === 'desk';
   const isResent = Boolean(resent);
   const remarks = createRemarks(records, {isResent});
 
@@ -63,8 +65,10 @@ const recordPackage = (db, user, sent) => {
       records,
       remarks,
       isResent,
+      isForDesk,
       firstSequence: resent?.sequence ?? sequence,
       isInSnapshot:
+        !isForDesk &&
         standing !== 'offered' &&
         resent.sequence <= findPublish(db)?.appliedThrough,
     },

@@ -1,15 +1,27 @@
-import {toRow} from './recordRows.js';
-import {iterateRows, storePrices, storeRow} from '../database/records.js';
+import {toRow} from '../database/recordRows.js';
+import {
+  findRow,
+  iterateRows,
+  storePrices,
+  storeRow,
+} from '../database/records.js';
 import {addRevision} from '../database/revisions.js';
 
+const findRows = (db, list, keys) =>
+  Array.from(keys, key => ({key, ...findRow(db, list, key)})).filter(
+    ({open}) => open,
+  );
+
 /** The rows of one list whose open part differs, by key, and those that differ only in price. */
-const compareList = (db, list, groups) => {
+const compareList = (db, list, groups, isPartial) => {
   const changed = new Map();
   const repriced = [];
   const unseen = new Set(groups.keys());
   const rowOf = key => toRow(list, key, groups.get(key) ?? []);
 
-  for (const held of iterateRows(db, list)) {
+  for (const held of isPartial
+    ? findRows(db, list, groups.keys())
+    : iterateRows(db, list)) {
     unseen.delete(held.key);
     const row = rowOf(held.key);
     if (row.open !== held.open) {
@@ -26,12 +38,15 @@ const compareList = (db, list, groups) => {
   return {changed, repriced, rowOf};
 };
 
-/** Makes the stored records equal to `lists`, and writes only those that differ. */
-export const storeDifferences = (db, lists) => {
+/**
+ * Makes the stored records equal to `lists`, or if `isPartial` only those that it
+ * has keys for. Writes those that differ, and says whether Staff can see a change.
+ */
+export const storeDifferences = (db, lists, {isPartial} = {}) => {
   const byList = Object.fromEntries(
     Object.entries(lists).map(([list, groups]) => [
       list,
-      compareList(db, list, groups),
+      compareList(db, list, groups, isPartial),
     ]),
   );
   // On a phone, shares are a field of their horse.
@@ -50,4 +65,5 @@ export const storeDifferences = (db, lists) => {
       repriced.forEach(row => storePrices(db, number, row));
     }
   }
+  return isOpen;
 };

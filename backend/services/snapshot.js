@@ -8,6 +8,7 @@ import {SNAPSHOT_LISTS} from '../../contract/snapshot.js';
 import {findPublish} from '../database/records.js';
 import {findRevisionNumber} from '../database/revisions.js';
 import * as served from '../database/servedLists.js';
+import {findOfficeKind} from '../database/settings.js';
 
 // Speed counts for more than the last bytes, since most of them are random ids.
 const GZIP_LEVEL = 3;
@@ -24,6 +25,7 @@ const readHead = (db, {users}) => {
   }
   return {
     ...pickFields(publish, ['snapshotId', 'createdAt', 'horseBirthday']),
+    office: findOfficeKind(db),
     users,
   };
 };

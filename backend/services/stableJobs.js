@@ -1,4 +1,8 @@
 import {collectPage} from './collect.js';
+import {INVOICE_JOBS} from './desk/invoiceJobs.js';
+import {LIST_JOBS} from './desk/listJobs.js';
+import {OFFICE_JOBS} from './desk/officeJobs.js';
+import {claimOffice} from './office.js';
 import {checkRecordCount} from './packageCheck.js';
 import {publishSnapshot} from './publish.js';
 import {receiveExport} from './receiveExport.js';
@@ -15,6 +19,9 @@ const parseBody = bytes => parseJson(bytes ?? Buffer.alloc(0), 'The body');
  * thread, so it takes and gives plain data, and parses a large body itself.
  */
 export const STABLE_JOBS = {
+  ...INVOICE_JOBS,
+  ...LIST_JOBS,
+  ...OFFICE_JOBS,
   publish: {
     writes: true,
     run: (db, {bytes}) => publishSnapshot(db, parseBody(bytes)),
@@ -26,7 +33,14 @@ export const STABLE_JOBS = {
       return receiveExport(db, user, parseBody(bytes));
     },
   },
-  collect: {writes: true, run: (db, {after}) => collectPage(db, after)},
+  collect: {
+    writes: true,
+    run: (db, {after}) =>
+      db.write(() => {
+        claimOffice(db, 'program');
+        return collectPage(db, after);
+      }),
+  },
   readStatus: {run: readStatus},
   prepareSnapshot: {run: prepareSnapshot},
   buildSnapshot: {run: buildGzippedSnapshot},

@@ -1,6 +1,6 @@
-import {fromRow, toRow} from './recordRows.js';
 import {KEPT_FIELDS, LISTS, pickFields} from '../../contract/fields.js';
 import {mergeExported} from '../../contract/merge.js';
+import {fromRow, toRow} from '../database/recordRows.js';
 import {findRow, storeRow} from '../database/records.js';
 
 /** What can be done with a stable's records, whether in its database or in a new snapshot. */

@@ -5,11 +5,11 @@ import {simpleParser} from 'mailparser';
 
 import {copyInMemory} from './copyInMemory.js';
 import {addFaultSwitches} from './faults.js';
+import {applyAndPublish} from './programOffice.js';
 import {makeTempFolder} from './tempFolder.js';
 import {ROLES} from '../../contract/accounts.js';
 import {insertUser} from '../database/accounts.js';
 import {startInbox} from '../demo/inbox.js';
-import {applyAndPublish} from '../demo/sampleOffice.js';
 import {buildServer} from '../routes/server.js';
 import {addStable} from '../services/accounts.js';
 import {collectAll, listExports} from '../services/collect.js';
@@ -45,6 +45,7 @@ export const createStableMaker = async relay => {
         username: role,
         ...startSession(db, users[role]),
       }),
+      db: stableDb,
       publish: book => publishSnapshot(stableDb(), book),
       applyAndPublish: () => applyAndPublish(stableDb()),
       /** Collects them, as the office would. */

@@ -7,9 +7,9 @@ import {STABLE_JOBS} from '../services/stableJobs.js';
 const stables = openStableFiles(Piscina.workerData);
 
 // An error loses its class and details on the way between threads.
-export default ({serial, job, input}) => {
+export default async ({serial, job, input}) => {
   try {
-    return {output: STABLE_JOBS[job].run(stables.get(serial), input)};
+    return {output: await STABLE_JOBS[job].run(stables.get(serial), input)};
   } catch (error) {
     if (error instanceof Refusal) {
       return {refusal: {status: error.status, ...error.body}};

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-/** Import, edit and add, reload, export, have the office publish, and import elsewhere. */
+/** Import, edit and add, reload, export, and import elsewhere. */
 export const makeRoundTrip = async (
   demo,
   openApp,
@@ -35,15 +35,11 @@ export const makeRoundTrip = async (
     ],
   );
 
-  await user.page.goto(`${demo.url}/demo`);
-  await user.tap('Apply exports and publish');
-  await user.sees('From admin: applied');
-
   const other = await openApp();
   await other.signIn('admin');
   await other.runImport();
   await other.open('Horses', 'Evening Ledger');
-  await other.sees('0.00');
+  await other.sees('Kept in the accounting program');
   await other.open('Horses', editedName);
   await other.sees(/Top paddock/);
   assert.deepEqual([...user.errors, ...other.errors], []);

@@ -88,6 +88,7 @@ const byOwnList = itemOf =>
   );
 const servedSnapshot = v.object({
   ...snapshot.entries,
+  office: v.picklist(['program', 'desk']),
   users: v.record(v.string(), v.string()),
   version: v.string(),
   pricesVersion: v.optional(v.string()),

@@ -3,6 +3,7 @@ import {text} from 'node:stream/consumers';
 import promptHidden from '@inquirer/password';
 import {Option} from 'commander';
 
+import {defineSettingsCommand} from './settings.js';
 import {ROLES} from '../../../contract/accounts.js';
 import * as accounts from '../../services/accounts.js';
 import {dataCommand, withExistingRelay, withRelay} from '../dataFolder.js';
@@ -17,6 +18,8 @@ const printOfficeKey = (heading, officeKey) =>
   console.log(`${heading} Its office key, shown only now:\n${officeKey}`);
 
 const defineStableCommands = stable => {
+  defineSettingsCommand(stable);
+
   dataCommand(
     stable,
     'add <serial>',

@@ -1,18 +1,10 @@
-import {canonicalSerial} from '../../../contract/accounts.js';
-import {requireStableId} from '../../services/accounts.js';
 import {backUpRelay} from '../../services/backup.js';
 import {collectAll, parseSequence} from '../../services/collect.js';
 import {publishSnapshot} from '../../services/publish.js';
-import {dataCommand, withExistingRelay} from '../dataFolder.js';
+import {dataCommand, withExistingRelay, withStableDb} from '../dataFolder.js';
 import {readSnapshotFile} from '../snapshotFile.js';
 
 const printJson = value => console.log(JSON.stringify(value, null, 2));
-
-const withStableDb = (dataDir, serial, work) =>
-  withExistingRelay(dataDir, relay => {
-    requireStableId(relay.db, serial);
-    return work(relay.stableDb(canonicalSerial(serial)));
-  });
 
 export const defineDataCommands = program => {
   dataCommand(

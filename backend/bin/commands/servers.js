@@ -61,7 +61,8 @@ const demo = async ({data, port, snapshot: file}) => {
   }
   console.log(`Horse Trainer demo
   App       ${address}
-  Office    ${address}/demo
+  Desk      ${address}/desk
+  Inbox     ${address}/demo
   Serial    ${DEMO_LOGIN.serial}
   Users     admin, staff
   Password  ${DEMO_LOGIN.password}
@@ -74,7 +75,7 @@ export const defineServerCommands = program => {
   dataCommand(
     program,
     'demo',
-    'try it all on this computer: relay, app, sample office and inbox',
+    'try it all on this computer: relay, app, desk and inbox',
     DEMO_FOLDER,
   )
     .option(...portOption)

@@ -6,6 +6,8 @@ import {chargeAmount} from '../../../contract/money.js';
 import {areDaysCharged, markDaysCharged} from '../../database/chargedDays.js';
 import {findEntry, recordEntry} from '../../database/exports.js';
 import {findLastRate} from '../../database/records.js';
+import {addWaiting} from '../../database/waiting.js';
+import {billingDateOf} from '../desk/books.js';
 
 // A blank rate asks for the default. One from Staff has been signed, so comparing
 // it is no way to guess a price.
@@ -31,7 +33,10 @@ const priceOf = ({db, records}, sent, warnIf) => {
   warnIf(item && rate === null, 'itemUnpriced');
   warnIf(sent.wasDefaultRate && rate !== defaultRate, 'defaultChanged');
   warnIf(!sent.isMeantTwice && areDaysCharged(db, sent), 'likelyDouble');
-  markDaysCharged(db, sent);
+  // After a restore, its reversal may have come first.
+  if (!findEntry(db, 'reversed', sent.id)) {
+    markDaysCharged(db, sent);
+  }
   return {rate, amount: chargeAmount(sent.quantity, rate)};
 };
 
@@ -68,6 +73,13 @@ export const takeCharge = (intake, sent) => {
   recordEntry(db, 'charges', charge.id, charge);
   if (!intake.isInSnapshot) {
     records.addCharge(charge);
+  }
+  if (intake.isForDesk) {
+    addWaiting(db, {
+      chargeId: charge.id,
+      date: billingDateOf(charge),
+      receivedAt: intake.firstSequence,
+    });
   }
   return charge;
 };

@@ -33,17 +33,16 @@ const withoutOriginal = (sent, isResent) => {
 export const valuesOfReversal = (intake, sent, warnIf) => {
   const {db, records} = intake;
   const reverses = String(sent.reverses);
-  const exported = findEntry(db, 'charges', reverses)?.charge;
-  const original = records.find('charges', reverses) ?? exported;
+  const original =
+    records.find('charges', reverses) ??
+    findEntry(db, 'charges', reverses)?.charge;
   if (original?.reverses || isReversed(intake, reverses)) {
     warnIf(true, original?.reverses ? 'notReversible' : 'alreadyReversed');
     return undefined;
   }
 
   recordEntry(db, 'reversed', reverses);
-  if (exported) {
-    freeChargedDays(db, exported);
-  }
+  freeChargedDays(db, reverses);
   const values = original
     ? reversalOf(original)
     : withoutOriginal(sent, intake.isResent);
@@ -51,5 +50,5 @@ export const valuesOfReversal = (intake, sent, warnIf) => {
   // An office would fill in a blank price, and so bill the charge once more.
   const priced =
     values.amount === null ? {...values, rate: 0, amount: 0} : values;
-  return priced.horseId ? {...priced, reverses} : undefined;
+  return original || priced.horseId ? {...priced, reverses} : undefined;
 };

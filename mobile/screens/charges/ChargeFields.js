@@ -19,15 +19,18 @@ import {space} from '../../src/theme';
 export const ItemField = ({entry}) => {
   const {t} = useTranslation();
   const {items} = entry;
+  const chosen = entry.values.itemCode;
   const options = useMemo(
     () =>
-      (items ?? []).map(({code, name, searchKey}) => ({
-        value: code,
-        label: name,
-        name,
-        searchKey,
-      })),
-    [items],
+      (items ?? [])
+        .filter(({code, status}) => status !== 'retired' || code === chosen)
+        .map(({code, name, searchKey}) => ({
+          value: code,
+          label: name,
+          name,
+          searchKey,
+        })),
+    [items, chosen],
   );
   return (
     <>

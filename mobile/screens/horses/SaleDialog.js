@@ -5,6 +5,7 @@ import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {DateField} from '../../components/fields/DateField';
 import {Dialog} from '../../components/layout/Dialog';
+import {useOffice} from '../../src/hooks/office';
 import {today} from '../../src/rules/dates';
 
 /** Asks from which day new shares hold. With `onCorrection` they may also have no day. */
@@ -17,6 +18,7 @@ export const SaleDialog = ({
   onClose,
 }) => {
   const {t} = useTranslation();
+  const office = useOffice();
   const [value, setValue] = useState(day);
   const [problem, setProblem] = useState();
   const save = () => {
@@ -50,7 +52,7 @@ export const SaleDialog = ({
         value={value}
         latest={today()}
         problem={problem}
-        hint={t('sale.programHint')}
+        hint={office === 'program' ? t('sale.programHint') : undefined}
         onChange={chosen => {
           setValue(chosen);
           setProblem(undefined);

@@ -98,6 +98,12 @@ const KEPT_CHARGE_COLUMNS = `id, horseId, itemCode, date, quantity, rate, amount
 const SECOND_RELEASE = [
   'ALTER TABLE horses DROP COLUMN updatedAt',
   'ALTER TABLE owners DROP COLUMN updatedAt',
+  `ALTER TABLE horses ADD COLUMN ${NUMBER('balanceAt')}`,
+  `ALTER TABLE owners ADD COLUMN ${NUMBER('balanceAt')}`,
+  `ALTER TABLE chargeItems ADD COLUMN ${TEXT('status')}`,
+  `ALTER TABLE chargeItems ADD COLUMN ${TEXT('accountCode')}`,
+  `ALTER TABLE chargeItems ADD COLUMN ${TEXT('taxType')}`,
+  "ALTER TABLE syncMeta ADD COLUMN office TEXT NOT NULL DEFAULT 'program'",
   'ALTER TABLE horses ADD COLUMN arrivedOn TEXT',
   'ALTER TABLE horses ADD COLUMN leftOn TEXT',
   "ALTER TABLE horses ADD COLUMN earlierShares TEXT NOT NULL DEFAULT '[]'",

@@ -60,6 +60,7 @@ const HEAD_FIELDS = [
   'snapshotId',
   'createdAt',
   'horseBirthday',
+  'office',
   'version',
   'pricesVersion',
 ];

@@ -44,6 +44,7 @@ export const en = {
     profile: 'Profile',
     balance: 'Balance',
     asOf: 'As of {{time}}',
+    noBalance: 'Kept in the accounting program',
     noPrices: 'Comes with the next import or connection',
     gone: 'This is no longer on the phone',
     goneHint: 'It was removed here or by the office.',

@@ -1,13 +1,12 @@
-import Big from 'big.js';
-
 import {LISTS} from '../../contract/fields.js';
 import {mergeExported} from '../../contract/merge.js';
 import {addMoney} from '../../contract/money.js';
+import {divideCharge} from '../../contract/ownerParts.js';
 
 // The least that an accounting program does with an export. Its "book" has the
 // shape of a snapshot.
 
-export const sharesOf = (book, horseId) =>
+const sharesOf = (book, horseId) =>
   book.ownerships.filter(share => share.horseId === horseId);
 
 const applyEdit = (book, kind, exported) => {
@@ -50,9 +49,12 @@ export const postCharge = (book, charge) => {
   }
   const amount = charge.amount ?? 0;
   addToBalance(book.horses, charge.horseId, amount);
-  for (const {ownerId, sharePercent} of sharesOf(book, charge.horseId)) {
-    const part = new Big(amount).times(sharePercent || 0).div(100);
-    addToBalance(book.owners, ownerId, part.round(2));
+  const {earlierShares} =
+    book.horses.find(({id}) => id === charge.horseId) ?? {};
+  const shares = {earlierShares, ownerships: sharesOf(book, charge.horseId)};
+  // A charge that cannot be divided stays on its horse's balance for someone to place.
+  for (const part of divideCharge({...charge, amount}, shares) ?? []) {
+    addToBalance(book.owners, part.ownerId, part.amount);
   }
 };
 

@@ -1,0 +1,50 @@
+import {fromRow} from './recordRows.js';
+
+export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
+  db.run(
+    'INSERT OR IGNORE INTO waiting VALUES (?, ?, ?, ?)',
+    chargeId,
+    date,
+    receivedAt,
+    isRebill,
+  );
+
+export const deleteWaiting = (db, chargeId) =>
+  db.run('DELETE FROM waiting WHERE chargeId = ?', chargeId);
+
+export const clearWaiting = db => db.run('DELETE FROM waiting');
+
+/** What waits with a date up to `through`, as `{waited, charge}`, oldest first. */
+export const listWaiting = (db, through = '9999') =>
+  db
+    .all(
+      `SELECT waiting.*, open, prices FROM waiting
+       CROSS JOIN records ON list = 'charges' AND key = chargeId
+       WHERE date <= ? ORDER BY date, waiting.rowid`,
+      through,
+    )
+    .map(({chargeId, date, receivedAt, isRebill, ...row}) => ({
+      waited: {chargeId, date, receivedAt, isRebill},
+      charge: fromRow(row)[0],
+    }));
+
+/** The count, sum and first and last date of what waits. Reversals count against their originals. */
+export const summariseWaiting = db =>
+  db.get(`SELECT count(*) AS count, min(date) AS firstDate, max(date) AS lastDate,
+      coalesce(sum(round(concat('{"":0', prices, '}') ->> 'amount' * 100)), 0) / 100.0 AS amount
+    FROM waiting CROSS JOIN records ON list = 'charges' AND key = chargeId
+    WHERE NOT isRebill AND NOT EXISTS (
+      SELECT 1 FROM lostRuns WHERE date <= through AND receivedAt <= createdAt)`);
+
+/** Pairs of ids: a waiting charge, and another of the same horse and item on one of its days. */
+export const listLikelyDoubles = (db, through) =>
+  db.all(
+    `SELECT own.id, min(other.id) AS otherId FROM waiting
+     CROSS JOIN chargedDays AS own ON own.id = chargeId
+     CROSS JOIN chargedDays AS other ON other.horseId = own.horseId AND other.itemCode = own.itemCode
+       AND other.date >= own.firstDay AND other.firstDay <= own.date AND other.id <> own.id
+     WHERE waiting.date <= ? AND NOT isRebill AND NOT EXISTS (
+       SELECT 1 FROM waiting AS later WHERE later.chargeId = other.id AND later.rowid > waiting.rowid)
+     GROUP BY own.id`,
+    through,
+  );

@@ -1,0 +1,159 @@
+import {requireDay} from './days.js';
+import {noteAgreeingShares} from './rebills.js';
+import {planRun, withLines} from './runPlan.js';
+import {changeSettings, readSettings} from './settings.js';
+import {normaliseFields} from '../../../contract/fieldTypes.js';
+import * as runs from '../../database/runs.js';
+import {storeSettings} from '../../database/settings.js';
+import {addWaiting, deleteWaiting} from '../../database/waiting.js';
+import {claimOffice} from '../office.js';
+import {Refusal, refuseProblems} from '../refusal.js';
+
+const requireInvoicing = db => {
+  claimOffice(db, 'desk');
+  const {restoredFrom} = readSettings(db);
+  if (restoredFrom) {
+    const message = `This data is a backup of ${restoredFrom}. Invoicing waits until an Admin confirms the next invoice number and any run made since.`;
+    throw new Refusal(409, 'restored', message);
+  }
+};
+
+/**
+ * Seals a run, and gives its number. With a preview's `fingerprint`, asking twice
+ * makes one run, and it is refused as `stale_preview` if it would now be another.
+ */
+export const createRun = (db, {through, fingerprint, createdBy = null}) =>
+  db.write(() => {
+    requireInvoicing(db);
+    const made = fingerprint && runs.findRunNumber(db, fingerprint);
+    if (made) {
+      return made;
+    }
+    const plan = planRun(db, through);
+    if (fingerprint && fingerprint !== plan.fingerprint) {
+      throw new Refusal(
+        409,
+        'stale_preview',
+        'Charges or shares have changed since this was shown. Check it again.',
+      );
+    }
+    if (plan.invoices.length === 0) {
+      const held =
+        plan.held.length > 0 ? ` Charges held back: ${plan.held.length}.` : '';
+      throw new Refusal(
+        409,
+        'nothing_to_invoice',
+        `There is nothing to invoice up to ${through}.${held}`,
+      );
+    }
+
+    noteAgreeingShares(db, plan.books.horses);
+    const number = runs.insertRun(db, {
+      fingerprint: plan.fingerprint,
+      head: {...plan.head, createdAt: new Date().toISOString(), createdBy},
+      invoices: plan.invoices.map(({owner, ...invoice}) => ({
+        ...invoice,
+        owner: {
+          id: owner.id,
+          ...normaliseFields('owner', owner, [
+            'name',
+            'email',
+            'address1',
+            'address2',
+          ]),
+        },
+      })),
+    });
+    for (const posting of plan.postings) {
+      runs.insertPosting(db, number, posting);
+      deleteWaiting(db, posting.charge.id);
+    }
+    storeSettings(db, {nextNumber: plan.head.lastNumber + 1});
+    return number;
+  });
+
+const requireRun = (db, number) => {
+  const run = Number.isInteger(number) && runs.findRun(db, number);
+  if (!run || run.isWithdrawn) {
+    const message = run
+      ? `Run ${number} was withdrawn.`
+      : 'There is no run with that number.';
+    throw new Refusal(404, 'unknown_run', message);
+  }
+  return run;
+};
+
+/** A sealed run with its `invoices`. Only those that `wants` picks are read, each with its lines. */
+export const readRun = (db, number, wants = () => true) =>
+  db.read(() => {
+    const run = requireRun(db, number);
+    return {
+      ...run,
+      invoices: withLines(
+        runs.readInvoices(db, number).filter(wants),
+        runs.listPostings(db, number),
+      ),
+    };
+  });
+
+/** The order of day and month in a run's files. It is fixed with the first, so that none ever changes. */
+export const fixDateOrder = (db, number) =>
+  db.write(() => {
+    const order = requireRun(db, number).dateOrder ?? readSettings(db).dates;
+    if (!order) {
+      const message =
+        'Choose the stable’s date order first: day before month (dmy), or month before day (mdy).';
+      throw new Refusal(409, 'no_date_order', message);
+    }
+    runs.storeDateOrder(db, number, order);
+    return order;
+  });
+
+/** Frees the charges of the latest run. Its invoice numbers are never used again. */
+export const withdrawRun = (db, number) =>
+  db.write(() => {
+    requireInvoicing(db);
+    requireRun(db, number);
+    if (
+      runs.listRuns(db).find(({isWithdrawn}) => !isWithdrawn).number !== number
+    ) {
+      throw new Refusal(
+        409,
+        'not_latest',
+        'Only the latest run can be withdrawn.',
+      );
+    }
+    for (const {waited} of runs.listPostings(db, number)) {
+      // One that was to be billed afresh is now unbilled again.
+      deleteWaiting(db, waited.chargeId);
+      addWaiting(db, waited);
+    }
+    runs.markWithdrawn(db, number);
+  });
+
+/** Ends the wait after a restore. `lostRuns` are `{through, createdAt}` of those made since the backup. */
+export const resumeInvoicing = (db, {nextNumber, lostRuns = []}) =>
+  db.write(() => {
+    changeSettings(db, {nextNumber: nextNumber ?? ''});
+    for (const {through, createdAt} of lostRuns) {
+      requireDay('through', 'The run’s last day', through);
+      const time = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/.test(createdAt)
+        ? Date.parse(
+            /Z$|[+-]\d\d:\d\d$/.test(createdAt) ? createdAt : `${createdAt}Z`,
+          )
+        : NaN;
+      refuseProblems(
+        time <= Date.now()
+          ? []
+          : [
+              {
+                field: 'createdAt',
+                message:
+                  'The run’s time must be a past one in UTC, such as 2027-01-05T09:30.',
+              },
+            ],
+      );
+      runs.insertLostRun(db, {through, createdAt: time});
+    }
+    storeSettings(db, {restoredFrom: null});
+  });
