@@ -1,4 +1,5 @@
 import * as servedLists from '../../../backend/database/servedLists';
+import * as waiting from '../../../backend/database/waiting';
 import * as stableRecords from '../../../backend/services/stableRecords';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import * as merge from '../../../contract/merge';
@@ -9,12 +10,30 @@ import {updateRow} from '../database/rows';
 import * as sealing from '../database/sealedPackage';
 
 const relay = shareStandIn();
-const QUICK_RUN = {seed: 2027, numRuns: 60, endOnFailure: true};
+const QUICK_RUN = {
+  office: 'program',
+  seed: 2027,
+  numRuns: 60,
+  endOnFailure: true,
+};
 
 afterEach(() => jest.restoreAllMocks());
 
 test('random histories lose nothing and double nothing', async () => {
   await expect(simulate(relay, QUICK_RUN)).resolves.toBeUndefined();
+});
+
+const DESK_RUN = {...QUICK_RUN, office: 'desk', numRuns: 30};
+
+test('a stable that is run from the desk bills each charge once', async () => {
+  await expect(simulate(relay, DESK_RUN)).resolves.toBeUndefined();
+});
+
+test('it fails when a run leaves its charges waiting', async () => {
+  jest.spyOn(waiting, 'deleteWaiting').mockImplementation(() => {});
+  await expect(simulate(relay, DESK_RUN)).rejects.toThrow(
+    /lines do not add up|still owed/,
+  );
 });
 
 const breakFunction = (module, name, replace) => {

@@ -11,11 +11,13 @@ import {
   reverseCharges,
 } from '../../src/services/charges.js';
 import {saveOwner} from '../../src/services/editables.js';
+import {saveHorse} from '../../src/services/horses.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
 import {revertHorse} from '../../src/services/revert.js';
 import {sessionOf} from '../../src/services/runtime.js';
 
 export const HORSE_FIELDS = ['location', 'colour', 'ownerships'];
+const CHARGE_DATES = ['2026-12-10', '2026-12-20', '2027-01-01'];
 const TRANSFER_FAILURES = [
   'offline',
   'relayDown',
@@ -107,6 +109,12 @@ export const phoneActions = {
     await device.editHorse(horse.id, {[field]: value});
     ledger.noteEdit(horse.id, field, {seen: horse[field], value});
   },
+  sellShares: async ({ledger}, device, {pick, field}) => {
+    const {id} = await chooseHorse(device, pick);
+    const changes = {ownerships: freshValue(ledger, 'ownerships')};
+    const soldOn = `2026-12-${field}${1 + (pick % 9)}`;
+    await succeeds(saveHorse(device.runtime, {id, changes, soldOn}), 'invalid');
+  },
   typeBack: async ({ledger}, device, {pick}) => {
     const horse = await chooseHorse(device, pick);
     // The office's old value may be one that could not be typed.
@@ -150,7 +158,12 @@ export const phoneActions = {
     const isPriced =
       sessionOf(device.runtime).role === 'admin' && pick % 2 === 0;
     const rate = isPriced ? ledger.nextNumber() : null;
-    const id = await device.addCharge({horseId, quantity, rate});
+    const id = await device.addCharge({
+      horseId,
+      date: choose(CHARGE_DATES, pick),
+      quantity,
+      rate,
+    });
     ledger.charges.set(id, quantity);
     ledger.rates.set(id, rate);
   },
@@ -233,7 +246,7 @@ export const phoneActions = {
     if (!trouble.meanwhile) {
       await checkEqualsFirstImport(world, device);
       // After a restore, the relay knows less than the office until everyone is back.
-      if (world.restores === 0) {
+      if (world.office && world.restores === 0) {
         checkEqualsOffice(world, device);
       }
     }

@@ -2,8 +2,10 @@ import assert from 'node:assert';
 
 import fc from 'fast-check';
 
+import {takeOver} from '../../../backend/services/desk/handOver.js';
 import {smallStable} from '../../../backend/testing/smallStable.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
+import {readCopy} from '../copies.js';
 import {importedPhone} from '../testPhone.js';
 import {
   checkEqualsFirstImport,
@@ -12,17 +14,22 @@ import {
   checkNoEditLostUnreported,
   checkReversedOnce,
 } from './checks.js';
+import {deskActions} from './deskActions.js';
+import {checkBilledOnce} from './deskChecks.js';
 import {createLedger} from './ledger.js';
 import {openBooks, snapshotOf} from './office.js';
 import {officeActions} from './officeActions.js';
 import {phoneActions} from './phoneActions.js';
-import {histories} from './steps.js';
+import {historiesWith} from './steps.js';
 
-const createWorld = async relay => {
+const createWorld = async (relay, hasDesk) => {
   const books = openBooks(smallStable());
   const stable = relay.addStable(snapshotOf(books));
   const ledger = createLedger();
   books.charges.forEach(({id, quantity}) => ledger.charges.set(id, quantity));
+  if (hasDesk) {
+    takeOver(stable.db(), {invoicedThrough: '2026-11-30'});
+  }
   relay.heal();
   return {
     relay,
@@ -31,7 +38,11 @@ const createWorld = async relay => {
     packages: [],
     backups: [stable.backUp()],
     restores: 0,
-    office: {books, published: JSON.stringify(books), removed: new Set()},
+    ...(hasDesk
+      ? {desk: {runs: [], numbers: new Set(), rebilled: new Set()}}
+      : {
+          office: {books, published: JSON.stringify(books), removed: new Set()},
+        }),
     devices: await Promise.all(
       ['admin', 'staff', 'staff'].map(role =>
         importedPhone(relay, stable, role),
@@ -40,13 +51,27 @@ const createWorld = async relay => {
   };
 };
 
-const healAndCheck = async world => {
+const exportEverything = async world => {
   for (const device of world.devices) {
     device.isOnline = true;
     await sendQueuedNotes(device.runtime);
     await device.export();
     assert.equal(await device.pending(), 0, 'Changes are still pending');
   }
+};
+
+const checkDesk = async world => {
+  deskActions.deskBills(world, {pick: 0});
+  deskActions.deskBillsAfresh(world);
+  deskActions.deskBills(world, {pick: 0});
+  const [device] = world.devices;
+  device.become(world.stable.session('admin'));
+  await device.import();
+  await checkEqualsFirstImport(world, device);
+  checkBilledOnce(world, readCopy(device, {hasPrices: true}));
+};
+
+const checkProgram = async world => {
   // A publish can make the relay offer what it had held back, so it takes two rounds.
   for (let round = 0; round < 2; round += 1) {
     await officeActions.officeCollects(world, {});
@@ -67,20 +92,23 @@ const healAndCheck = async world => {
 };
 
 /** Plays random histories against `relay`, and throws the first that breaks a promise. */
-export const simulate = (relay, options) =>
+export const simulate = (relay, {office, ...options}) =>
   fc.assert(
-    fc.asyncProperty(histories, async history => {
-      const world = await createWorld(relay);
+    fc.asyncProperty(historiesWith(office), async ({hasDesk, steps}) => {
+      const world = await createWorld(relay, hasDesk);
       try {
-        for (const step of history) {
-          await (officeActions[step.action]?.(world, step) ??
-            phoneActions[step.action]?.(
-              world,
-              world.devices[step.device],
-              step,
-            ));
+        for (const step of steps) {
+          const act = officeActions[step.action] ?? deskActions[step.action];
+          await (act
+            ? act(world, step)
+            : phoneActions[step.action](
+                world,
+                world.devices[step.device],
+                step,
+              ));
         }
-        await healAndCheck(world);
+        await exportEverything(world);
+        await (hasDesk ? checkDesk : checkProgram)(world);
       } finally {
         world.devices.forEach(({sqlite}) => sqlite.close());
       }
