@@ -63,14 +63,21 @@ export const insertToken = (db, token, now) =>
       token.userId,
       now,
     );
-    db.run('INSERT INTO tokens VALUES (:hash, :userId, :expiresAt)', token);
+    db.run(
+      'INSERT INTO tokens VALUES (:hash, :userId, :expiresAt, :kind)',
+      token,
+    );
   });
 
-export const findUserByToken = (db, hash, now) =>
+export const deleteToken = (db, hash) =>
+  db.run('DELETE FROM tokens WHERE hash = ?', hash);
+
+export const findUserByToken = (db, hash, kind, now) =>
   db.get(
     `SELECT users.id, stableId, serial, rateKey, username, role
      FROM tokens JOIN users ON users.id = userId JOIN stables ON stables.id = stableId
-     WHERE hash = ? AND expiresAt > ?`,
+     WHERE hash = ? AND kind = ? AND expiresAt > ?`,
     hash,
+    kind,
     now,
   );

@@ -99,6 +99,9 @@ const SECOND_RELEASE = `
   ALTER TABLE stables ADD COLUMN rateKey TEXT;
   UPDATE stables SET rateKey = lower(hex(randomblob(24)));
 
+  -- 'phone' or 'desk'. A token works only where it was issued.
+  ALTER TABLE tokens ADD COLUMN kind TEXT NOT NULL DEFAULT 'phone';
+
   -- Has a row only in a backup that no relay has started on yet.
   CREATE TABLE backups (takenAt TEXT NOT NULL);
 `;

@@ -11,7 +11,9 @@ const asRefusal = (error, request) => {
     return new Refusal(413, 'too_large', message);
   }
   if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
-    const message = 'Send the body with Content-Type: application/json.';
+    const message = request.url.startsWith('/desk')
+      ? 'The desk takes only its own forms.'
+      : 'Send the body with Content-Type: application/json.';
     return new Refusal(415, 'malformed', message);
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
@@ -20,14 +22,16 @@ const asRefusal = (error, request) => {
   return new Refusal(500, 'internal', 'The relay failed. Try again later.');
 };
 
-/** Gives every failure the shape `{error, message, problems?}`. */
-export const answerErrors = app => {
+const sendJson = (reply, {body}) => reply.type('application/json').send(body);
+
+/** Turns every failure into a refusal, sent by default as `{error, message, problems?}`. */
+export const answerErrors = (app, send = sendJson) => {
   app.setErrorHandler((error, request, reply) => {
-    const {status, body} = asRefusal(error, request);
-    if (status >= 500) {
-      request.log.error({err: error.cause ?? error}, body.message);
+    const refusal = asRefusal(error, request);
+    if (refusal.status >= 500) {
+      request.log.error({err: error.cause ?? error}, refusal.message);
     }
-    return reply.code(status).type('application/json').send(body);
+    return send(reply.code(refusal.status), refusal);
   });
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found', 'There is nothing at this address.');

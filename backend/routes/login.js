@@ -1,42 +1,10 @@
-import rateLimit from '@fastify/rate-limit';
-
-import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
 import {loginRequest} from '../../contract/api.js';
-import {Refusal, parseRequest} from '../services/refusal.js';
-import {hashSecret} from '../services/secrets.js';
+import {parseRequest} from '../services/refusal.js';
 import {logIn} from '../services/sessions.js';
 
-const WINDOW_MS = 15 * 60 * 1000;
-const FAILURES_PER_ACCOUNT = 10;
-const FAILURES_PER_ADDRESS = 100;
-
-// The address is part of the key, so that a stranger cannot lock a trainer out.
-const accountKey = ({ip, body: {serial, username}}) =>
-  hashSecret([ip, canonicalSerial(serial), canonicalUsername(username)].join());
-
 export const loginRoutes = async (app, {relay}) => {
-  await app.register(rateLimit, {global: false, timeWindow: WINDOW_MS});
-  const throttles = [
-    app.createRateLimit({max: FAILURES_PER_ACCOUNT, keyGenerator: accountKey}),
-    app.createRateLimit({max: FAILURES_PER_ADDRESS}),
-  ];
-
   app.post('/auth/login', async (request, reply) => {
     const credentials = parseRequest(loginRequest, request.body);
-    // A try counts first and is refunded on success, so parallel guesses count too.
-    for (const throttle of throttles) {
-      const {isExceeded, ttlInSeconds} = await throttle(request);
-      if (isExceeded) {
-        reply.header('Retry-After', ttlInSeconds);
-        const minutes = Math.ceil(ttlInSeconds / 60);
-        const message = `Too many wrong tries. Try again in ${minutes} min.`;
-        throw new Refusal(429, 'throttled', message);
-      }
-    }
-    const session = await logIn(relay.db, credentials);
-    await Promise.all(
-      throttles.map(throttle => throttle(request, {refund: true})),
-    );
-    return session;
+    return reply.tryLogin(credentials, () => logIn(relay.db, credentials));
   });
 };

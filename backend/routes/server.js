@@ -1,8 +1,10 @@
 import Fastify, {LogController} from 'fastify';
 
+import {deskRoutes} from './desk/index.js';
 import {answerErrors} from './errors.js';
 import {acceptJsonBodies} from './jsonBodies.js';
 import {loginRoutes} from './login.js';
+import {throttleLogins} from './loginThrottle.js';
 import {mediaLinkRoutes} from './mediaLinks.js';
 import {officeRoutes} from './office.js';
 import {signedInRoutes} from './signedIn.js';
@@ -49,7 +51,11 @@ export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
     relay.db.get('SELECT 1 FROM stables LIMIT 1');
     return {status: 'ok'};
   });
-  app.register(loginRoutes, {relay});
+  app.register(async withLogins => {
+    await throttleLogins(withLogins);
+    withLogins.register(loginRoutes, {relay});
+    withLogins.register(deskRoutes, {relay, prefix: '/desk'});
+  });
   app.register(signedInRoutes, {relay});
   app.register(officeRoutes, {relay});
   app.register(mediaLinkRoutes, {relay});

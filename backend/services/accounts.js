@@ -11,6 +11,7 @@ export const checkLoginFields = values =>
   refuseProblems(
     findEntryProblems('login', values, Object.keys(values)).map(problem => ({
       ...problem,
+      fault: problemMessage(problem),
       message: `${problem.field}: ${problemMessage(problem)}`,
     })),
   );

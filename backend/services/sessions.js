@@ -10,15 +10,23 @@ import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
 import {DAY_MS, SESSION_DAYS} from '../../contract/limits.js';
 import * as accounts from '../database/accounts.js';
 
-const SESSION_MS = SESSION_DAYS * DAY_MS;
+const SESSION_MS = {phone: SESSION_DAYS * DAY_MS, desk: DAY_MS / 2};
 
 const unauthorised = message => new Refusal(401, 'unauthorised', message);
 
-export const startSession = (db, user) => {
+const issueToken = (db, user, kind) => {
   const token = newSecret();
-  const expiresAt = Date.now() + SESSION_MS;
-  const stored = {hash: hashSecret(token), userId: user.id, expiresAt};
+  const expiresAt = Date.now() + SESSION_MS[kind];
+  const stored = {hash: hashSecret(token), userId: user.id, expiresAt, kind};
   accounts.insertToken(db, stored, Date.now());
+  return {token, expiresAt};
+};
+
+const findUser = (db, token, kind) =>
+  accounts.findUserByToken(db, hashSecret(token), kind, Date.now());
+
+export const startSession = (db, user) => {
+  const {token, expiresAt} = issueToken(db, user, 'phone');
   return {
     userId: user.id,
     role: user.role,
@@ -30,7 +38,7 @@ export const startSession = (db, user) => {
   };
 };
 
-export const logIn = async (db, {serial, username, password}) => {
+const checkCredentials = async (db, {serial, username, password}) => {
   checkLoginFields({serial: serial.trim(), username: username.trim()});
   const lookUp = () =>
     accounts.findUser(
@@ -47,11 +55,29 @@ export const logIn = async (db, {serial, username, password}) => {
   if (!matches || lookUp()?.passwordHash !== user.passwordHash) {
     throw unauthorised('Serial, username or password incorrect');
   }
-  return startSession(db, user);
+  return user;
 };
 
+export const logIn = async (db, credentials) =>
+  startSession(db, await checkCredentials(db, credentials));
+
+/** Gives the token for the desk's cookie. */
+export const startDeskSession = async (db, credentials) => {
+  const user = await checkCredentials(db, credentials);
+  if (user.role !== 'admin') {
+    const message = 'The desk is for Admins. Staff use the app.';
+    throw new Refusal(403, 'forbidden', message);
+  }
+  return issueToken(db, user, 'desk').token;
+};
+
+export const findDeskUser = (db, token) => findUser(db, token, 'desk');
+
+export const endSession = (db, token) =>
+  accounts.deleteToken(db, hashSecret(token));
+
 export const authenticateUser = (db, token) => {
-  const user = accounts.findUserByToken(db, hashSecret(token), Date.now());
+  const user = findUser(db, token, 'phone');
   if (!user) {
     throw unauthorised('The session has ended. Sign in again.');
   }

@@ -2,6 +2,7 @@ import {after, afterEach, before, beforeEach} from 'node:test';
 
 import {launchChromium} from './chromium.js';
 import {startDemo} from './demo.js';
+import {openDesk} from './desk.js';
 import {openApp} from './user.js';
 
 /** One Chromium for a test file, and a new demo for each of its tests. */
@@ -9,6 +10,8 @@ export const shareBrowser = snapshot => {
   let browser;
   const suite = {
     openApp: options => openApp(browser, suite.demo.url, options),
+    openDesk: (options, url = suite.demo.url) =>
+      openDesk(browser, url, options),
     /** Signed in and imported. */
     start: async (username, options) => {
       const user = await suite.openApp(options);

@@ -1,1 +1,5 @@
-export const OFFICE_JOBS = {};
+import {readSettings} from './settings.js';
+
+export const OFFICE_JOBS = {
+  readSettings: {run: readSettings},
+};

@@ -2,23 +2,18 @@ import moment from 'moment';
 
 import {i18n} from './i18n';
 import {asOneLine} from '../../../contract/characters.js';
-import {amountDigits, rateDigits} from '../../../contract/money.js';
+import {
+  DASH,
+  showAmount,
+  showCount,
+  showRate,
+} from '../../../contract/figures.js';
 import {DATE_FORMAT} from '../rules/dates';
 
-export const DASH = '–';
+export {DASH, showAmount, showCount, showRate};
+
 const {t} = i18n;
 
-const grouped = digits =>
-  digits
-    .replace(/\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','))
-    .replace(/^-(?=.*[1-9])/, '−')
-    .replace('-', '');
-
-export const showCount = count => grouped(String(count));
-export const showAmount = amount =>
-  amount === null ? DASH : grouped(amountDigits(amount));
-export const showRate = rate =>
-  rate === null ? DASH : grouped(rateDigits(rate));
 export const showPercent = share => (share === null ? DASH : `${share}%`);
 
 export const showCalendarDate = text => {

@@ -1,0 +1,2 @@
+// CommonJS, since Jest cannot load a module that uses import.meta.
+module.exports = __dirname;

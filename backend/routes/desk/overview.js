@@ -1,0 +1,3 @@
+export const overviewRoutes = async app => {
+  app.get('/', (request, reply) => reply.page('overview', {title: 'Overview'}));
+};
