@@ -29,7 +29,10 @@ const openScreens = () =>
     screen.UNSAFE_queryByType(SIGNED_IN_SCREENS[name]),
   );
 
-// Each stop is the taps from Home, and words that show once it has loaded.
+const BATCH = /Wormer · 2 horses/;
+const SEVERAL = ['Charges', 'Add charge', 'Several horses', 'Select all'];
+
+// Each stop is the taps from Home, a name or `[name, role]`, and words that show once it has loaded.
 const EVERY_SCREEN = [
   [[], /unexported changes/],
   [['Horses'], 'Amber Meridian'],
@@ -42,8 +45,16 @@ const EVERY_SCREEN = [
   [['Owners', /Larkfield Racing/], '62.5%'],
   [['Owners', /Larkfield Racing/, 'Edit'], 'Add e-mail for notes'],
   [['Charges'], 'Unexported'],
-  [['Charges', /Unexported/], 'Delete charge'],
+  [['Charges', /Unexported ?Training day/], 'Delete charge'],
   [['Charges', /^Exported$/], /has been exported/],
+  [['Charges', BATCH], 'Change 2 charges'],
+  [['Charges', BATCH, 'Change 2 charges'], /applies to all/],
+  [['Charges', /Reversal of/], 'The charge that it cancels'],
+  [['Charges', /Reversal of/, /Reversed/], 'Cancelled by'],
+  [['Charges', ['Whole stable', 'radio']], /^\d+ charges$/],
+  [[...SEVERAL, 'Done'], '2 horses'],
+  [[...SEVERAL, 'Done', ['By the day', 'radio']], /^\d+ days$/],
+  [SEVERAL, '2 horses chosen'],
   [['Notes'], 'Sent'],
   [['Notes', /Worked well/], 'Recipients'],
   [['Export'], 'Training day'],
@@ -51,18 +62,34 @@ const EVERY_SCREEN = [
   [['Menu', 'Failure log'], /Nothing has failed|stays on the phone/],
 ];
 
+const leaveForm = async taps => {
+  if (taps === SEVERAL) {
+    await tap('Done');
+  }
+  if (taps.includes('Select all')) {
+    await tap('Back');
+    await tap('Leave without saving');
+  }
+};
+
 const walkEveryScreen = async () => {
   const words = [];
+  const cached = [];
   const visited = new Set();
   for (const [taps, loaded] of EVERY_SCREEN) {
-    await visit(...taps);
+    await visit();
+    for (const step of taps) {
+      await tap(...[step].flat());
+    }
     await sees(loaded);
     // The serial is random, and may hold the tell-tale digits.
     words.push(everyWord().replaceAll(app.stable.serial, ''));
     openScreens().forEach(name => visited.add(name));
+    cached.push(...cachedData());
+    await leaveForm(taps);
   }
   expect([...visited].sort()).toEqual(Object.keys(SIGNED_IN_SCREENS).sort());
-  return words.join('\n');
+  return {words: words.join('\n'), cached};
 };
 
 test('Staff find no price on any screen, straight after an Admin has used the phone', async () => {
@@ -80,19 +107,26 @@ test('Staff find no price on any screen, straight after an Admin has used the ph
     await control('New note');
     await visit(...nextStop);
   }
+  await visit(...SEVERAL, 'Done');
+  await choose('Charge item', 'Wormer');
+  await fill({Rate: '17.77'});
+  await tap(/^Save 2 charges/);
+  await sees(BATCH);
+  await visit('Horses', /Amber Meridian/, /31 Dec 2026/, 'Reverse charge', 'Reverse only');
+  await sees('Cancelled by');
   await visit('Horses', /Amber Meridian/, 'New note');
   await fill({Subject: 'Worked well'});
   await tap('Send');
   await sees('Sent');
-  expect(await walkEveryScreen()).toMatch(/2,477\.50[^]*1,277\.25[^]*177\.77/);
+  expect((await walkEveryScreen()).words).toMatch(/2,477\.50[^]*1,277\.25[^]*Estimate[^]*177\.77/);
 
   await signOut();
   await app.signIn('staff');
-  const words = await walkEveryScreen();
+  const {words, cached} = await walkEveryScreen();
   expect(words).not.toMatch(TELL_TALE);
-  expect(words).not.toMatch(/Balance|Rate|×/);
-  expect(cachedData().length).toBeGreaterThan(10);
-  expect(JSON.stringify(cachedData())).not.toMatch(
+  expect(words).not.toMatch(/Balance|Rate|×|Estimate|Split a total|^Total (?!100%)/m);
+  expect(cached.length).toBeGreaterThan(10);
+  expect(JSON.stringify(cached)).not.toMatch(
     /"(rate|defaultRate|amount|balance)"|77\.(25|77)|772\.5/,
   );
 }, 240000);

@@ -1,3 +1,54 @@
+const BATCH = /^Wormer.* · \d+ horses$/;
+
+const chargeEveryHorse = async user => {
+  await user.tap('Select all');
+  await user.tap('Done');
+  await user.choose('Charge item', 'Wormer');
+};
+
+const tourCharges = async (user, role, stop) => {
+  const saveAll = () => user.tap(/^Save \d+ charges/);
+  await user.visit('Charges', 'Add charge', 'Several horses');
+  await stop('choose-horses', 'Select all');
+  await chargeEveryHorse(user);
+  if (role === 'admin') {
+    await user.tap('Split a total', 'radio');
+    await user.fill('Total', '400');
+    await stop('split', 'Amber Meridian');
+  }
+  await user.tap('By the day', 'radio');
+  await stop('by-the-day', /^\d+ days$/);
+  await user.tap('Each horse', 'radio');
+  await saveAll();
+  await user.tapRow(BATCH);
+  await stop('batch', /^Change \d+ charges$/);
+  await user.tap(/^Change \d+ charges$/);
+  await stop('batch-edit', 'applies to all');
+
+  await user.visit('Charges', 'Add charge', 'Several horses');
+  await chargeEveryHorse(user);
+  await saveAll();
+  await stop('double', 'Charged already?');
+  await user.tap('Save anyway');
+  await user.tap('Whole stable', 'radio');
+  await user.choose('Filter by item', 'Farrier, race plates');
+  await stop('month', 'Charge these horses');
+
+  await user.runExport();
+  await user.visit('Charges');
+  await user.tapRow(BATCH);
+  await user.tapRow('Amber Meridian');
+  await stop('exported-charge', 'has been exported');
+  if (role === 'admin') {
+    await user.tap('Reverse charge');
+    await stop('reverse', 'Reverse this charge?');
+    await user.tap('Reverse only');
+    await stop('reversed', 'Cancelled by');
+    await user.tapRow(/^Reversal of/);
+    await stop('reversal', 'Delete reversal');
+  }
+};
+
 /** Visits every screen and dialog of the sample stable, and calls `look` at each. */
 export const tourApp = async (user, role, look) => {
   const stop = async (name, loaded) => {
@@ -72,6 +123,7 @@ export const tourApp = async (user, role, look) => {
   await user.context.setOffline(false);
   await user.tap('Retry');
   await stop('exported', 'Export complete');
+  await tourCharges(user, role, stop);
   await user.visit('Menu', 'Failure log');
   await stop('failures', 'Share log');
 };

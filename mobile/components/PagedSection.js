@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {ActionButton} from './ActionButton';
 import {Section} from './Section';
-
-const ROWS_AT_A_TIME = 50;
+import {PAGE_ROWS} from '../src/hooks/localQuery';
 
 /** A Section of any number of records, which draws more of them on request. Rows need keys. */
 export const PagedSection = ({records, renderRow, ...section}) => {
   const {t} = useTranslation();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const [shown, setShown] = useState(PAGE_ROWS);
   return (
     <Section {...section}>
       {records.slice(0, shown).map(renderRow)}
@@ -17,7 +16,7 @@ export const PagedSection = ({records, renderRow, ...section}) => {
         <ActionButton
           look="link"
           label={t('common.showMore')}
-          onPress={() => setShown(shown + ROWS_AT_A_TIME)}
+          onPress={() => setShown(shown + PAGE_ROWS)}
         />
       )}
     </Section>

@@ -18,12 +18,16 @@ const RowContent = ({
   detailLines,
   highlight,
   value,
+  isCancelled,
   icon,
   hasChevron,
 }) => {
   const isValueBelow = useIsCramped() && disc !== undefined;
   const figure = value ? (
-    <AppText variant="figure" style={isValueBelow ? null : styles.value}>
+    <AppText
+      variant="figure"
+      color={isCancelled ? 'muted' : 'text'}
+      style={[!isValueBelow && styles.value, isCancelled && styles.struck]}>
       {value}
     </AppText>
   ) : null;
@@ -110,6 +114,7 @@ const styles = StyleSheet.create({
   },
   title: {flexShrink: 1, maxWidth: '100%'},
   value: {maxWidth: '62%'},
+  struck: {textDecorationLine: 'line-through'},
   chevron: {marginLeft: -space.sm},
   cardGap: {paddingBottom: 10},
 });

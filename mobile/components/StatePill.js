@@ -12,6 +12,7 @@ const STATE_TONES = {
   added: 'success',
   changed: 'primary',
   removed: 'muted',
+  reversed: 'muted',
 };
 
 export const Pill = ({text, tone = 'pending'}) => (

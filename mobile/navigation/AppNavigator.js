@@ -5,6 +5,7 @@ import {useEffect} from 'react';
 import {Platform} from 'react-native';
 
 import {Login} from '../screens/account/Login';
+import {ChargeBatch} from '../screens/charges/ChargeBatch';
 import {ChargeEdit} from '../screens/charges/ChargeEdit';
 import {ChargeList} from '../screens/charges/ChargeList';
 import {FailureLog} from '../screens/home/FailureLog';
@@ -41,6 +42,7 @@ export const SIGNED_IN_SCREENS = {
   OwnerDetail,
   OwnerEdit,
   ChargeList,
+  ChargeBatch,
   ChargeEdit,
   NoteList,
   NoteCompose,

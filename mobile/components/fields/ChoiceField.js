@@ -35,17 +35,9 @@ const WheelButton = ({label, text, children}) => {
 
 /**
  * One of `options`, each `{value, label}`. They must include the present value,
- * or iOS would show the first instead. `above` goes between label and box.
+ * or iOS would show the first instead.
  */
-export const ChoiceField = ({
-  label,
-  value,
-  options,
-  onChange,
-  problem,
-  anchorRef,
-  above,
-}) => {
+export const ChoiceBox = ({label, value, options, onChange, problem}) => {
   const styles = useStyles();
   const colors = useColors();
   const isWheel = Platform.OS === 'ios';
@@ -70,22 +62,27 @@ export const ChoiceField = ({
   );
 
   return (
-    <FieldFrame label={label} problem={problem} anchorRef={anchorRef}>
-      {above}
-      <FieldBox hasProblem={Boolean(problem)}>
-        {isWheel ? (
-          <WheelButton
-            label={label}
-            text={options.find(option => option.value === value)?.label}>
-            {picker}
-          </WheelButton>
-        ) : (
-          picker
-        )}
-      </FieldBox>
-    </FieldFrame>
+    <FieldBox hasProblem={Boolean(problem)}>
+      {isWheel ? (
+        <WheelButton
+          label={label}
+          text={options.find(option => option.value === value)?.label}>
+          {picker}
+        </WheelButton>
+      ) : (
+        picker
+      )}
+    </FieldBox>
   );
 };
+
+/** The same under its label. `above` goes between label and box. */
+export const ChoiceField = ({anchorRef, above, ...box}) => (
+  <FieldFrame label={box.label} problem={box.problem} anchorRef={anchorRef}>
+    {above}
+    <ChoiceBox {...box} />
+  </FieldFrame>
+);
 
 const useStyles = themed(colors => ({
   dropdown: {flex: 1, minHeight: FIELD_HEIGHT - 2, color: colors.text},

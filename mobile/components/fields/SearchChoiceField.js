@@ -7,6 +7,7 @@ import {SearchField} from './SearchField';
 import {Suggestions} from './Suggestions';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {useNameSearch} from '../../src/hooks/search';
+import {filterByName} from '../../src/rules/nameSearch';
 import {space} from '../../src/theme';
 
 const SEARCH_FROM = 15;
@@ -15,6 +16,8 @@ const MOST_SUGGESTIONS = 4;
 /**
  * A ChoiceField for a list that may be long, narrowed by a search box. Options
  * also have `name` and `searchKey`. `missingLabel` names a value that is not listed.
+ * Box and choice always agree: typing takes the only match or clears the choice,
+ * and otherwise the box holds the chosen name.
  */
 export const SearchChoiceField = ({
   options,
@@ -31,6 +34,14 @@ export const SearchChoiceField = ({
   const choose = chosen => {
     setTyped('');
     onChange(chosen);
+  };
+  const search = text => {
+    const found = text === '' ? [] : filterByName(options, text);
+    const match = found.length === 1 ? found[0].value : '';
+    setTyped(text);
+    if (match !== value) {
+      onChange(match);
+    }
   };
 
   const prompt = isSearching
@@ -56,8 +67,9 @@ export const SearchChoiceField = ({
           <View style={styles.search}>
             <SearchField
               label={searchLabel}
-              value={typed}
-              onChange={setTyped}
+              value={typed || (value && (current.name || current.label))}
+              onChange={search}
+              selectTextOnFocus
               limit={TEXT_LIMITS.horse.name}
             />
             {isSearching && (

@@ -12,11 +12,13 @@ const keyOf = ({id}) => id;
 /**
  * A long list under a fixed head: heading, add button and `controls`. It goes
  * back to the top when `filterKey` changes, and otherwise keeps its place.
+ * `intro` comes before the rows, and scrolls with them.
  */
 export const ListPage = ({
   heading,
   add,
   controls,
+  intro,
   records,
   renderRow,
   empty,
@@ -31,7 +33,7 @@ export const ListPage = ({
 
   return (
     <>
-      <View style={styles.head}>
+      <View style={heading || controls ? styles.head : styles.noHead}>
         {heading && (
           <View style={styles.headingLine}>
             <AppText
@@ -51,7 +53,8 @@ export const ListPage = ({
           ref={flashList}
           data={records}
           keyExtractor={keyOf}
-          renderItem={({item}) => renderRow(item)}
+          renderItem={({item, index}) => renderRow(item, index)}
+          ListHeaderComponent={intro}
           CellRendererComponent={ListCell}
           contentContainerStyle={styles.rows}
           keyboardShouldPersistTaps="handled"
@@ -63,6 +66,7 @@ export const ListPage = ({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.rows}>
+          {intro}
           {empty}
         </ScrollView>
       )}
@@ -72,6 +76,7 @@ export const ListPage = ({
 
 const styles = StyleSheet.create({
   head: {gap: 10, padding: space.lg, paddingBottom: 10},
+  noHead: {height: space.lg},
   headingLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

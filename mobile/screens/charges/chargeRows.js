@@ -1,5 +1,6 @@
 import {isWaitingForAdmin} from '../../src/hooks/charges';
-import {joinDetails, showCalendarDate} from '../../src/locales/format';
+import {joinDetails, showDays} from '../../src/locales/format';
+import {i18n} from '../../src/locales/i18n';
 import {
   showChargeName,
   showHorseOf,
@@ -7,27 +8,88 @@ import {
   showQuantity,
 } from '../../src/locales/phrases';
 
-const dateAndQuantity = charge =>
-  joinDetails(showCalendarDate(charge.date), showQuantity(charge));
+// Each of these gives a Row's content.
 
-const stateOf = charge =>
-  isWaitingForAdmin(charge) ? 'setAside' : charge.exportState;
+const {t} = i18n;
 
-/** A Row's content for a charge among those of many horses. */
-export const enteredChargeRow = charge => ({
-  title: showHorseOf(charge),
+const stateOf = charge => {
+  if (charge.isReversed) {
+    return 'reversed';
+  }
+  return isWaitingForAdmin(charge) ? 'setAside' : charge.exportState;
+};
+
+const standingOf = charge => ({
   state: stateOf(charge),
-  details: [showChargeName(charge), dateAndQuantity(charge)],
   value: showPriceOf(charge, 'amount'),
+  isCancelled: Boolean(charge.isReversed),
 });
 
-/** A Row's content for a charge that is listed under its horse. */
-export const horseChargeRow = (charge, navigation) => ({
-  title: showChargeName(charge),
-  details: [dateAndQuantity(charge)],
-  value: showPriceOf(charge, 'amount'),
-  ...(charge.exportState !== 'exported' && {
-    state: stateOf(charge),
-    onPress: () => navigation.navigate('ChargeEdit', {id: charge.id}),
-  }),
+const showFacts = (charge, quantity, {isUnderDate} = {}) =>
+  joinDetails(
+    (charge.fromDate || !isUnderDate) && showDays(charge),
+    quantity,
+    charge.enteredBy && t('charge.enteredBy', {user: charge.enteredBy}),
+  );
+
+/** A charge among those of many horses. */
+export const chargeRow = (charge, place) => ({
+  ...standingOf(charge),
+  title: showHorseOf(charge),
+  details: [
+    showChargeName(charge),
+    showFacts(charge, showQuantity(charge), place),
+  ],
 });
+
+/** A charge that is listed under its horse. */
+export const horseChargeRow = (charge, navigation) => ({
+  ...standingOf(charge),
+  ...(stateOf(charge) === 'exported' && {state: undefined}),
+  title: showChargeName(charge),
+  details: [showFacts(charge, showQuantity(charge))],
+  onPress: () => navigation.push('ChargeEdit', {id: charge.id}),
+});
+
+export const batchRow = (batch, place) => {
+  const {count, horses, items, quantity, rate, exported, reversed} = batch;
+  const partly = (words, number) =>
+    number > 0 && number < count && t(words, {number});
+  const isAlike = quantity !== null && rate !== null && count === horses;
+  return {
+    ...standingOf(batch),
+    title: joinDetails(
+      showChargeName(
+        items > 1
+          ? {...batch, itemName: t('batch.items', {count: items})}
+          : batch,
+      ),
+      horses > 1 ? t('count.horses', {count: horses}) : showHorseOf(batch),
+    ),
+    details: [
+      showFacts(
+        batch,
+        isAlike
+          ? t('batch.each', {quantity: showQuantity(batch)})
+          : t('count.charges', {count}),
+        place,
+      ),
+      joinDetails(
+        partly('batch.unexported', count - exported),
+        partly('batch.reversed', reversed),
+      ),
+    ],
+  };
+};
+
+/** A line of a list, which is one charge or several of a batch. */
+export const lineRow = (line, navigation, place) =>
+  line.count > 1
+    ? {
+        ...batchRow(line, place),
+        onPress: () => navigation.push('ChargeBatch', {batchId: line.batchId}),
+      }
+    : {
+        ...chargeRow(line, place),
+        onPress: () => navigation.push('ChargeEdit', {id: line.id}),
+      };

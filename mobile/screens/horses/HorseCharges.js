@@ -10,15 +10,15 @@ import {horseChargeRow} from '../charges/chargeRows';
 
 export const HorseCharges = ({route, navigation}) => {
   const {t} = useTranslation();
+  const {query, showMore} = useHorseCharges(route.params.id);
   return (
     <ScreenFrame title={t('list.charges')}>
-      <Loaded query={useHorseCharges(route.params.id)}>
+      <Loaded query={query}>
         {({name, charges}) => (
           <ListPage
             heading={name || t('horse.title')}
             records={charges}
-            // Its rows are not buttons, so a keyboard needs this to scroll.
-            tabIndex={0}
+            onEndReached={showMore}
             renderRow={charge => (
               <CardRow {...horseChargeRow(charge, navigation)} />
             )}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {OwnerMonth} from './OwnerMonth';
 import {BalanceRow} from '../../components/BalanceRow';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Loaded} from '../../components/feedback/Loaded';
@@ -85,13 +86,18 @@ const Owner = ({owner, navigation}) => {
       />
       {changeState === 'modified' && changes}
       <Section>
-        {'balance' in owner && changeState !== 'new' && (
-          <BalanceRow record={owner} />
-        )}
         {contactLines(owner).map((line, index) => (
           <ContactRow key={index} {...line} />
         ))}
       </Section>
+      {'balance' in owner && (
+        <>
+          <Section>
+            {changeState !== 'new' && <BalanceRow record={owner} />}
+          </Section>
+          <OwnerMonth ownerId={id} navigation={navigation} />
+        </>
+      )}
       <Section label={t('list.horses')} emptyText={t('owner.noHorses')}>
         {owner.horses.map((horse, index) => (
           <OwnedHorse key={index} horse={horse} navigation={navigation} />

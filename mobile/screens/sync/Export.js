@@ -44,12 +44,13 @@ const NothingPending = ({sent, lastExportAt}) => {
 export const Export = ({navigation}) => {
   const {t} = useTranslation();
   const transfer = useExport();
+  const {query, showMore} = usePendingChanges();
   const {failure, isRunning, result} = transfer;
 
   return (
     <ScreenFrame title={t('export.title')}>
-      <Loaded query={usePendingChanges()}>
-        {({lists, total, waiting, canSend, isUnsettled, lastExportAt}) => (
+      <Loaded query={query}>
+        {({pages, total, waiting, canSend, isUnsettled, lastExportAt}) => (
           <>
             <Page key={Boolean(failure)}>
               {(total === 0 || (result && total === waiting)) && !isRunning && (
@@ -66,7 +67,7 @@ export const Export = ({navigation}) => {
               )}
               <ExportRemarks />
               <RefusedResends />
-              {total > 0 && <PendingRecords lists={lists} />}
+              {total > 0 && <PendingRecords pages={pages} onMore={showMore} />}
             </Page>
             <TransferFooter transfer={transfer}>
               {canSend || isRunning ? (

@@ -6,12 +6,14 @@ import {ActionButton} from '../../components/ActionButton';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useExportRemarks} from '../../src/hooks/exporting';
+import {capitalise, joinDetails, showDays} from '../../src/locales/format';
 import {
-  capitalise,
-  joinDetails,
-  showCalendarDate,
-} from '../../src/locales/format';
-import {showCounts, showFieldValue} from '../../src/locales/phrases';
+  showChargeName,
+  showCounts,
+  showFieldValue,
+  showSomeNames,
+} from '../../src/locales/phrases';
+import {gather} from '../../src/rules/groups';
 
 const explain = (t, {field, lost, kept, code, message, owners}) => {
   if (field) {
@@ -30,17 +32,37 @@ const explain = (t, {field, lost, kept, code, message, owners}) => {
 const Remark = ({remark}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {kind, id, name, horseName, itemName, date} = remark;
+  const {kind, id, name, horseName, date} = remark;
   // A charge without a description is named by its id, which tells a user nothing.
-  const what = name === id ? itemName : name;
+  const text = name === id ? '' : name;
+  const what =
+    kind === 'charge' ? showChargeName({...remark, description: text}) : text;
   return (
     <Row
       title={horseName || what || t('charge.title')}
       details={[
-        joinDetails(horseName && what, date && showCalendarDate(date)),
+        joinDetails(horseName && what, date && showDays(remark)),
         explain(t, remark),
       ]}
       onPress={() => navigation.navigate(RECORD_ROUTES[kind], {id})}
+    />
+  );
+};
+
+/** One warning that several charges of a batch got. */
+const BatchRemark = ({remarks}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [{batchId, itemCode, itemName}] = remarks;
+  const names = [...new Set(remarks.map(({horseName}) => horseName))];
+  return (
+    <Row
+      title={joinDetails(
+        itemName || itemCode,
+        t('count.charges', {count: remarks.length}),
+      )}
+      details={[showSomeNames(names), explain(t, remarks[0])]}
+      onPress={() => navigation.navigate('ChargeBatch', {batchId})}
     />
   );
 };
@@ -71,11 +93,17 @@ export const ExportRemarks = () => {
     remarks.length > 0 && (
       <Section label={t('export.remarks')}>
         {resends.length > 0 && <Resent resends={resends} />}
-        {remarks
-          .filter(({code}) => code !== 'resent')
-          .map(remark => (
-            <Remark key={remark.number} remark={remark} />
-          ))}
+        {gather(
+          remarks.filter(({code}) => code !== 'resent'),
+          ({batchId, itemCode, code}) =>
+            batchId && `${batchId} ${itemCode} ${code}`,
+        ).map(alike =>
+          alike.length > 1 ? (
+            <BatchRemark key={alike[0].number} remarks={alike} />
+          ) : (
+            <Remark key={alike[0].number} remark={alike[0]} />
+          ),
+        )}
         <ActionButton
           look="link"
           label={t('export.remarksRead')}

@@ -14,12 +14,15 @@ export const IS_REVERSED =
 /** Neither a reversal nor its original counts as a charged day, or as a double. */
 export const STANDS = `charges.reverses IS NULL AND NOT ${IS_REVERSED}`;
 
+export const ENTERED_BY =
+  '(SELECT value FROM syncMeta, json_each(users) WHERE key = createdBy)';
+
 const SELECT_CHARGES = `
   SELECT ${SERVED_FIELDS.charge.map(name =>
     name === 'rate' ? `${SHOWN_RATE} AS rate` : `charges.${name}`,
   )},
     horses.name AS horseName, chargeItems.description AS itemName,
-    (SELECT value FROM syncMeta, json_each(users) WHERE key = createdBy) AS enteredBy,
+    ${ENTERED_BY} AS enteredBy,
     exportState, charges.revision, isSetAside, ${IS_REVERSED} AS isReversed,
     wasDefaultRate IS NOT NULL AS hasOwnRate,
     coalesce(wasDefaultRate, rate IS NULL) AS wasDefaultRate
@@ -55,6 +58,17 @@ export const listChargesOfHorse = (sql, horseId, limit = -1) =>
     horseId,
     limit,
   );
+
+/** The reversal of a charge, or the original of a reversal. */
+export const findCounterpart = async (sql, {id, reverses}) =>
+  (
+    await selectCharges(
+      sql,
+      'WHERE reverses = ? OR charges.id = ?',
+      id,
+      reverses,
+    )
+  )[0] ?? null;
 
 const RECENT_ITEMS = 5;
 

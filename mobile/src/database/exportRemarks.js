@@ -10,6 +10,15 @@ import {pickFields} from '../../../contract/fields.js';
 
 const FIND_ENTRY = {charge: findCharge, note: findNote};
 
+const ENTRY_FIELDS = [
+  'horseName',
+  'itemCode',
+  'itemName',
+  'fromDate',
+  'date',
+  'batchId',
+];
+
 // The names are stored with the remark, since the next import may take their records away.
 const withNames = async (sql, remark) => {
   const entry = await FIND_ENTRY[remark.kind]?.(sql, remark.id);
@@ -22,7 +31,7 @@ const withNames = async (sql, remark) => {
   }
   return {
     ...remark,
-    ...(entry && pickFields(entry, ['horseName', 'itemName', 'date'])),
+    ...(entry && pickFields(entry, ENTRY_FIELDS)),
     owners,
   };
 };

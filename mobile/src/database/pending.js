@@ -1,7 +1,10 @@
+import {listChargeLines} from './chargeLines.js';
 import {deleteCharges, selectCharges} from './charges.js';
 import {asEditable, revertEditable} from './editables.js';
 import {selectNotes} from './notes.js';
+import {countRows} from './rows.js';
 import {withOwnerNames} from './shareNames.js';
+import {LISTS, TRACKED_KINDS} from '../../../contract/fields.js';
 import {isSame} from '../../../contract/merge.js';
 
 /** What is not yet at the office. Each condition has its own partial index. */
@@ -46,6 +49,13 @@ export const listPending = async sql => ({
 export const isWaitingForAdmin = ({isSetAside, exportState}) =>
   Boolean(isSetAside) && exportState === 'pending';
 
+export const countWaitingForAdmin = sql =>
+  countRows(
+    sql,
+    'charges',
+    `${IS_PENDING.charges} AND isSetAside AND exportState = 'pending'`,
+  );
+
 /** What stands in an import's way. A charge that waits for an Admin does not, nor does a note. */
 export const listBlocking = async sql => {
   const {owners, horses, charges} =
@@ -72,6 +82,51 @@ export const listEdits = async (sql, kind, record) => {
     }
   }
   return edits;
+};
+
+/** What Export shows of each list: its count, and its first `limit` records, a batch being one. */
+export const readPendingPages = async (sql, limit) => {
+  const counts = await countPending(sql);
+  const pageOf = (list, records) => ({
+    count: counts[list],
+    records,
+    hasMore: counts[list] > limit,
+  });
+  const {lines, hasMore} = await listChargeLines(
+    sql,
+    {condition: IS_PENDING.charges, rank: '-revision'},
+    limit,
+  );
+  const pages = {
+    charges: {...pageOf('charges', lines), hasMore},
+    notes: pageOf(
+      'notes',
+      await selectNotes(
+        sql,
+        `WHERE ${IS_PENDING.notes} ORDER BY revision LIMIT ?`,
+        limit,
+      ),
+    ),
+  };
+  for (const kind of TRACKED_KINDS) {
+    const list = LISTS[kind];
+    const records = [];
+    for (const row of await selectPendingRows(sql, list, limit)) {
+      const record = asEditable(kind, row);
+      records.push({...record, edits: await listEdits(sql, kind, record)});
+    }
+    const added = await countRows(
+      sql,
+      list,
+      `${IS_PENDING[list]} AND changeState = 'new'`,
+    );
+    pages[list] = {
+      ...pageOf(list, records),
+      added,
+      changed: counts[list] - added,
+    };
+  }
+  return {pages, total: counts.total};
 };
 
 export const discardPending = async (sql, {owners, horses, charges}) => {

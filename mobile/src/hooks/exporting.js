@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {confirmAndRun, postFailure} from './feedback';
-import {useLocalQuery} from './localQuery';
+import {useLocalQuery, usePagedQuery} from './localQuery';
 import {useRuntime, useSession} from './runtime';
 import {useTransfer} from './transfer';
-import {LISTS, TRACKED_KINDS} from '../../../contract/fields.js';
 import {
   deleteExportRemarks,
   listExportRemarks,
@@ -13,7 +12,7 @@ import {
   deleteRefusedResend,
   listRefusedResends,
 } from '../database/keptPackages';
-import {isWaitingForAdmin, listEdits, listPending} from '../database/pending';
+import {countWaitingForAdmin, readPendingPages} from '../database/pending';
 import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
 import {exportChanges} from '../services/exportChanges';
@@ -22,19 +21,12 @@ export const useExport = () => useTransfer('export', exportChanges);
 
 export const usePendingChanges = () => {
   const isAdmin = useSession()?.role === 'admin';
-  return useLocalQuery(['pending'], async sql => {
-    const lists = await listPending(sql);
-    for (const kind of TRACKED_KINDS) {
-      for (const record of lists[LISTS[kind]]) {
-        record.edits = await listEdits(sql, kind, record);
-      }
-    }
-    const total = Object.values(lists).flat().length;
-    const waiting = isAdmin
-      ? 0
-      : lists.charges.filter(isWaitingForAdmin).length;
+  return usePagedQuery(['pending'], async (sql, limit) => {
+    const {pages, total} = await readPendingPages(sql, limit);
+    const waiting = isAdmin ? 0 : await countWaitingForAdmin(sql);
     return {
-      lists,
+      pages,
+      hasMore: Object.values(pages).some(page => page.hasMore),
       total,
       waiting,
       canSend:

@@ -1,4 +1,4 @@
-import {useLocalQuery} from './localQuery';
+import {useLocalQuery, usePagedQuery} from './localQuery';
 import {listChargesOfHorse} from '../database/charges';
 import {findEditable} from '../database/editables';
 import {readHorseDetail} from '../database/horseDetail';
@@ -32,10 +32,14 @@ export const useHorseDetail = id =>
   });
 
 export const useHorseCharges = id =>
-  useLocalQuery(['horseCharges', id], async sql => ({
-    name: (await findEditable(sql, 'horse', id))?.name,
-    charges: await listChargesOfHorse(sql, id),
-  }));
+  usePagedQuery(['horseCharges', id], async (sql, limit) => {
+    const charges = await listChargesOfHorse(sql, id, limit + 1);
+    return {
+      name: (await findEditable(sql, 'horse', id))?.name,
+      charges: charges.slice(0, limit),
+      hasMore: charges.length > limit,
+    };
+  });
 
 export const useHorseNames = () =>
   useLocalQuery(['horseNames'], listHorseNames);

@@ -12,6 +12,7 @@ import {findSealedPackage} from '../database/sealedPackage';
 import {readSyncMeta} from '../database/syncMeta';
 import {capitalise} from '../locales/format';
 import {showChargeName, showCounts, showHorseOf} from '../locales/phrases';
+import {gather} from '../rules/groups';
 import {importSnapshot, peekSnapshot} from '../services/importSnapshot';
 
 const NEWS_INTERVAL_MS = 5 * 60 * 1000;
@@ -59,14 +60,16 @@ const describeDiscard = (t, {lists, sealedAt}) => {
         {name},
       ),
     ),
-    ...lists.charges
-      .filter(charge => charge.exportState === 'pending')
-      .map(charge =>
-        t('import.goneCharge', {
-          name: showHorseOf(charge),
-          what: showChargeName(charge),
-        }),
-      ),
+    ...gather(
+      lists.charges.filter(charge => charge.exportState === 'pending'),
+      ({batchId, itemCode}) => batchId && `${batchId} ${itemCode}`,
+    ).map(([first, ...others]) =>
+      t('import.goneCharge', {
+        count: others.length + 1,
+        name: showHorseOf(first),
+        what: showChargeName(first),
+      }),
+    ),
   ];
   const message = [
     sealedAt && t('import.sealedFirst'),

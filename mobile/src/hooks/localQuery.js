@@ -3,6 +3,7 @@ import {
   MutationCache,
   QueryCache,
   QueryClient,
+  keepPreviousData,
   useQuery,
 } from '@tanstack/react-query';
 import {useCallback, useEffect, useId, useState} from 'react';
@@ -22,7 +23,7 @@ export const useRead = () => {
 };
 
 /** Stays current with every save. A covered screen catches up when it shows again. */
-export const useLocalQuery = (key, read) => {
+export const useLocalQuery = (key, read, options) => {
   const readCopy = useRead();
   return useQuery({
     queryKey: ['local', ...key],
@@ -34,7 +35,27 @@ export const useLocalQuery = (key, read) => {
     structuralSharing: false,
     // Ages and "today" go stale while the app is in a pocket.
     refetchOnWindowFocus: 'always',
+    ...options,
   });
+};
+
+/** For a key that changes on screen: the last answer stays until the next has come, and no longer. */
+export const useChangingQuery = (key, read) =>
+  useLocalQuery(key, read, {placeholderData: keepPreviousData, gcTime: 0});
+
+export const PAGE_ROWS = 50;
+
+/** `read` also gets a limit, which `showMore` raises until the key changes. */
+export const usePagedQuery = (key, read) => {
+  const list = JSON.stringify(key);
+  const [raised, setRaised] = useState({});
+  const limit = raised.list === list ? raised.limit : PAGE_ROWS;
+  const query = useChangingQuery([...key, limit], sql => read(sql, limit));
+  const canGrow = !query.isPlaceholderData && query.data?.hasMore;
+  return {
+    query,
+    showMore: () => canGrow && setRaised({list, limit: limit + PAGE_ROWS}),
+  };
 };
 
 /** Read once, for a form to start from. */

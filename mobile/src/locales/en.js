@@ -84,6 +84,7 @@ export const en = {
     changed: 'Changed',
     removed: 'Removed',
     exported: 'Exported',
+    reversed: 'Reversed',
     draft: 'Draft',
     queued: 'Queued',
     sending: 'Sending',

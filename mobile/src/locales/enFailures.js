@@ -38,7 +38,8 @@ export const enFailures = {
     'This record is no longer on the phone. An import may have removed it.',
   sealed:
     'This is in an export that may already have reached the office, so it is locked. Open Export and tap Send to finish that export.',
-  exported: 'This charge has been exported. Only the office can change it now.',
+  exported:
+    'This charge has been exported, so it cannot be changed. An Admin can reverse it.',
   horseInUse: 'This horse has charges or notes, so it cannot be removed.',
   ownerInUse:
     'This owner has or had a share in a horse, so they cannot be removed.',

@@ -43,7 +43,8 @@ export const enSync = {
     nothingGoes: 'Nothing will be discarded.',
     goneNew: '{{name}} (new)',
     goneEdits: 'Your edits to {{name}}',
-    goneCharge: 'The charge for {{name}}: {{what}}',
+    goneCharge_one: 'The charge for {{name}}: {{what}}',
+    goneCharge_other: 'A batch of {{count}} charges: {{what}}',
     sealedTitle: 'An export has to be sent',
     sealedFirst:
       'An earlier export may already be at the office, so it cannot be discarded. It will be sent first.',

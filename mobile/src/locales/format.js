@@ -21,6 +21,9 @@ export const showCalendarDate = text => {
   return date.isValid() ? date.format('D MMM YYYY') : text;
 };
 
+export const showMonth = ({date}) =>
+  moment(date, DATE_FORMAT).format('MMM YYYY');
+
 /** "1–31 Dec 2026", "28 Nov – 3 Dec 2026", or one day. */
 export const showDays = ({fromDate, date}) => {
   const last = showCalendarDate(date);

@@ -1,5 +1,7 @@
+import {ownTextOf} from './chargeText';
 import {
   DASH,
+  joinDetails,
   showAmount,
   showCalendarDate,
   showPercent,
@@ -21,6 +23,15 @@ export const showAge = age =>
   age === null ? '' : t('horse.age', {count: age});
 export const showName = name =>
   isBlank(name ?? '') ? t('common.noName') : name;
+
+const MOST_NAMES = 10;
+
+/** "Amber, Bold, … and 3 more". */
+export const showSomeNames = names => {
+  const first = names.slice(0, MOST_NAMES).map(showName).join(', ');
+  const number = names.length - MOST_NAMES;
+  return number > 0 ? `${first} ${t('import.more', {number})}` : first;
+};
 
 export const showOwnerName = name =>
   typeof name === 'string' ? showName(name) : t('horse.removedOwner');
@@ -91,8 +102,14 @@ export const showPriceOf = (record, field) =>
 export const showHorseOf = ({horseName}) =>
   typeof horseName === 'string' ? showName(horseName) : t('horse.removedHorse');
 
-export const showChargeName = ({description, itemName, itemCode}) =>
-  description || itemName || itemCode || t('charge.title');
+/** The item, which always shows, and then what a user wrote about the charge. */
+export const showChargeName = charge => {
+  const item = charge.itemName || charge.itemCode;
+  const text = ownTextOf({...charge, description: charge.description ?? ''});
+  const what =
+    joinDetails(!text.startsWith(item) && item, text) || t('charge.title');
+  return charge.reverses ? t('reversal.of', {what}) : what;
+};
 
 /** "3 × 45.50", or the quantity alone without a price. */
 export const showQuantity = charge =>
