@@ -45,7 +45,7 @@ const EVERY_SCREEN = [
   [['Owners', /Larkfield Racing/], '62.5%'],
   [['Owners', /Larkfield Racing/, 'Edit'], 'Add e-mail for notes'],
   [['Charges'], 'Unexported'],
-  [['Charges', /Unexported ?Training day/], 'Delete charge'],
+  [['Charges', /^Unexported$/], 'Delete charge'],
   [['Charges', /^Exported$/], /has been exported/],
   [['Charges', BATCH], 'Change 2 charges'],
   [['Charges', BATCH, 'Change 2 charges'], /applies to all/],
@@ -112,19 +112,29 @@ test('Staff find no price on any screen, straight after an Admin has used the ph
   await fill({Rate: '17.77'});
   await tap(/^Save 2 charges/);
   await sees(BATCH);
-  await visit('Horses', /Amber Meridian/, /31 Dec 2026/, 'Reverse charge', 'Reverse only');
+  await visit(
+    'Horses',
+    /Amber Meridian/,
+    /31 Dec 2026/,
+    'Reverse charge',
+    'Reverse only',
+  );
   await sees('Cancelled by');
   await visit('Horses', /Amber Meridian/, 'New note');
   await fill({Subject: 'Worked well'});
   await tap('Send');
   await sees('Sent');
-  expect((await walkEveryScreen()).words).toMatch(/2,477\.50[^]*1,277\.25[^]*Estimate[^]*177\.77/);
+  expect((await walkEveryScreen()).words).toMatch(
+    /2,477\.50[^]*1,277\.25[^]*Estimate[^]*177\.77/,
+  );
 
   await signOut();
   await app.signIn('staff');
   const {words, cached} = await walkEveryScreen();
   expect(words).not.toMatch(TELL_TALE);
-  expect(words).not.toMatch(/Balance|Rate|×|Estimate|Split a total|^Total (?!100%)/m);
+  expect(words).not.toMatch(
+    /Balance|Rate|×|Estimate|Split a total|^Total (?!100%)/m,
+  );
   expect(cached.length).toBeGreaterThan(10);
   expect(JSON.stringify(cached)).not.toMatch(
     /"(rate|defaultRate|amount|balance)"|77\.(25|77)|772\.5/,

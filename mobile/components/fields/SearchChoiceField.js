@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -31,15 +31,28 @@ export const SearchChoiceField = ({
   const [typed, setTyped] = useState('');
   const matches = useNameSearch(options, typed);
   const isSearching = typed.trim() !== '';
-  const choose = chosen => {
+  // A form may take a moment to show these choices. Any other ends the search.
+  const taken = useRef([]);
+  const endSearch = () => {
+    taken.current = [];
     setTyped('');
+  };
+  useEffect(() => {
+    if (!taken.current.includes(value)) {
+      endSearch();
+    }
+  }, [value]);
+
+  const choose = chosen => {
+    endSearch();
     onChange(chosen);
   };
   const search = text => {
     const found = text === '' ? [] : filterByName(options, text);
     const match = found.length === 1 ? found[0].value : '';
     setTyped(text);
-    if (match !== value) {
+    if (match !== (taken.current.at(-1) ?? value)) {
+      taken.current.push(match);
       onChange(match);
     }
   };

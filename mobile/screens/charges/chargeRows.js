@@ -67,17 +67,14 @@ export const batchRow = (batch, place) => {
       horses > 1 ? t('count.horses', {count: horses}) : showHorseOf(batch),
     ),
     details: [
-      showFacts(
-        batch,
+      joinDetails(
         isAlike
           ? t('batch.each', {quantity: showQuantity(batch)})
           : t('count.charges', {count}),
-        place,
-      ),
-      joinDetails(
         partly('batch.unexported', count - exported),
         partly('batch.reversed', reversed),
       ),
+      showFacts(batch, null, place),
     ],
   };
 };

@@ -1,12 +1,27 @@
 import {smallStable} from '../../../backend/testing/smallStable';
 import {today} from '../../src/rules/dates';
-import {choose, control, field, fill, isShown, runExport, sees, shareApp, signOut, tap, visit} from '../../testing/appUser';
+import {
+  choose,
+  control,
+  field,
+  fill,
+  isShown,
+  runExport,
+  sees,
+  shareApp,
+  signOut,
+  tap,
+  visit,
+} from '../../testing/appUser';
 import {importedPhone} from '../../testing/testPhone';
 
 const app = shareApp();
 const BATCH = /Wormer · 2 horses/;
 const [officeCharge] = smallStable().charges;
-const thisMonth = () => smallStable({charges: [{...officeCharge, date: today(), description: 'Extra canter'}]});
+const thisMonth = () =>
+  smallStable({
+    charges: [{...officeCharge, date: today(), description: 'Extra canter'}],
+  });
 
 const wormAll = async () => {
   await visit('Charges', 'Add charge', 'Several horses', 'Select all', 'Done');
@@ -35,7 +50,9 @@ test('a batch is one row, and is changed or deleted whole', async () => {
 test('one warning for a whole batch is one row', async () => {
   await app.start('admin');
   const other = await importedPhone(app.relay, app.stable, 'staff');
-  await other.addCharges(['amber', 'bold'].map(horseId => ({horseId, date: today()})));
+  await other.addCharges(
+    ['amber', 'bold'].map(horseId => ({horseId, date: today()})),
+  );
   await other.export();
   await wormAll();
   await runExport();
@@ -48,16 +65,22 @@ test('Admin reverses part of a batch and then the rest, and can take that back',
   await app.start('admin');
   await wormAll();
   await runExport();
-  await visit('Charges', BATCH, /Amber Meridian/, 'Reverse charge', 'Reverse only');
+  await visit(
+    'Charges',
+    BATCH,
+    /Amber Meridian/,
+    'Reverse charge',
+    'Reverse only',
+  );
   await sees(/has been reversed/);
   await tap('Back');
-  await sees('1 reversed');
+  await sees(/ · 1 reversed$/);
   await tap('Reverse charge');
   await tap('Reverse only');
   await control('Enter again');
   await visit('Charges');
   await sees('Total 0.00');
-  await tap(/Amber Meridian.*Reversal of Wormer/);
+  await tap(/Reversal of Wormer/);
   await tap('Delete reversal');
   await sees('The original charge will stand again.');
   await tap('Delete reversal');
@@ -114,7 +137,9 @@ test('an open charge follows its export', async () => {
   await choose('Charge item', 'Wormer');
   await tap('Save');
   await control('New note');
-  const release = HOLD;
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  app.relay.failNext('POST /export', {hold: () => released});
   await visit('Export', 'Send', /Awaiting answer/);
   await sees(/so it is locked/);
   release();
@@ -123,9 +148,14 @@ test('an open charge follows its export', async () => {
 });
 
 describe('typing in “Find a horse” over a chosen horse', () => {
-  const start = async (form) => {
+  const start = async form => {
     const {horses} = smallStable();
-    const more = Array.from({length: 15}, (_, index) => ({...horses[0], id: `h${index}`, remoteId: `H${index}`, name: `Extra ${index}`}));
+    const more = Array.from({length: 15}, (_, index) => ({
+      ...horses[0],
+      id: `h${index}`,
+      remoteId: `H${index}`,
+      name: `Extra ${index}`,
+    }));
     await app.start('admin', smallStable({horses: [...horses, ...more]}));
     await visit('Horses', /Amber Meridian/, form);
     await sees('Amber Meridian');
@@ -144,6 +174,15 @@ describe('typing in “Find a horse” over a chosen horse', () => {
     await visit('Charges');
     await sees("Bold O'Mara (IRE)");
     expect(isShown('Amber Meridian')).toBe(false);
+  });
+
+  test('gives way to a horse that is ticked instead', async () => {
+    await start('Add charge');
+    await fill({'Find a horse': 'extra'});
+    await tap('Several horses');
+    await tap(/Bold O'Mara/, 'checkbox');
+    await tap('Done');
+    expect((await field('Find a horse')).props.value).toBe("Bold O'Mara (IRE)");
   });
 
   test('takes a note’s recipients with it', async () => {

@@ -4,13 +4,17 @@ import {chargeAmount, totalAmount} from '../../../contract/money.js';
 // A line of a list is one charge, or the listed charges of a batch. It has a
 // charge's fields, null where they differ, and counts of what it stands for.
 
+// The item is looked up only for a charge that needs its default.
+const RATE = `coalesce(rate, (SELECT ${SHOWN_RATE} FROM chargeItems WHERE code = itemCode))`;
+const PRICE = `quantity, ${RATE} AS rate, amount,
+  coalesce(amount, quantity * ${RATE}) * 100 AS cents`;
+
 // Floating point rounds every amount rightly but those at half a cent, which
 // are handed to the money rule.
-const CENTS = 'coalesce(amount, quantity * rate) * 100';
-const IS_TIE = `abs(${CENTS} - round(${CENTS})) > 0.49`;
+const IS_TIE = 'abs(cents - round(cents)) > 0.49';
 const TOTAL = `
-  iif(count(${CENTS}) < count(*), NULL,
-    total(round(${CENTS})) FILTER (WHERE NOT ${IS_TIE}) / 100) AS amount,
+  iif(count(cents) < count(*), NULL,
+    total(round(cents)) FILTER (WHERE NOT ${IS_TIE}) / 100) AS amount,
   json_group_array(json_array(iif(amount IS NULL, quantity, 1), coalesce(amount, rate)))
     FILTER (WHERE ${IS_TIE}) AS ties`;
 
@@ -49,7 +53,7 @@ const summarise = async (sql, lines) => {
     `SELECT ${SUMMARY} FROM (
        SELECT line.key AS line, charges.id, batchId, reverses, horseId, itemCode,
          horses.name AS horseName, chargeItems.description AS itemName, fromDate, date,
-         quantity, ${SHOWN_RATE} AS rate, amount, charges.description,
+         ${PRICE}, charges.description,
          createdBy AS author, exportState, isSetAside, ${IS_REVERSED} AS isReversed
        FROM json_each(?) AS line CROSS JOIN json_each(line.value) AS member
        CROSS JOIN charges ON charges.rowid = member.value
@@ -75,9 +79,8 @@ export const listChargeLines = async (
     `SELECT * FROM (
        WITH listed AS MATERIALIZED (
          SELECT charges.rowid AS number, batchId, ${rank} AS rank,
-           quantity, ${SHOWN_RATE} AS rate, amount
-         FROM charges LEFT JOIN chargeItems ON amount IS NULL AND code = itemCode
-         WHERE ${condition}),
+           ${PRICE}
+         FROM charges WHERE ${condition}),
        lines AS (
          SELECT max(rank) AS rank, max(number) AS number, json_group_array(number) AS members
          FROM listed WHERE batchId IS NOT NULL GROUP BY batchId

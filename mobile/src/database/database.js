@@ -13,7 +13,8 @@ export const SQLITE_SETTINGS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
-  'cache_size = -16000',
+  // A month is found by reading every charge, so a large stable's must all fit.
+  'cache_size = -32000',
 ];
 
 const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|quota/i;

@@ -8,14 +8,11 @@ import {divideCharge} from '../../../contract/ownerParts.js';
 const COUNTS = `NOT ${IS_REVERSED} AND NOT EXISTS (
   SELECT 1 FROM charges AS original WHERE original.id = charges.reverses)`;
 
+// Looking for the id in the text is far quicker than parsing every horse's shares.
 const listHorsesEverOwned = async (sql, ownerId) => {
   const rows = await sql.all(
     `SELECT id, name, ownerships, earlierShares FROM horses
-     WHERE EXISTS (SELECT 1 FROM json_each(ownerships) WHERE value ->> 'ownerId' = ?)
-       OR earlierShares <> '[]' AND EXISTS (
-         SELECT 1 FROM json_tree(earlierShares) WHERE key = 'ownerId' AND atom = ?)
-     ORDER BY sortKey`,
-    ownerId,
+     WHERE instr(ownerships || earlierShares, json_quote(?)) ORDER BY sortKey`,
     ownerId,
   );
   return rows.map(row => recordOfRow('horse', row));
