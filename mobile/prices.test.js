@@ -25,8 +25,8 @@ const cachedData = () =>
     .map(({state}) => state.data);
 
 const openScreens = () =>
-  Object.keys(SIGNED_IN_SCREENS).filter(name =>
-    screen.UNSAFE_queryByType(SIGNED_IN_SCREENS[name]),
+  Object.keys(SIGNED_IN_SCREENS).filter(
+    name => screen.UNSAFE_queryAllByType(SIGNED_IN_SCREENS[name]).length > 0,
   );
 
 const BATCH = /Wormer · 2 horses/;
