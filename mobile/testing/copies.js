@@ -1,6 +1,7 @@
 import {importedPhone} from './testPhone.js';
 import {OPEN_FIELDS} from '../../contract/fields.js';
 import {RECORDS} from '../../contract/records.js';
+import {selectCharges} from '../src/database/charges.js';
 import {COPY_TABLES} from '../src/database/copyTables.js';
 import {recordOfRow} from '../src/database/recordRows.js';
 import {sessionOf} from '../src/services/runtime.js';
@@ -30,3 +31,7 @@ export const besideFirstImport = async (relay, stable, device) => {
   fresh.sqlite.close();
   return copies;
 };
+
+/** Last entered first. */
+export const listEnteredCharges = sql =>
+  selectCharges(sql, 'WHERE entryNumber IS NOT NULL ORDER BY entryNumber DESC');

@@ -1,11 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 
 import {showFailure} from '../../src/locales/phrases';
 import {space, useColors} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {Footer, Page} from './ScreenFrame';
 import {Notice} from '../feedback/Notice';
+
+// Paper's own has no accessible name.
+const Spinner = ({size, color}) => (
+  <ActivityIndicator aria-hidden size={size} color={color} />
+);
 
 /** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
 export const FormPage = ({
@@ -36,7 +41,7 @@ export const FormPage = ({
         <ActionButton
           label={submitLabel ?? t('common.save')}
           onPress={entry.submit}
-          loading={entry.isSaving}
+          icon={entry.isSaving ? Spinner : undefined}
           theme={entry.isSaving ? atWork : undefined}
           disabled={entry.isSaving || isBlocked}
         />

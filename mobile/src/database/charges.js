@@ -47,9 +47,6 @@ export const selectCharges = async (sql, clauses, ...params) => {
 export const findCharge = async (sql, id) =>
   (await selectCharges(sql, 'WHERE charges.id = ?', id))[0] ?? null;
 
-export const listEnteredCharges = sql =>
-  selectCharges(sql, 'WHERE entryNumber IS NOT NULL ORDER BY entryNumber DESC');
-
 export const listChargesOfHorse = (sql, horseId, limit = -1) =>
   selectCharges(
     sql,

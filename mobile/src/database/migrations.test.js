@@ -1,7 +1,7 @@
 import {rmSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {listChargeItems, listEnteredCharges} from './charges';
+import {listChargeItems} from './charges';
 import {listHorses} from './horses';
 import {listNotes} from './notes';
 import {listOwners} from './owners';
@@ -10,6 +10,7 @@ import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {unpackFixture} from '../../../backend/testing/storedFixture';
 import {makeTempFolder} from '../../../backend/testing/tempFolder';
+import {listEnteredCharges} from '../../testing/copies';
 import {createTestPhone, failureOf} from '../../testing/testPhone';
 
 const relay = shareStandIn();

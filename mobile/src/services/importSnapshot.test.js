@@ -11,13 +11,13 @@ import {
   smallStable,
 } from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
-import {besideFirstImport} from '../../testing/copies';
+import {besideFirstImport, listEnteredCharges} from '../../testing/copies';
 import {
   createTestPhone,
   failureOf,
   importedPhone,
 } from '../../testing/testPhone';
-import {listChargesOfHorse, listEnteredCharges} from '../database/charges';
+import {listChargesOfHorse} from '../database/charges';
 import {findEditable} from '../database/editables';
 import {listHorses} from '../database/horses';
 import {findNote} from '../database/notes';

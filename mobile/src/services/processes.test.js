@@ -12,12 +12,12 @@ import {
   shareStandIn,
 } from '../../../backend/testing/standIn';
 import {makeTempFolder} from '../../../backend/testing/tempFolder';
+import {listEnteredCharges} from '../../testing/copies';
 import {
   createTestPhone,
   failureOf,
   importedPhone,
 } from '../../testing/testPhone';
-import {listEnteredCharges} from '../database/charges';
 
 const relay = shareStandIn();
 const folder = makeTempFolder();

@@ -1,9 +1,8 @@
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {DAY_MS} from '../../../contract/limits';
-import {besideFirstImport} from '../../testing/copies';
+import {besideFirstImport, listEnteredCharges} from '../../testing/copies';
 import {failureOf, importedPhone} from '../../testing/testPhone';
-import {listEnteredCharges} from '../database/charges';
 import {listRefusedResends} from '../database/keptPackages';
 
 const relay = shareStandIn();
