@@ -33,7 +33,12 @@ export const BYTE_LIMITS = {
   export: 20 * MEGABYTE,
   mediaFile: 50 * MEGABYTE,
   attachments: 15 * MEGABYTE,
+  sheet: 10 * MEGABYTE,
+  unpackedWorkbook: 50 * MEGABYTE,
 };
+
+/** Rows are those below the headings that hold something. A cell takes what one of Excel's does. */
+export const SHEET_LIMITS = {rows: 20000, columns: 250, cellLength: 32767};
 
 export const SECONDS_LIMITS = {video: 60, audio: 5 * 60};
 export const SESSION_DAYS = 30;

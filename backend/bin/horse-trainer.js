@@ -7,6 +7,7 @@ import {defineAccountCommands} from './commands/accounts.js';
 import {defineDataCommands} from './commands/data.js';
 import {defineInvoiceCommands} from './commands/invoices.js';
 import {defineServerCommands} from './commands/servers.js';
+import {defineSheetCommands} from './commands/sheets.js';
 
 const {version} = JSON.parse(
   readFileSync(new URL('../../package.json', import.meta.url)),
@@ -21,6 +22,7 @@ program
 defineServerCommands(program);
 defineAccountCommands(program);
 defineDataCommands(program);
+defineSheetCommands(program);
 defineInvoiceCommands(program);
 
 try {

@@ -7,13 +7,16 @@ const OTHER_OFFICE = {
   desk: 'An accounting program is this stable’s office. The desk has to take over first.',
 };
 
-/** A stable has one office, so that no charge is billed twice. A new one takes the first that asks. */
-export const claimOffice = (db, kind) => {
-  const held = findOfficeKind(db);
-  if (held && held !== kind) {
+export const refuseOtherOffice = (db, kind) => {
+  if ((findOfficeKind(db) ?? kind) !== kind) {
     throw new Refusal(409, 'other_office', OTHER_OFFICE[kind]);
   }
-  if (!held) {
+};
+
+/** A stable has one office, so that no charge is billed twice. A new one takes the first that asks. */
+export const claimOffice = (db, kind) => {
+  refuseOtherOffice(db, kind);
+  if (!findOfficeKind(db)) {
     storeOfficeKind(db, kind);
   }
 };

@@ -1,0 +1,92 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+import {fileRefusal, sheetRefusal} from './refusals.js';
+import {BYTE_LIMITS, SHEET_LIMITS} from '../../../../contract/limits.js';
+
+// Tab comes first, so that a single column keeps its commas.
+const SEPARATORS = ['\t', ',', ';', '|'];
+const REFUSED_STARTS = {'%PDF': 'pdf', '\xd0\xcf\x11\xe0': 'oldExcel'};
+const ZIP_START = 'PK\x03\x04';
+const NOT_CSV = /\0|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
+
+export const isFilled = cell =>
+  typeof cell === 'string' ? /[^\s\x1a]/.test(cell) : (cell ?? null) !== null;
+
+const checkRow = ({number, cells, isBadlyQuoted}) => {
+  if (isBadlyQuoted) {
+    throw sheetRefusal(
+      `Row ${number}: a cell starts with a quotation mark, but does not end with one.`,
+    );
+  }
+  if (cells.findLastIndex(isFilled) >= SHEET_LIMITS.columns) {
+    throw fileRefusal('tooManyColumns');
+  }
+  if (cells.some(cell => cell?.length > SHEET_LIMITS.cellLength)) {
+    throw sheetRefusal(
+      `Row ${number}: a cell has over ${SHEET_LIMITS.cellLength} characters.`,
+    );
+  }
+};
+
+const parseCsv = (text, delimiter, most) => {
+  const rows = [];
+  let number = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step: ({data: cells, errors}, parser) => {
+      number += 1;
+      if (cells.some(isFilled)) {
+        rows.push({number, cells, isBadlyQuoted: errors.length > 0});
+      }
+      if (rows.length >= most) {
+        parser.abort();
+      }
+    },
+  });
+  return rows;
+};
+
+const csvGrids = bytes => {
+  const encoding = chardet.detect(bytes);
+  const text = iconv.encodingExists(encoding) && iconv.decode(bytes, encoding);
+  if (text === false || NOT_CSV.test(text)) {
+    throw fileRefusal('notSheet');
+  }
+  const lines = text.replace(/\r+\n|\r/g, '\n');
+  return SEPARATORS.map(separator => ({
+    separator,
+    firstRows: most => parseCsv(lines, separator, most),
+  }));
+};
+
+const workbookGrids = async bytes => {
+  const {readWorkbook} = await import('./workbook.js');
+  return (await readWorkbook(bytes)).map(({sheet, data}) => {
+    const rows = data
+      .map((cells, index) => ({number: index + 1, cells}))
+      .filter(({cells}) => cells.some(isFilled));
+    return {name: sheet, firstRows: most => rows.slice(0, most)};
+  });
+};
+
+/**
+ * The grids that a file may hold: a workbook's sheets by `name`, or a CSV file as each
+ * `separator` divides it. `firstRows(most)` gives those that hold something, as `{number, cells}`.
+ */
+export const readGrids = async content => {
+  const bytes = Buffer.from(content.buffer, content.byteOffset, content.length);
+  const start = bytes.toString('latin1', 0, 4);
+  if (bytes.length === 0 || bytes.length > BYTE_LIMITS.sheet) {
+    throw fileRefusal(bytes.length === 0 ? 'empty' : 'tooLarge');
+  }
+  if (REFUSED_STARTS[start]) {
+    throw fileRefusal(REFUSED_STARTS[start]);
+  }
+  return start === ZIP_START ? workbookGrids(bytes) : csvGrids(bytes);
+};
+
+export const checkRows = rows => rows.forEach(checkRow);

@@ -1,0 +1,69 @@
+import {
+  addRow,
+  byCellKey,
+  changedFields,
+  groupBy,
+  newValues,
+  startEntry,
+  withoutLeadingZeros,
+} from './entries.js';
+import {recordFields} from './lists.js';
+
+const looseKey = code => withoutLeadingZeros(code.toLowerCase());
+
+/** Each item of a sheet as an entry with its `record` and `changed` fields. */
+export const planItems = (rows, {items}, {report}) => {
+  const exact = byCellKey(items);
+  const alike = groupBy(exact.keys(), looseKey);
+  const written = new Set(rows.map(({read}) => read.code?.text));
+  // Excel makes 7 of 007, and people type codes in either case.
+  const findCodes = code =>
+    exact.has(code)
+      ? [code]
+      : (alike.get(looseKey(code)) ?? []).filter(
+          held => !written.has(held) || held.length === code.length,
+        );
+
+  const entries = new Map();
+  for (const row of rows) {
+    const {text, fault} = row.read.code ?? {fault: 'The item needs a code.'};
+    const codes = fault ? [] : findCodes(text);
+    if (fault || codes.length > 1) {
+      report(
+        row.number,
+        'code',
+        fault ?? `“${text}” could be ${codes.join(' or ')}.`,
+      );
+      continue;
+    }
+    const key = codes[0] ?? text.toLowerCase();
+    if (!entries.has(key)) {
+      entries.set(key, {
+        ...startEntry(),
+        code: text,
+        held: exact.get(codes[0]),
+      });
+    }
+    addRow(entries.get(key), row, recordFields('items'), report);
+  }
+
+  return {
+    entries: Array.from(entries.values(), entry => {
+      const {code, held} = entry;
+      const record = {
+        ...(held ?? {
+          code,
+          description: code,
+          defaultRate: null,
+          status: 'active',
+        }),
+        ...newValues('items', entry, report),
+      };
+      return {
+        ...entry,
+        record,
+        changed: held && changedFields('items', held, record),
+      };
+    }),
+  };
+};
