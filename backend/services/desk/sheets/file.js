@@ -3,16 +3,18 @@ import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 import {fileRefusal, sheetRefusal} from './refusals.js';
+import {isBlank} from '../../../../contract/characters.js';
 import {BYTE_LIMITS, SHEET_LIMITS} from '../../../../contract/limits.js';
 
 // Tab comes first, so that a single column keeps its commas.
 const SEPARATORS = ['\t', ',', ';', '|'];
 const REFUSED_STARTS = {'%PDF': 'pdf', '\xd0\xcf\x11\xe0': 'oldExcel'};
+const SAMPLE_BYTES = 16 * 1024;
 const ZIP_START = 'PK\x03\x04';
 const NOT_CSV = /\0|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
 
 export const isFilled = cell =>
-  typeof cell === 'string' ? /[^\s\x1a]/.test(cell) : (cell ?? null) !== null;
+  typeof cell === 'string' ? !isBlank(cell) : (cell ?? null) !== null;
 
 const checkRow = ({number, cells, isBadlyQuoted}) => {
   if (isBadlyQuoted) {
@@ -50,8 +52,19 @@ const parseCsv = (text, delimiter, most) => {
   return rows;
 };
 
+// chardet takes over half a second a megabyte, so it gets the part around the first accent.
+const sampleOf = bytes => {
+  const firstAccent = Math.max(
+    0,
+    bytes.findIndex(byte => byte > 127),
+  );
+  const start =
+    Math.max(0, Math.floor(firstAccent / SAMPLE_BYTES) - 1) * SAMPLE_BYTES;
+  return bytes.subarray(start, start + 3 * SAMPLE_BYTES);
+};
+
 const csvGrids = bytes => {
-  const encoding = chardet.detect(bytes);
+  const encoding = chardet.detect(sampleOf(bytes));
   const text = iconv.encodingExists(encoding) && iconv.decode(bytes, encoding);
   if (text === false || NOT_CSV.test(text)) {
     throw fileRefusal('notSheet');
