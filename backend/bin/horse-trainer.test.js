@@ -120,6 +120,20 @@ test('users and office keys can be changed and removed', async () => {
   expect(office.status).toBe(401);
 });
 
+test('a user can be signed out everywhere, and the last Admin cannot be removed', async () => {
+  const relay = await startCli(['serve', ...data]);
+  const token = await logIn(relay.url);
+  const user = ['OAK1', login.username, ...data];
+  await runCli(['user', 'sign-out', ...user]);
+  const {status} = await call(relay.url, 'GET /status', {token});
+  await relay.stop();
+  expect([typeof token, status]).toEqual(['string', 401]);
+  expect(await runCli(['user', 'remove', ...user])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('is the last Admin'),
+  });
+});
+
 test('the demo keeps its data across a restart, and says so', async () => {
   const args = ['demo', '--snapshot', snapshotFile, '--data', inFolder('demo')];
   const first = await startCli(args);

@@ -43,6 +43,17 @@ export const listUsers = (db, stableId) =>
     stableId,
   );
 
+export const countSessions = (db, userId, kind, now) =>
+  db.get(
+    'SELECT count(*) AS count FROM tokens WHERE userId = ? AND kind = ? AND expiresAt > ?',
+    userId,
+    kind,
+    now,
+  ).count;
+
+export const deleteTokensOf = (db, userId) =>
+  db.run('DELETE FROM tokens WHERE userId = ?', userId);
+
 export const updatePasswordHash = (db, userId, passwordHash) =>
   db.write(() => {
     db.run(
@@ -50,7 +61,7 @@ export const updatePasswordHash = (db, userId, passwordHash) =>
       passwordHash,
       userId,
     );
-    db.run('DELETE FROM tokens WHERE userId = ?', userId);
+    deleteTokensOf(db, userId);
   });
 
 export const deleteUser = (db, userId) =>

@@ -76,3 +76,32 @@ export const listUnapplied = (db, appliedThrough) =>
       {appliedThrough},
     )
     .map(({body}) => JSON.parse(body));
+
+export const countExports = db =>
+  db.get('SELECT count(*) AS count FROM exports').count;
+
+/** Newest first. */
+export const listSequences = (db, {offset, limit}) =>
+  db
+    .all(
+      'SELECT sequence FROM exports ORDER BY sequence DESC LIMIT ? OFFSET ?',
+      limit,
+      offset,
+    )
+    .map(({sequence}) => sequence);
+
+/** An export with the `overwritten` values and `warnings` that its sender was told of. */
+export const findExport = (db, sequence) => {
+  const row = db.get('SELECT * FROM exports WHERE sequence = ?', sequence);
+  if (!row) {
+    return undefined;
+  }
+  const {overwritten = [], warnings = []} = JSON.parse(row.result);
+  return {
+    ...JSON.parse(row.body),
+    overwritten,
+    warnings,
+    standing: row.standing,
+    isResent: row.firstSequence !== null,
+  };
+};

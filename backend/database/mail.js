@@ -34,3 +34,31 @@ export const insertDelivery = (db, delivery) =>
     'INSERT INTO deliveries VALUES (:stableId, :noteId, :address, :sentAt)',
     delivery,
   );
+
+/** A retry leaves the note as it was first mailed. */
+export const insertMailedNote = (db, note) =>
+  db.run(
+    `INSERT OR IGNORE INTO mailedNotes
+     VALUES (:stableId, :noteId, :sentAt, :sentBy, :horseName, :subject, :body)`,
+    note,
+  );
+
+export const countMailedNotes = (db, stableId) =>
+  db.get(
+    'SELECT count(*) AS count FROM mailedNotes WHERE stableId = ?',
+    stableId,
+  ).count;
+
+/** Newest first, each with the `addresses` that have it. */
+export const listMailedNotes = (db, stableId, {offset, limit}) =>
+  db
+    .all(
+      'SELECT * FROM mailedNotes WHERE stableId = ? ORDER BY sentAt DESC, rowid DESC LIMIT ? OFFSET ?',
+      stableId,
+      limit,
+      offset,
+    )
+    .map(note => ({
+      ...note,
+      addresses: listDeliveredAddresses(db, stableId, note.noteId),
+    }));

@@ -90,6 +90,26 @@ const FIRST_RELEASE = `
 `;
 
 const SECOND_RELEASE = `
+  -- Each note that has a delivery. The first release kept no sender, and a
+  -- note's words only once it was exported.
+  CREATE TABLE mailedNotes (
+    stableId INTEGER NOT NULL REFERENCES stables,
+    noteId TEXT NOT NULL,
+    sentAt INTEGER NOT NULL,
+    sentBy TEXT,
+    horseName TEXT,
+    subject TEXT,
+    body TEXT,
+    UNIQUE (stableId, noteId)
+  );
+  CREATE INDEX mailedNotesByTime ON mailedNotes (stableId, sentAt);
+  INSERT INTO mailedNotes (stableId, noteId, sentAt)
+    SELECT stableId, noteId, min(sentAt) FROM deliveries GROUP BY stableId, noteId;
+  UPDATE mailedNotes SET horseName = note.value ->> 'horseName',
+    subject = note.value ->> 'subject', body = note.value ->> 'body'
+    FROM exports, json_each(exports.body, '$.notes') AS note
+    WHERE mailedNotes.stableId = exports.stableId AND noteId = note.value ->> 'id';
+
   DROP TABLE publishes;
   DROP TABLE records;
   DROP TABLE lastRates;

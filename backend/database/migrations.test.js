@@ -1,6 +1,7 @@
 import {rmSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {listMailedNotes} from './mail.js';
 import {listDeliveredAddresses, listMediaFileNames} from './mail.js';
 import {findLastRate} from './records.js';
 import {listExports} from '../services/collect.js';
@@ -96,4 +97,19 @@ test('a database from a later release is refused', () => {
   db.run('PRAGMA user_version = 999');
   close();
   expect(() => openRelay({dataDir})).toThrow('newer relay');
+});
+
+test('a note that 1.0.0 mailed is listed with its words', () => {
+  const {db, close} = openRelay({dataDir});
+  const notes = listMailedNotes(db, 1, {offset: 0, limit: 10});
+  close();
+  expect(notes).toMatchObject([
+    {
+      subject: 'Worked well',
+      horseName: 'Amber Meridian',
+      body: 'Five furlongs.',
+      addresses: ['ann@example.com'],
+      sentBy: null,
+    },
+  ]);
 });

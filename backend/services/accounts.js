@@ -2,7 +2,11 @@ import {randomUUID} from 'node:crypto';
 
 import {Refusal, refuseProblems} from './refusal.js';
 import {hashPassword, hashSecret, newSecret} from './secrets.js';
-import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
+import {
+  ROLES,
+  canonicalSerial,
+  canonicalUsername,
+} from '../../contract/accounts.js';
 import {findEntryProblems} from '../../contract/entries.js';
 import {problemMessage} from '../../contract/problems.js';
 import * as accounts from '../database/accounts.js';
@@ -59,20 +63,35 @@ export const replaceOfficeKey = (db, serial) => {
 
 export const addUser = async (db, {serial, username, role, password}) => {
   checkLoginFields({username: username.trim(), password});
+  if (!ROLES.includes(role)) {
+    refuseProblems([{field: 'role', message: 'Choose Admin or Staff.'}]);
+  }
   const user = {
     id: randomUUID(),
     stableId: requireStableId(db, serial),
     username: canonicalUsername(username),
     role,
-  };
-  if (accounts.findUser(db, user.stableId, user.username)) {
-    const message = `Stable ${serial} already has a user ${username}.`;
-    throw new Refusal(409, 'exists', message);
-  }
-  accounts.insertUser(db, {
-    ...user,
     passwordHash: await hashPassword(password),
+  };
+  db.write(() => {
+    if (accounts.findUser(db, user.stableId, user.username)) {
+      const message = `Stable ${serial} already has a user ${username}.`;
+      const problems = [{field: 'username', message}];
+      throw new Refusal(409, 'exists', message, {problems});
+    }
+    accounts.insertUser(db, user);
   });
+};
+
+/** A stable's users, each with the number of `phones` that they are signed in on. */
+export const listPeople = (db, stableId) => {
+  const users = accounts.listUsers(db, stableId);
+  const admins = users.filter(({role}) => role === 'admin');
+  return users.map(user => ({
+    ...user,
+    phones: accounts.countSessions(db, user.id, 'phone', Date.now()),
+    isLastAdmin: admins.length === 1 && admins[0] === user,
+  }));
 };
 
 export const changePassword = async (db, {serial, username, password}) => {
@@ -81,5 +100,17 @@ export const changePassword = async (db, {serial, username, password}) => {
   accounts.updatePasswordHash(db, id, await hashPassword(password));
 };
 
+/** On every phone, and at the desk. */
+export const signOutEverywhere = (db, serial, username) =>
+  accounts.deleteTokensOf(db, requireUser(db, serial, username).id);
+
+// One transaction, so that two Admins cannot remove each other at once.
 export const removeStableUser = (db, serial, username) =>
-  accounts.deleteUser(db, requireUser(db, serial, username).id);
+  db.write(() => {
+    const {id, stableId} = requireUser(db, serial, username);
+    if (listPeople(db, stableId).find(user => user.id === id).isLastAdmin) {
+      const message = `${username} is the last Admin, and cannot be removed. Add another Admin first.`;
+      throw new Refusal(409, 'last_admin', message);
+    }
+    accounts.deleteUser(db, id);
+  });

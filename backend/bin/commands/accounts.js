@@ -81,8 +81,19 @@ const defineUserCommands = user => {
 
   dataCommand(
     user,
+    'sign-out <serial> <name>',
+    'end the user’s sessions on every phone and at the desk',
+  ).action((serial, username, {data}) =>
+    withExistingRelay(data, ({db}) => {
+      accounts.signOutEverywhere(db, serial, username);
+      console.log(`Signed ${username} out everywhere.`);
+    }),
+  );
+
+  dataCommand(
+    user,
     'remove <serial> <name>',
-    'remove a user and end their sessions',
+    'remove a user, unless the last Admin, and end their sessions',
   ).action((serial, username, {data}) =>
     withExistingRelay(data, ({db}) => {
       accounts.removeStableUser(db, serial, username);

@@ -426,6 +426,94 @@ tfoot tr {
   color: var(--primary);
 }
 
+/* Side by side where there is room. */
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(22rem, 100%), 1fr));
+  gap: 12px 24px;
+}
+.columns > * > h2:first-child,
+h1 + h2 {
+  margin-top: 0;
+}
+h1 .pill {
+  vertical-align: middle;
+}
+td.name {
+  overflow-wrap: anywhere;
+}
+td.name a {
+  padding-block: 12px;
+}
+.as-written {
+  white-space: pre-wrap;
+}
+summary {
+  padding-block: 12px;
+  color: var(--primary);
+  font-weight: 700;
+  cursor: pointer;
+}
+
+.steps {
+  padding-block: 4px;
+  list-style: none;
+  counter-reset: step;
+}
+.steps li {
+  position: relative;
+  padding: 12px 0 12px 44px;
+  counter-increment: step;
+}
+.steps li + li,
+.lines li {
+  border-top: 1px solid var(--border);
+}
+.steps li::before {
+  content: counter(step);
+  position: absolute;
+  left: 0;
+  width: 32px;
+  border-radius: 50%;
+  background: var(--primary-tint);
+  color: var(--primary);
+  font-weight: 700;
+  line-height: 32px;
+  text-align: center;
+}
+.steps .done::before {
+  content: '✓';
+  background: var(--success-tint);
+  color: var(--success);
+}
+.steps .muted {
+  display: block;
+}
+.lines {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+  font-size: 0.9375rem;
+  overflow-wrap: anywhere;
+}
+.lines li {
+  position: relative;
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 12px 0;
+}
+.lines li:last-child {
+  padding-bottom: 0;
+}
+/* The whole row is the link. */
+.steps a::after,
+.lines a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
 @media screen and (max-width: 48rem) {
   .top-bar nav {
     order: 1;
