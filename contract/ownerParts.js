@@ -24,41 +24,57 @@ const listHoldings = ({earlierShares, ownerships}, first, last) => {
   return [...holdings, {ownerships, days: countDays(start, last)}];
 };
 
+const commonFactor = (a, b) => (b === 0 ? a : commonFactor(b, a % b));
+
+/** The owners of some holdings with their weights and mean shares, or null if any holding is not whole. */
+const weigh = holdings => {
+  const weights = new Map();
+  let allDays = 0;
+  for (const {ownerships, days} of holdings) {
+    let total = 0;
+    for (const {ownerId, sharePercent} of ownerships) {
+      const units = Math.round((sharePercent || 0) * UNITS);
+      total += units < 0 ? NaN : units;
+      weights.set(ownerId, (weights.get(ownerId) ?? 0) + units * days);
+    }
+    if (!(days > 0 && Math.abs(total - WHOLE) <= SLACK)) {
+      return null;
+    }
+    allDays += days;
+  }
+  const ownerIds = [...weights.keys()].filter(id => weights.get(id) > 0).sort();
+  const sums = ownerIds.map(id => weights.get(id));
+  const factor = sums.reduce(commonFactor);
+  return {
+    ownerIds,
+    weights: sums.map(sum => sum / factor),
+    percents: sums.map(sum => sum / allDays / UNITS),
+  };
+};
+
+/** Gives `divideCharge` for many charges of one horse, whose present shares it weighs once. */
+export const createDivider = horse => {
+  let present;
+  return charge => {
+    const holdings = listHoldings(horse, firstDayOf(charge), charge.date);
+    const [{ownerships, days}] = holdings;
+    const isPresent =
+      holdings.length === 1 && ownerships === horse.ownerships && days > 0;
+    const weighed = isPresent ? (present ??= weigh(holdings)) : weigh(holdings);
+    return (
+      weighed &&
+      apportion(charge.amount, weighed.weights).map((amount, index) => ({
+        ownerId: weighed.ownerIds[index],
+        amount,
+        sharePercent: weighed.percents[index],
+      }))
+    );
+  };
+};
+
 /**
  * Divides a charge's amount among its horse's owners, by their shares on the days
  * that it covers. Gives `{ownerId, amount, sharePercent}` for each who pays, with
  * their mean share, or null if the shares of some day are not whole.
  */
-export const divideCharge = (charge, horse) => {
-  const weights = new Map();
-  for (const {ownerships, days} of listHoldings(
-    horse,
-    firstDayOf(charge),
-    charge.date,
-  )) {
-    const units = ownerships.map(({sharePercent}) =>
-      Math.round((sharePercent || 0) * UNITS),
-    );
-    const total = units.reduce((sum, share) => sum + share, 0);
-    if (
-      !(days > 0) ||
-      Math.abs(total - WHOLE) > SLACK ||
-      units.some(share => share < 0)
-    ) {
-      return null;
-    }
-    ownerships.forEach(({ownerId}, index) =>
-      weights.set(ownerId, (weights.get(ownerId) ?? 0) + units[index] * days),
-    );
-  }
-  const ownerIds = [...weights.keys()].filter(id => weights.get(id) > 0).sort();
-  const allDays = countDays(firstDayOf(charge), charge.date);
-  return apportion(
-    charge.amount,
-    ownerIds.map(id => weights.get(id)),
-  ).map((amount, index) => ({
-    ownerId: ownerIds[index],
-    amount,
-    sharePercent: weights.get(ownerIds[index]) / allDays / UNITS,
-  }));
-};
+export const divideCharge = (charge, horse) => createDivider(horse)(charge);

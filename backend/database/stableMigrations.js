@@ -111,20 +111,20 @@ const DESK_STEP = `
     invoices TEXT NOT NULL
   );
 
-  -- What a run did with a charge. parts is who has paid what of it since then,
-  -- lines is what the run's invoices say, and waited is its row of waiting.
+  -- What a run did with a charge. parts is who has paid what of it since then, if that
+  -- differs from lines, which the run's invoices say. waited is its row of waiting.
   CREATE TABLE postings (
     run INTEGER NOT NULL REFERENCES runs,
     chargeId TEXT NOT NULL,
     horseId TEXT,
     waited TEXT NOT NULL,
-    parts TEXT NOT NULL,
+    parts TEXT,
     lines TEXT NOT NULL,
     charge TEXT NOT NULL,
     UNIQUE (chargeId, run)
   );
   CREATE INDEX postingsByRun ON postings (run);
-  CREATE INDEX postingsByHorse ON postings (horseId);
+  CREATE INDEX postingsByHorse ON postings (horseId, run);
 
   -- Shares that a horse's billed charges are known to agree with.
   CREATE TABLE billedShares (horseId TEXT PRIMARY KEY, shares TEXT NOT NULL) WITHOUT ROWID;

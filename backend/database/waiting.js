@@ -1,5 +1,3 @@
-import {fromRow} from './recordRows.js';
-
 export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
   db.run(
     'INSERT OR IGNORE INTO waiting VALUES (?, ?, ?, ?)',
@@ -16,17 +14,17 @@ export const clearWaiting = db => db.run('DELETE FROM waiting');
 
 /** What waits with a date up to `through`, as `{waited, charge}`, oldest first. */
 export const listWaiting = (db, through = '9999') =>
-  db
-    .all(
-      `SELECT waiting.*, open, prices FROM waiting
-       CROSS JOIN records ON list = 'charges' AND key = chargeId
-       WHERE date <= ? ORDER BY date, waiting.rowid`,
+  JSON.parse(
+    // One piece of JSON is read several times quicker than its rows.
+    db.get(
+      `SELECT concat('[', group_concat(entry), ']') AS entries FROM (
+         SELECT concat('{"waited":', json_object('chargeId', chargeId, 'date', date,
+           'receivedAt', receivedAt, 'isRebill', isRebill), ',"charge":{', open, prices, '}}') AS entry
+         FROM waiting CROSS JOIN records ON list = 'charges' AND key = chargeId
+         WHERE date <= ? ORDER BY date, waiting.rowid)`,
       through,
-    )
-    .map(({chargeId, date, receivedAt, isRebill, ...row}) => ({
-      waited: {chargeId, date, receivedAt, isRebill},
-      charge: fromRow(row)[0],
-    }));
+    ).entries,
+  );
 
 /** The count, sum and first and last date of what waits. Reversals count against their originals. */
 export const summariseWaiting = db =>

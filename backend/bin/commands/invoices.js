@@ -1,5 +1,11 @@
+import {mkdirSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+
+import {Option} from 'commander';
+
 import {amountDigits} from '../../../contract/money.js';
 import {findRun} from '../../database/runs.js';
+import {FORMATS, writeRunFiles} from '../../services/desk/files/runFiles.js';
 import {previewRun} from '../../services/desk/preview.js';
 import {
   createRun,
@@ -23,6 +29,15 @@ const create = (db, through) => {
   );
 };
 
+const write = (db, {number, format, out}) => {
+  const files = writeRunFiles(db, {number, format});
+  mkdirSync(out, {recursive: true});
+  for (const {name, bytes} of files) {
+    writeFileSync(join(out, name), bytes);
+    console.log(join(out, name));
+  }
+};
+
 const addLostRun = (text, runs = []) => {
   const [through, createdAt] = text.split('@');
   return [...runs, {through, createdAt}];
@@ -41,6 +56,23 @@ export const defineInvoiceCommands = program => {
     .requiredOption('--through <date>', 'the last day to bill, as YYYY-MM-DD')
     .action((serial, {data, through}) =>
       withStableDb(data, serial, db => create(db, through)),
+    );
+
+  dataCommand(
+    invoices,
+    'write <serial> <run>',
+    'write a run’s files, and print their paths',
+  )
+    .addOption(
+      new Option('--format <format>', 'the program that will read them')
+        .choices(Object.keys(FORMATS))
+        .makeOptionMandatory(),
+    )
+    .requiredOption('--out <dir>', 'the folder for them')
+    .action((serial, run, {data, format, out}) =>
+      withStableDb(data, serial, db =>
+        write(db, {number: Number(run), format, out}),
+      ),
     );
 
   dataCommand(

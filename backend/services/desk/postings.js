@@ -1,6 +1,6 @@
 import {chargeAmount} from '../../../contract/money.js';
 import {comparableName} from '../../../contract/nameKeys.js';
-import {divideCharge} from '../../../contract/ownerParts.js';
+import {createDivider} from '../../../contract/ownerParts.js';
 import {findEntry} from '../../database/exports.js';
 import {findRow} from '../../database/records.js';
 import {findBilledParts, listLostRuns} from '../../database/runs.js';
@@ -22,31 +22,35 @@ const asCredits = parts =>
 
 /** Gives a function that says why an owner cannot be invoiced, if so. Programs match them by name. */
 const createOwnerCheck = owners => {
-  const counts = new Map();
-  const names = new Map();
+  const firstCalled = new Map();
+  const causes = new Map();
   for (const {id, name} of owners.values()) {
     const key = comparableName(String(name ?? ''));
-    names.set(id, key);
-    counts.set(key, (counts.get(key) ?? 0) + 1);
+    if (!key) {
+      causes.set(id, 'ownerNameless');
+    } else if (firstCalled.has(key)) {
+      causes.set(id, 'namesake').set(firstCalled.get(key), 'namesake');
+    } else {
+      firstCalled.set(key, id);
+    }
   }
-  return ownerId => {
-    if (!names.has(ownerId)) {
-      return 'ownerGone';
-    }
-    if (!names.get(ownerId)) {
-      return 'ownerNameless';
-    }
-    return counts.get(names.get(ownerId)) > 1 ? 'namesake' : undefined;
-  };
+  return ownerId => (owners.has(ownerId) ? causes.get(ownerId) : 'ownerGone');
 };
 
-const divide = (charge, horses) => {
+const divideAmong = (horses, dividers, charge) => {
   const horse = horses.get(charge.horseId);
   const amount = amountOf(charge);
   if (amount === null || !horse) {
     return {cause: horse ? 'noRate' : 'horseGone'};
   }
-  const parts = divideCharge({...charge, amount}, horse);
+  if (!dividers.has(horse)) {
+    dividers.set(horse, createDivider(horse));
+  }
+  const parts = dividers.get(horse)({
+    amount,
+    fromDate: charge.fromDate,
+    date: charge.date,
+  });
   if (parts) {
     return {lines: parts, parts};
   }
@@ -73,6 +77,8 @@ export const planPostings = (db, {horses, owners}, through) => {
       .map(entry => [String(entry.charge.reverses), entry]),
   );
   const outcomes = new Map();
+  const dividers = new Map();
+  const divide = charge => divideAmong(horses, dividers, charge);
 
   const checked = outcome => {
     const line = outcome.lines?.find(({ownerId}) => checkOwner(ownerId));
@@ -84,7 +90,7 @@ export const planPostings = (db, {horses, owners}, through) => {
   const postCharge = ({charge, waited}) => {
     const paid = waited.isRebill ? findBilledParts(db, charge.id) : [];
     const reversal = reversals.get(charge.id);
-    const fresh = checked(divide(charge, horses));
+    const fresh = checked(divide(charge));
     if (fresh.parts && wasInLostRun(waited)) {
       return {lines: [], parts: fresh.parts};
     }
@@ -109,8 +115,7 @@ export const planPostings = (db, {horses, owners}, through) => {
       return {cause: 'originalMissing'};
     }
     // A program billed the original.
-    const credit =
-      amountOf(charge) === 0 ? NOTHING : checked(divide(charge, horses));
+    const credit = amountOf(charge) === 0 ? NOTHING : checked(divide(charge));
     return credit.lines
       ? {
           lines: credit.lines.map(line => ({...line, isCredit: true})),
@@ -126,10 +131,9 @@ export const planPostings = (db, {horses, owners}, through) => {
   for (const entry of waiting.filter(({charge}) => charge.reverses)) {
     outcomes.set(entry.charge.id, postReversal(entry));
   }
-  const planned = waiting.map(entry => ({
-    ...entry,
-    ...outcomes.get(entry.charge.id),
-  }));
+  const planned = waiting.map(entry =>
+    Object.assign(entry, outcomes.get(entry.charge.id)),
+  );
   return {
     postings: planned.filter(({cause}) => !cause),
     held: planned.filter(({cause}) => cause),

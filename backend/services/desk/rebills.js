@@ -24,20 +24,24 @@ const listChangedOfHorse = (db, horse) =>
   });
 
 // Only a horse whose shares have changed since they were last compared needs a look.
-const listSuspects = (db, horses) => {
+const listSuspects = (agreed, horses) =>
+  horses.filter(horse => agreed.get(horse.id) !== sharesKeyOf(horse));
+
+/** Billed charges whose parts would now be others, as `{charge, billed, due}`. */
+export const listChangedParts = (db, horses) => {
   const agreed = readBilledShares(db);
-  return [...horses.values()].filter(
-    horse => agreed.get(horse.id) !== sharesKeyOf(horse),
+  // Each run notes every horse, so any other has no billed charge.
+  const billed = [...horses.values()].filter(({id}) => agreed.has(id));
+  return listSuspects(agreed, billed).flatMap(horse =>
+    listChangedOfHorse(db, horse),
   );
 };
 
-/** Billed charges whose parts would now be others, as `{charge, billed, due}`. */
-export const listChangedParts = (db, horses) =>
-  listSuspects(db, horses).flatMap(horse => listChangedOfHorse(db, horse));
-
 /** Before a run is sealed: its own charges agree with the present shares. */
 export const noteAgreeingShares = (db, horses) => {
-  for (const horse of listSuspects(db, horses)) {
+  for (const horse of listSuspects(readBilledShares(db), [
+    ...horses.values(),
+  ])) {
     // Empty shares match none, which keeps the horse under suspicion.
     storeBilledShares(
       db,

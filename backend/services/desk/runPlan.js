@@ -31,37 +31,65 @@ const describeCharge = (charge, {horses, items}, settings) => {
   };
 };
 
-/** One invoice for each owner with a line, in the order of their names. */
+/** One invoice for each owner with a line, in the order of their names. `horses` are `[id, name, share]`. */
 const listInvoices = (postings, owners, {invoicePrefix, nextNumber}) => {
-  const byOwner = new Map();
+  const sums = new Map();
   for (const {charge, lines} of postings) {
-    for (const {ownerId, amount} of lines) {
-      const sum = byOwner.get(ownerId) ?? {
-        cents: 0,
-        lineCount: 0,
-        horses: new Set(),
-      };
-      byOwner.set(ownerId, sum);
+    for (const {ownerId, amount, sharePercent} of lines) {
+      let sum = sums.get(ownerId);
+      if (!sum) {
+        const owner = owners.get(ownerId);
+        sum = {
+          owner,
+          sortKey: sortKeyOf(textOf(owner.name)),
+          cents: 0,
+          lineCount: 0,
+          horses: [],
+        };
+        sums.set(ownerId, sum);
+      }
       sum.cents += toCents(amount);
       sum.lineCount += 1;
-      sum.horses.add(charge.horse);
+      const horse = sum.horses.find(entry => entry[0] === charge.horseId);
+      if (horse) {
+        horse[2] = sharePercent;
+      } else {
+        sum.horses.push([charge.horseId, charge.horse, sharePercent]);
+      }
     }
   }
-  return Array.from(byOwner.keys(), id => [
-    sortKeyOf(textOf(owners.get(id).name)),
-    id,
-  ])
-    .sort((a, b) => (a[0] > b[0]) - (a[0] < b[0]))
-    .map(([, id], index) => {
-      const {cents, lineCount, horses} = byOwner.get(id);
-      return {
-        number: invoicePrefix + String(nextNumber + index).padStart(4, '0'),
-        owner: owners.get(id),
-        total: cents / 100,
-        lineCount,
-        horses: [...horses],
-      };
-    });
+  return [...sums.values()]
+    .sort((a, b) =>
+      a.sortKey < b.sortKey ? -1 : Number(a.sortKey > b.sortKey),
+    )
+    .map(({owner, cents, lineCount, horses}, index) => ({
+      number: invoicePrefix + String(nextNumber + index).padStart(4, '0'),
+      owner,
+      total: cents / 100,
+      lineCount,
+      horses,
+    }));
+};
+
+// Numbers are hashed as they are, since printing them would cost more than the plan.
+const fingerprintOf = (head, postings, invoices) => {
+  const places = new Map(invoices.map(({owner}, index) => [owner.id, index]));
+  const numbers = new Float64Array(
+    2 * invoices.reduce((count, {lineCount}) => count + lineCount, 0),
+  );
+  let next = 0;
+  for (const {lines} of postings) {
+    for (const {ownerId, amount} of lines) {
+      numbers[next++] = places.get(ownerId);
+      numbers[next++] = amount;
+    }
+  }
+  return createHash('sha256')
+    .update(JSON.stringify(head))
+    .update([...places.keys()].join())
+    .update(postings.map(({charge}) => charge.id).join())
+    .update(numbers)
+    .digest('hex');
 };
 
 /** All that a run through this day would hold. Its `fingerprint` changes whenever an invoice would. */
@@ -86,17 +114,11 @@ export const planRun = (db, through) => {
     lastInvoice: invoices.at(-1)?.number,
     invoiceCount: invoices.length,
     chargeCount: postings.filter(({lines}) => lines.length > 0).length,
+    untaxedCount: postings.filter(
+      ({charge, lines}) => lines.length > 0 && !charge.taxType,
+    ).length,
     total: invoices.reduce((cents, {total}) => cents + toCents(total), 0) / 100,
   };
-  const hash = createHash('sha256').update(JSON.stringify(head));
-  hash.update(
-    postings
-      .map(
-        ({charge, lines}) =>
-          charge.id + lines.map(line => line.ownerId + line.amount),
-      )
-      .join(),
-  );
   return {
     books,
     settings,
@@ -105,7 +127,7 @@ export const planRun = (db, through) => {
     held,
     invoices,
     head,
-    fingerprint: hash.digest('hex'),
+    fingerprint: fingerprintOf(head, postings, invoices),
   };
 };
 

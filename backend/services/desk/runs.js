@@ -83,16 +83,23 @@ const requireRun = (db, number) => {
   return run;
 };
 
+/** A sealed run with its `invoices`, which have no lines. */
+export const readRunTotals = (db, number) =>
+  db.read(() => ({
+    ...requireRun(db, number),
+    invoices: runs.readInvoices(db, number),
+  }));
+
 /** A sealed run with its `invoices`. Only those that `wants` picks are read, each with its lines. */
-export const readRun = (db, number, wants = () => true) =>
+export const readRun = (db, number, wants) =>
   db.read(() => {
-    const run = requireRun(db, number);
+    const run = readRunTotals(db, number);
+    const invoices = wants ? run.invoices.filter(wants) : run.invoices;
+    const horseIds =
+      wants && invoices.flatMap(({horses}) => horses.map(([id]) => id));
     return {
       ...run,
-      invoices: withLines(
-        runs.readInvoices(db, number).filter(wants),
-        runs.listPostings(db, number),
-      ),
+      invoices: withLines(invoices, runs.listPostings(db, number, horseIds)),
     };
   });
 
@@ -123,7 +130,7 @@ export const withdrawRun = (db, number) =>
         'Only the latest run can be withdrawn.',
       );
     }
-    for (const {waited} of runs.listPostings(db, number)) {
+    for (const waited of runs.listWaited(db, number)) {
       // One that was to be billed afresh is now unbilled again.
       deleteWaiting(db, waited.chargeId);
       addWaiting(db, waited);

@@ -1,0 +1,62 @@
+import {asOneLine} from '../../../../contract/characters.js';
+import {daysText, ownWordsOf} from '../../../../contract/dayText.js';
+import {rateDigits} from '../../../../contract/money.js';
+
+/** Works something out once for a charge, however many owners have a line of it. */
+export const oncePerCharge = work => {
+  const results = new WeakMap();
+  return charge => {
+    if (!results.has(charge)) {
+      results.set(charge, work(charge));
+    }
+    return results.get(charge);
+  };
+};
+
+/** A mean share, after a sale within a charge's days, has no end of decimals. */
+export const roundShare = percent => Math.round(percent * 1e4) / 1e4;
+
+export const remarkOf = oncePerCharge(charge =>
+  asOneLine(ownWordsOf(charge, charge.item)).trim(),
+);
+
+/** A reversal's rate is its original's with the sign turned. The line's amount shows that sign. */
+export const billedRateOf = ({rate, reverses}) => {
+  if (typeof rate !== 'number') {
+    return null;
+  }
+  return reverses ? 0 - rate : rate;
+};
+
+const chargeText = oncePerCharge(charge => {
+  const rate = billedRateOf(charge);
+  const remark = remarkOf(charge);
+  return asOneLine(
+    [
+      charge.horse,
+      daysText(charge),
+      remark ? `${charge.item} (${remark})` : charge.item,
+      rate !== null &&
+        typeof charge.quantity === 'number' &&
+        `${charge.quantity} × ${rateDigits(rate)}`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  );
+});
+
+/** "Amber, 1–31 Dec 2026, Training day, 31 × 62.00, 75% share". */
+export const lineText = ({charge, sharePercent, isCredit}) =>
+  `${isCredit ? 'Credit: ' : ''}${chargeText(charge)}, ${roundShare(
+    sharePercent,
+  )}% share`;
+
+/** For an amount that is in whole cents already. */
+export const centDigits = amount => amount.toFixed(2);
+
+export const orderedDate = (date, order) => {
+  const [year, month, day] = date.split('-');
+  return order === 'mdy'
+    ? `${month}/${day}/${year}`
+    : `${day}/${month}/${year}`;
+};

@@ -1,0 +1,101 @@
+import {writeBatches} from './batches.js';
+import {centDigits, lineText, orderedDate} from './lineText.js';
+import {asOneLine} from '../../../../contract/characters.js';
+import {dayText} from '../../../../contract/dayText.js';
+import {totalAmount} from '../../../../contract/money.js';
+
+const HEADINGS =
+  '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,ItemTaxCode,Service Date';
+
+// The headings are one of a file's 1,000 rows.
+const LIMITS = {mostInvoices: 100, mostLines: 999};
+
+/** One line for all that have the same values of these fields of their charges. */
+const combine = (lines, fields) => {
+  const groups = new Map();
+  for (const line of lines) {
+    const key = JSON.stringify(
+      [...fields, 'taxType'].map(field => line.charge[field]),
+    );
+    groups
+      .set(key, groups.get(key) ?? [])
+      .get(key)
+      .push(line);
+  }
+  return Array.from(groups.values(), group => {
+    const {charge} = group.at(-1);
+    const subject = fields.map(field => charge[field]).join(', ');
+    return group.length === 1
+      ? group[0]
+      : {
+          charge,
+          amount: totalAmount(group.map(({amount}) => amount)),
+          text: asOneLine(
+            `${subject}, ${group.length} lines of the printed invoice`,
+          ),
+        };
+  });
+};
+
+// An invoice is never split, so one that no file could hold is shortened instead.
+const fitted = lines => {
+  if (lines.length <= LIMITS.mostLines) {
+    return lines;
+  }
+  const byHorse = combine(lines, ['horse', 'item']);
+  return byHorse.length <= LIMITS.mostLines
+    ? byHorse
+    : combine(lines, ['item']);
+};
+
+const partsOf = (invoices, suffix, wants) =>
+  invoices
+    .map(({number, owner, lines}) => ({
+      number: number + suffix,
+      owner,
+      lines: fitted(lines.filter(wants)),
+    }))
+    .filter(({lines}) => lines.length > 0);
+
+/** The invoice import takes no negative line, so an owner's negative lines are a credit note with its own number. */
+export const writeQuickBooks = (stem, run) => {
+  const memo = `Charges up to ${dayText(run.through)}`;
+  const dateOf = date => orderedDate(date, run.dateOrder);
+  const dates = [run.invoiceDate, run.dueDate].map(dateOf);
+  const rowsOf = ({number, owner, lines}) => {
+    const firstCells = [
+      number,
+      asOneLine(owner.name),
+      ...dates,
+      null,
+      null,
+      memo,
+    ];
+    return lines.map(line => {
+      const {item, taxType, date} = line.charge;
+      const amount = centDigits(line.amount);
+      return firstCells.concat([
+        item,
+        line.text ?? lineText(line),
+        1,
+        amount,
+        amount,
+        taxType,
+        line.text ? null : dateOf(date),
+      ]);
+    });
+  };
+  const layout = {headings: HEADINGS, rowsOf, ...LIMITS};
+  return [
+    ...writeBatches(
+      stem,
+      partsOf(run.invoices, '', ({amount}) => amount >= 0),
+      layout,
+    ),
+    ...writeBatches(
+      `${stem}-credits`,
+      partsOf(run.invoices, '-CR', ({amount}) => amount < 0),
+      layout,
+    ),
+  ];
+};
