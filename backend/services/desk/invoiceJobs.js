@@ -1,1 +1,80 @@
-export const INVOICE_JOBS = {};
+import {writeRunDownload} from './files/runFiles.js';
+import {previewInvoice, previewRun} from './preview.js';
+import {settleChangedParts} from './rebills.js';
+import {reverseCharge} from './reverse.js';
+import {
+  createRun,
+  readRun,
+  readRunTotals,
+  requireRun,
+  resumeInvoicing,
+  withdrawRun,
+} from './runs.js';
+import {changeSettings} from './settings.js';
+import {listRuns} from '../../database/runs.js';
+
+// A job gives one page's worth, since all that it gives is copied between threads.
+const pageOf = (rows, {offset, limit}) => rows.slice(offset, offset + limit);
+
+const groupByHorse = changedParts => {
+  const groups = new Map();
+  for (const changed of changedParts) {
+    const {horseId} = changed.charge;
+    groups
+      .set(horseId, groups.get(horseId) ?? [])
+      .get(horseId)
+      .push(changed);
+  }
+  return [...groups.values()];
+};
+
+/** A preview with the `counts` of its lists, and a page of one of them as `rows`. */
+const readPreviewPage = (db, {through, list, range}) => {
+  const {invoices, held, doubles, changedParts, ...head} = previewRun(db, {
+    through,
+  });
+  const lists = {invoices, held, doubles, changed: groupByHorse(changedParts)};
+  return {
+    ...head,
+    firstProblem: held[0]?.problem,
+    counts: {
+      held: held.length,
+      doubles: doubles.length,
+      changed: changedParts.length,
+    },
+    rows: pageOf(lists[list], range),
+    rowCount: lists[list].length,
+  };
+};
+
+const readRunPage = (db, {number, range}) => {
+  const {invoices, ...run} = readRunTotals(db, number);
+  return {
+    ...run,
+    rows: pageOf(invoices, range),
+    isLatest:
+      listRuns(db).find(({isWithdrawn}) => !isWithdrawn).number === number,
+  };
+};
+
+const readRunLines = (db, {number, range: {offset, limit}}) =>
+  readRun(db, number, (_, index) => index >= offset && index < offset + limit);
+
+export const INVOICE_JOBS = {
+  readPreviewPage: {run: readPreviewPage},
+  previewInvoice: {run: previewInvoice},
+  listRuns: {run: listRuns},
+  readRunHead: {run: (db, {number}) => requireRun(db, number)},
+  readRunPage: {run: (db, input) => db.read(() => readRunPage(db, input))},
+  readRunLines: {run: readRunLines},
+  writeRunDownload: {writes: true, run: writeRunDownload},
+  chooseDateOrder: {
+    writes: true,
+    run: (db, {dates}) => changeSettings(db, {dates}),
+  },
+  createRun: {writes: true, run: createRun},
+  withdrawRun: {writes: true, run: (db, {number}) => withdrawRun(db, number)},
+  reverseCharge: {writes: true, run: reverseCharge},
+  settleChangedParts: {writes: true, run: settleChangedParts},
+  resumeInvoicing: {writes: true, run: resumeInvoicing},
+};

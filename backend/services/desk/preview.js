@@ -3,53 +3,53 @@ import {listChangedParts} from './rebills.js';
 import {planRun, withLines} from './runPlan.js';
 import {fromRow} from '../../database/recordRows.js';
 import {findRow} from '../../database/records.js';
+import {untilChanged} from '../../database/untilChanged.js';
 import {listLikelyDoubles} from '../../database/waiting.js';
+
+const readPreview = untilChanged((db, through) => {
+  const {books, describe, held, invoices, head, fingerprint} = planRun(
+    db,
+    through,
+  );
+  const ownerName = id => String(books.owners.get(id)?.name ?? '');
+  const named = parts =>
+    parts.map(part => ({...part, owner: ownerName(part.ownerId)}));
+  const describeById = id =>
+    fromRow(findRow(db, 'charges', id)).map(describe)[0];
+  return {
+    ...head,
+    fingerprint,
+    invoices: invoices,
+    held: held.map(({charge, cause, ownerId}) => {
+      const described = describe(charge);
+      return {
+        charge: described,
+        cause,
+        ...explainHold(cause, {...described, owner: ownerName(ownerId)}),
+      };
+    }),
+    doubles: listLikelyDoubles(db, through)
+      .map(({id, otherId}) => ({
+        charge: describeById(id),
+        other: describeById(otherId),
+      }))
+      .filter(({other}) => other),
+    changedParts: listChangedParts(db, books.horses).map(
+      ({charge, billed, due}) => ({
+        charge,
+        billed: named(billed),
+        due: named(due),
+      }),
+    ),
+  };
+});
 
 /**
  * What a run through this day would be: its head, its `invoices` without lines, the
  * charges `held` back, likely `doubles`, and billed charges with `changedParts`.
  */
 export const previewRun = (db, {through}) =>
-  db.read(() => {
-    const {books, describe, held, invoices, head, fingerprint} = planRun(
-      db,
-      through,
-    );
-    const ownerName = id => String(books.owners.get(id)?.name ?? '');
-    const named = parts =>
-      parts.map(part => ({...part, owner: ownerName(part.ownerId)}));
-    const describeById = id =>
-      fromRow(findRow(db, 'charges', id)).map(describe)[0];
-    return {
-      ...head,
-      fingerprint,
-      invoices: invoices.map(({owner: {id, name}, ...invoice}) => ({
-        ...invoice,
-        owner: {id, name},
-      })),
-      held: held.map(({charge, cause, ownerId}) => {
-        const described = describe(charge);
-        return {
-          charge: described,
-          cause,
-          ...explainHold(cause, {...described, owner: ownerName(ownerId)}),
-        };
-      }),
-      doubles: listLikelyDoubles(db, through)
-        .map(({id, otherId}) => ({
-          charge: describeById(id),
-          other: describeById(otherId),
-        }))
-        .filter(({other}) => other),
-      changedParts: listChangedParts(db, books.horses).map(
-        ({charge, billed, due}) => ({
-          charge,
-          billed: named(billed),
-          due: named(due),
-        }),
-      ),
-    };
-  });
+  db.read(() => readPreview(db, through));
 
 /** One owner's invoice of a preview, with its lines, or nothing if they have none. */
 export const previewInvoice = (db, {through, ownerId}) =>

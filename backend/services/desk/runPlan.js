@@ -6,6 +6,7 @@ import {amountOf, planPostings} from './postings.js';
 import {readSettings} from './settings.js';
 import {addDays} from '../../../contract/days.js';
 import {sortKeyOf} from '../../../contract/nameKeys.js';
+import {untilChanged} from '../../database/untilChanged.js';
 
 const toCents = amount => Math.round(amount * 100);
 const textOf = value => String(value ?? '');
@@ -93,7 +94,7 @@ const fingerprintOf = (head, postings, invoices) => {
 };
 
 /** All that a run through this day would hold. Its `fingerprint` changes whenever an invoice would. */
-export const planRun = (db, through) => {
+export const planRun = untilChanged((db, through) => {
   requireDay('through', 'The last day', through);
   const books = readBooks(db);
   const settings = readSettings(db);
@@ -129,14 +130,16 @@ export const planRun = (db, through) => {
     head,
     fingerprint: fingerprintOf(head, postings, invoices),
   };
-};
+});
 
 /** Gives each invoice its `lines`: `{charge, amount, sharePercent, isCredit}`, by horse and date. */
 export const withLines = (invoices, postings) => {
   const lines = new Map(invoices.map(({owner}) => [owner.id, []]));
-  const byHorse = postings.toSorted(
-    ({charge: a}, {charge: b}) => (a.horse > b.horse) - (a.horse < b.horse),
-  );
+  const byHorse = postings
+    .filter(posting => posting.lines.some(({ownerId}) => lines.has(ownerId)))
+    .sort(
+      ({charge: a}, {charge: b}) => (a.horse > b.horse) - (a.horse < b.horse),
+    );
   for (const {charge, lines: parts} of byHorse) {
     for (const {ownerId, amount, sharePercent, isCredit = false} of parts) {
       lines.get(ownerId)?.push({charge, amount, sharePercent, isCredit});

@@ -72,7 +72,7 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
     return number;
   });
 
-const requireRun = (db, number) => {
+export const requireRun = (db, number) => {
   const run = Number.isInteger(number) && runs.findRun(db, number);
   if (!run || run.isWithdrawn) {
     const message = run

@@ -1,0 +1,107 @@
+.last-day {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+.with-link {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+}
+/* These links are as tall as a thumb without making their rows taller. */
+.with-link a,
+.linked a {
+  display: inline-block;
+  flex: none;
+  margin: -12px 0;
+  padding: 12px 0;
+}
+.unbroken {
+  white-space: nowrap;
+}
+.downloads {
+  margin-top: 0;
+}
+
+.charge {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  gap: 0 16px;
+}
+.charge + .charge {
+  margin-top: 8px;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+}
+.charge details,
+.charge ul {
+  grid-column: 1 / -1;
+  margin: 0;
+}
+.charge ul {
+  padding: 8px 0 0;
+  list-style: none;
+}
+.charge summary {
+  width: fit-content;
+  padding: 11px 0;
+  color: var(--primary);
+  font-weight: 700;
+  cursor: pointer;
+}
+.charge .actions {
+  margin: 0;
+}
+
+.sheet {
+  max-width: 48rem;
+  margin-bottom: 16px;
+  padding: clamp(16px, 4vw, 32px);
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  background: var(--card);
+  overflow-wrap: anywhere;
+}
+.sheet header,
+.parties {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0 16px;
+  margin-bottom: 20px;
+}
+.sheet h2 {
+  margin: 0;
+  color: var(--text);
+  font-size: 1.375rem;
+  font-weight: 900;
+  letter-spacing: 0;
+  text-transform: none;
+}
+.sheet tr > :first-child {
+  padding-left: 0;
+}
+.sheet tr > :last-child {
+  padding-right: 0;
+}
+
+@page {
+  margin: 18mm;
+}
+@media print {
+  .sheet {
+    max-width: none;
+    margin: 0;
+    padding: 0;
+    border: 0;
+  }
+  .sheet + .sheet {
+    break-before: page;
+  }
+  .sheet td {
+    padding-block: 6px;
+  }
+}

@@ -1,0 +1,105 @@
+import {
+  showAmount,
+  showCount,
+  showCounted,
+  showDay,
+  showRate,
+} from './format.js';
+import {daysText} from '../../../contract/dayText.js';
+import {
+  billedRateOf,
+  remarkOf,
+  roundShare,
+} from '../../services/desk/files/lineText.js';
+
+export const INVOICES = '/desk/invoices';
+export const INVOICES_A_PAGE = 100;
+const HORSES_NAMED = 2;
+
+export const linkTo = (path, query) =>
+  `${INVOICES}${path}?${new URLSearchParams(query)}`;
+export const runPath = number => `${INVOICES}/runs/${number}`;
+
+/** Runs a job on the signed-in Admin's stable. Those of invoices can be long. */
+export const jobRunner =
+  relay =>
+  (request, job, input = {}) =>
+    relay.run(request.user.serial, job, input, {isHeavy: true});
+
+const showShare = percent => `${roundShare(percent)}%`;
+
+export const showNumbers = ({firstInvoice, lastInvoice}) =>
+  firstInvoice === lastInvoice
+    ? firstInvoice
+    : `${firstInvoice} to ${lastInvoice}`;
+
+const showHorses = horses => {
+  const named = horses
+    .slice(0, HORSES_NAMED)
+    .map(([, name, share]) => `${name} ${showShare(share)}`);
+  const others = horses.length - named.length;
+  return (
+    named.join(', ') + (others > 0 ? `, and ${showCount(others)} more` : '')
+  );
+};
+
+const tile = (count, label) => ({
+  figure: showCount(count),
+  label: count === 1 ? label : `${label}s`,
+});
+
+/** For the `tiles` and `invoiceTotals` partials, of a preview or a run. */
+export const totalsView = (run, hrefOf) => ({
+  tiles: [
+    tile(run.chargeCount, 'charge'),
+    tile(run.invoiceCount, 'invoice'),
+    {figure: showAmount(run.total), label: 'before tax'},
+  ],
+  isSealed: Boolean(run.number),
+  invoices: run.rows.map((invoice, index) => ({
+    invoiceNumber: invoice.number,
+    owner: invoice.owner.name,
+    href: hrefOf(invoice, index),
+    horses: showHorses(invoice.horses),
+    lineCount: showCount(invoice.lineCount),
+    amount: showAmount(invoice.total),
+  })),
+});
+
+export const chargeView = charge => {
+  const rate = billedRateOf(charge);
+  return {
+    chargeId: charge.id,
+    horse: charge.horse || 'Unknown horse',
+    days: daysText(charge),
+    item: charge.item,
+    remark: remarkOf(charge),
+    working: [charge.quantity, rate === null ? null : showRate(rate)]
+      .filter(figure => figure !== null)
+      .join(' × '),
+    amount: showAmount(charge.amount),
+    isReversible: !charge.reverses,
+  };
+};
+
+/** For the `invoicePrint` page. */
+export const sheetView = (run, {number, owner, lines, total}) => ({
+  from: run.stableName,
+  heading: run.number
+    ? `${total < 0 ? 'Credit note' : 'Invoice'} ${number}`
+    : 'Draft invoice',
+  owner: owner.name,
+  address: [owner.address1, owner.address2].filter(Boolean),
+  invoiceDate: showDay(run.invoiceDate),
+  dueDate: total > 0 && showDay(run.dueDate),
+  lines: lines.map(({charge, amount, sharePercent, isCredit}) => ({
+    ...chargeView(charge),
+    isCredit,
+    share: showShare(sharePercent),
+    amount: showAmount(amount),
+  })),
+  total: showAmount(total),
+});
+
+export const showCharges = (count, singular, plural) =>
+  `${showCounted(count, 'charge')} ${count === 1 ? singular : plural}`;
