@@ -114,7 +114,11 @@ const LINES = {
       ),
     ),
   }),
-  change: entry => ({subject: entry.name, change: showChange(entry)}),
+  change: entry => ({
+    subject: entry.name,
+    change: showChange(entry),
+    detail: entry.saleDay && `From ${showDay(entry.saleDay)}`,
+  }),
   charges: entry => {
     const {quantity, rate, amount, description, item} = entry;
     return {

@@ -3,7 +3,7 @@ import {showDay} from './format.js';
 import {pageRange, pagerView} from './pager.js';
 import {waitingTiles} from './waitingTiles.js';
 
-const EXPORTS_PER_PAGE = 8;
+const EXPORTS_PER_PAGE = 5;
 const LINES_PER_PAGE = 100;
 
 const listSteps = ({user, settings}, progress) => [

@@ -49,7 +49,13 @@ test('exports read as words, newest first, with what they overwrote', async () =
         id: 'bold',
         changeState: 'modified',
         ownerships: sharesOf({lark: 50, ann: 50}),
-        previous: {ownerships: sharesOf({lark: 50, oak: 50})},
+        earlierShares: [
+          {until: '2026-12-14', ownerships: sharesOf({lark: 50, oak: 50})},
+        ],
+        previous: {
+          ownerships: sharesOf({lark: 50, oak: 50}),
+          earlierShares: [],
+        },
       },
     ],
     notes: [
@@ -65,10 +71,10 @@ test('exports read as words, newest first, with what they overwrote', async () =
   expect(html).not.toContain('<b>');
   const places = [
     'admin exported 1 owner, 1 horse and 1 note',
-    'Shares: Larkfield Racing 50%, Hollow Oak Stud 50% → Ann 50%, Larkfield Racing 50%',
+    'Shares: Larkfield Racing 50%, Hollow Oak Stud 50% → Ann 50%, Larkfield Racing 50% From 15 Dec 2026 Ann',
     'Ann New owner Phone: 0123',
     'Amber Meridian Note Galloped · to 1 address',
-    'Overwritten Stable location: Barn A → <b>Paddock',
+    'Amber Meridian Overwritten Stable location: Barn A → <b>Paddock',
     'Amber Meridian Stable location: blank → Barn A',
   ].map(line => {
     expect(words).toContain(line);

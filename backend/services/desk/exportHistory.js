@@ -1,7 +1,7 @@
 import {EXPORTED_KINDS, LISTS} from '../../../contract/fields.js';
 import {exportedFields, isSame} from '../../../contract/merge.js';
 import {totalAmount} from '../../../contract/money.js';
-import {ownerIdsIn} from '../../../contract/shareHistory.js';
+import {lastSaleDay, ownerIdsIn} from '../../../contract/shareHistory.js';
 import {
   countExports,
   findExport,
@@ -35,15 +35,28 @@ const oneByOne = items => items.map(item => [item]);
 const batchOf = ({id, batchId, itemCode, reverses}) =>
   reverses ? `reversed ${itemCode}` : `${batchId ?? id} ${itemCode}`;
 
+// A sale adds the old shares to the history, which is told as the new ones' first day.
+const isSale = ({previous, earlierShares}) =>
+  earlierShares?.length === (previous.earlierShares?.length ?? 0) + 1 &&
+  isSame(
+    'horse',
+    'ownerships',
+    earlierShares.at(-1).ownerships,
+    previous.ownerships,
+  );
+
+const listChanges = (kind, record) =>
+  exportedFields(kind, record)
+    .filter(
+      field => !isSame(kind, field, record.previous[field], record[field]),
+    )
+    .filter(field => field !== 'earlierShares' || !isSale(record))
+    .map(field => ({type: 'change', kind, record, field}));
+
 const listEdits = (kind, records) =>
   records.flatMap(record =>
     record.previous
-      ? exportedFields(kind, record)
-          .filter(
-            field =>
-              !isSame(kind, field, record.previous[field], record[field]),
-          )
-          .map(field => ({type: 'change', kind, record, field}))
+      ? listChanges(kind, record)
       : [{type: 'record', kind, record}],
   );
 
@@ -71,6 +84,9 @@ const listEntries = (exported, {isGrouped}) => {
 const createDescribers = (db, exported) => {
   const {find} = storedRecords(db);
   const horseName = id => find('horses', id)?.name;
+  // An export need not carry a name, and a remark then has the id for one.
+  const nameOf = (kind, {id, name}) =>
+    name && name !== id ? name : find(LISTS[kind], id)?.name ?? `A ${kind}`;
   const change = (field, before, after) => ({
     field,
     before,
@@ -100,9 +116,9 @@ const createDescribers = (db, exported) => {
   };
 
   return {
-    overwritten: ({loss: {name, field, lost, kept}}) => ({
-      name,
-      ...change(field, lost, kept),
+    overwritten: ({loss}) => ({
+      name: nameOf(loss.kind, loss),
+      ...change(loss.field, loss.lost, loss.kept),
     }),
     warnings: ({warnings}) => {
       const [{kind, id, name, message, field, lost, kept}] = warnings;
@@ -111,14 +127,14 @@ const createDescribers = (db, exported) => {
         kind,
         message,
         count: warnings.length,
-        name: kind === 'charge' && name === id ? 'A charge' : name,
+        name: nameOf(kind, {id, name}),
         charge: charge && describeCharges([charge]),
         ...(field && warnings.length === 1 && change(field, lost, kept)),
       };
     },
     record: ({kind, record}) => ({
       kind,
-      name: record.name ?? find(LISTS[kind], record.id)?.name,
+      name: nameOf(kind, record),
       isNew: record.changeState === 'new',
       values: exportedFields(kind, record)
         .filter(
@@ -128,7 +144,8 @@ const createDescribers = (db, exported) => {
         .map(field => change(field, null, record[field])),
     }),
     change: ({kind, record, field}) => ({
-      name: record.name ?? find(LISTS[kind], record.id)?.name,
+      name: nameOf(kind, record),
+      saleDay: field === 'ownerships' && isSale(record) && lastSaleDay(record),
       ...change(field, record.previous[field], record[field]),
     }),
     charges: ({charges}) => describeCharges(charges),

@@ -260,7 +260,7 @@ textarea {
   max-width: 100%;
   min-height: 48px;
   padding: 8px 12px;
-  border: 1px solid var(--border);
+  border: 1px solid color-mix(in srgb, var(--muted), var(--border));
   border-radius: 12px;
   background: var(--card);
   color: var(--text);
@@ -456,6 +456,7 @@ summary {
 }
 
 .steps {
+  margin-top: 0;
   padding-block: 4px;
   list-style: none;
   counter-reset: step;
