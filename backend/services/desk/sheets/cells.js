@@ -17,6 +17,7 @@ const NOTHING = /^([-–—]+|#?n\/a|null|nan)$/i;
 const FORMULA_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!|#+)$/;
 const FRACTION = /^(?:(\d+) )?(\d+) ?[/⁄] ?([1-9]\d*)(?:ths?)?$/;
 const PERCENT_SIGN = / ?(%|per ?cent)$/i;
+const FULL_WIDTH = /[！-～]/g;
 const LONGEST_VALUE = 60;
 
 /** A cell as one line of text. `lineBreak` stands for those that it had. */
@@ -191,9 +192,12 @@ export const textOf = (cell, type) => {
   if (type !== 'key' && NOTHING.test(text)) {
     return '';
   }
-  return SHORT_TYPES.includes(type) && text.length > LONGEST_VALUE
+  if (!SHORT_TYPES.includes(type)) {
+    return type === 'digits' ? text.replace(/^(\d+)\.0$/, '$1') : text;
+  }
+  return text.length > LONGEST_VALUE
     ? `${text.slice(0, LONGEST_VALUE)}…`
-    : text;
+    : text.replace(FULL_WIDTH, sign => sign.normalize('NFKC'));
 };
 
 /** Reads one rate as a form gives it. */

@@ -9,9 +9,9 @@ import {BYTE_LIMITS, SHEET_LIMITS} from '../../../../contract/limits.js';
 // Tab comes first, so that a single column keeps its commas.
 const SEPARATORS = ['\t', ',', ';', '|'];
 const REFUSED_STARTS = {'%PDF': 'pdf', '\xd0\xcf\x11\xe0': 'oldExcel'};
-const SAMPLE_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 8 * 1024;
 const ZIP_START = 'PK\x03\x04';
-const NOT_CSV = /\0|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
+const NOT_CSV = /^[^\n]*\0|^\W?PNG|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
 
 export const isFilled = cell =>
   typeof cell === 'string' ? !isBlank(cell) : (cell ?? null) !== null;
@@ -52,15 +52,13 @@ const parseCsv = (text, delimiter, most) => {
   return rows;
 };
 
-// chardet takes over half a second a megabyte, so it gets the part around the first accent.
+// chardet takes over half a second a megabyte, so it gets the lines around the first
+// accent. It gets them four times, since it is not sure of UTF-8 with fewer accents.
 const sampleOf = bytes => {
-  const firstAccent = Math.max(
-    0,
-    bytes.findIndex(byte => byte > 127),
-  );
-  const start =
-    Math.max(0, Math.floor(firstAccent / SAMPLE_BYTES) - 1) * SAMPLE_BYTES;
-  return bytes.subarray(start, start + 3 * SAMPLE_BYTES);
+  const firstAccent = bytes.findIndex(byte => byte > 127);
+  const start = Math.max(0, firstAccent - SAMPLE_BYTES);
+  const end = bytes.indexOf('\n', firstAccent + SAMPLE_BYTES) + 1 || Infinity;
+  return Buffer.concat(Array(4).fill(bytes.subarray(start, end)));
 };
 
 const csvGrids = bytes => {

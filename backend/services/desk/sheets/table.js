@@ -141,6 +141,10 @@ const findColumnProblems = (list, columns, chosen) => {
   ].filter(Boolean);
 };
 
+// A line drawn with signs, such as ----- or =====.
+const isRule = ({cells}) =>
+  cells.every(cell => !isFilled(cell) || /^\s*[-=_*~`]{3,}\s*$/.test(cell));
+
 const isTotal = ({cells}) => {
   const [first, ...others] = cells.filter(isFilled).map(cellText);
   return TOTAL.test(first) && others.every(text => !/\p{L}{2}/u.test(text));
@@ -173,7 +177,9 @@ export const readTable = async (
   const isHeadings = ({cells}) =>
     headingRow.cells.every((cell, index) => cell === cells[index]);
   const total = below.length > 1 && below.slice(-1).find(isTotal);
-  const rows = below.filter(row => row !== total && !isHeadings(row));
+  const rows = below.filter(
+ row => row !== total && !isHeadings(row) && !isRule(row),
+);
   if (rows.length === 0) {
     throw fileRefusal('noRows');
   }

@@ -1,7 +1,8 @@
 import {SHEETS} from './lists.js';
+import {showCount} from '../../../../contract/figures.js';
 
 export const countOf = (count, one, many = `${one}s`) =>
-  `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  `${showCount(count)} ${count === 1 ? one : many}`;
 
 export const describeCounts = (list, {added, changed, unchanged, newOwners}) =>
   [

@@ -1,0 +1,42 @@
+import {sortedBy} from './download.js';
+import {groupBy} from './entries.js';
+import {searchKeyOf} from '../../../../contract/nameKeys.js';
+import {fromRow} from '../../../database/recordRows.js';
+import {findRow, listRecords} from '../../../database/records.js';
+
+const find = (db, list, key) => fromRow(findRow(db, list, key));
+
+const withShares = (db, horses) =>
+  horses.map(horse => ({
+    ...horse,
+    shares: find(db, 'ownerships', horse.id).map(({ownerId, sharePercent}) => ({
+      owner: find(db, 'owners', ownerId)[0]?.name,
+      sharePercent,
+    })),
+  }));
+
+const withHorseCounts = (db, owners) => {
+  const shares = groupBy(listRecords(db, 'ownerships'), ({ownerId}) => ownerId);
+  return owners.map(owner => ({...owner, horseCount: shares.get(owner.id)?.length ?? 0}));
+};
+
+// A list is in the order of its first searched field.
+const LISTS = {
+  horses: {stored: 'horses', searched: ['name', 'sire', 'dam', 'location'], complete: withShares},
+  owners: {stored: 'owners', searched: ['name', 'email', 'phone'], complete: withHorseCounts},
+  items: {stored: 'chargeItems', searched: ['code', 'description'], complete: (db, items) => items},
+};
+
+/** One page of the `records` that fit a search, how many were `found`, and the list's `total`. */
+export const browseList = (db, {list, search, offset, limit}) =>
+  db.read(() => {
+    const {stored, searched, complete} = LISTS[list];
+    const all = listRecords(db, stored);
+    const key = searchKeyOf(search);
+    const fits = text => (key ? searchKeyOf(text).includes(key) : text.includes(search));
+    const found = search
+      ? all.filter(record => searched.some(field => fits(String(record[field] ?? ''))))
+      : all;
+    const page = sortedBy(found, searched[0]).slice(offset, offset + limit);
+    return {records: complete(db, page), found: found.length, total: all.length};
+  });
