@@ -10,15 +10,23 @@ const tile = (count, one, many = `${one}s`) => ({
 const describeColumn = (list, {index, letter, heading, field}) => ({
   index,
   heading: heading || `Column ${letter}`,
-  options: [['', {label: 'Not used'}], ...Object.entries(SHEETS[list].columns)].map(
-    ([value, {label}]) => ({value, label, isChosen: value === field}),
-  ),
+  options: [
+    ['', {label: 'Not used'}],
+    ...Object.entries(SHEETS[list].columns),
+  ].map(([value, {label}]) => ({value, label, isChosen: value === field})),
 });
 
 const describeRow = (list, columns, {cells, others, ...row}) => ({
   ...row,
-  cells: cells.map(({text, was = ''}, at) => ({text, was, isUnused: !columns[at].field})),
-  others: others.map(other => ({...other, label: SHEETS[list].columns[other.field].label})),
+  cells: cells.map(({text, was = ''}, at) => ({
+    text,
+    was,
+    isUnused: !columns[at].field,
+  })),
+  others: others.map(other => ({
+    ...other,
+    label: SHEETS[list].columns[other.field].label,
+  })),
 });
 
 const describeSale = ({counts, sharesFromFault}, typed, isLoading) => ({
@@ -26,7 +34,12 @@ const describeSale = ({counts, sharesFromFault}, typed, isLoading) => ({
   isCorrection: typed.sharesKind === 'correction',
   date: {
     ...fieldView(
-      {name: 'sharesDate', label: 'New shares from', type: 'date', hint: 'Charges before this day stay with the old owners.'},
+      {
+        name: 'sharesDate',
+        label: 'New shares from',
+        type: 'date',
+        hint: 'Charges before this day stay with the old owners.',
+      },
       typed,
     ),
     error: (isLoading && sharesFromFault) || '',
@@ -49,35 +62,60 @@ export const checkView = ({list, upload, outcome, typed, isLoading}) => {
       sheet && `sheet “${sheet}”`,
       `headings found in row ${outcome.headingRow}`,
       outcome.totalRow && `row ${outcome.totalRow} is a total, and is left out`,
-    ].filter(Boolean).join(' · '),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     sheetChoice:
       sheets.length > 1 &&
       fieldView(
-        {name: 'sheet', label: 'Sheet', options: sheets.map(value => ({value, label: value}))},
+        {
+          name: 'sheet',
+          label: 'Sheet',
+          options: sheets.map(value => ({value, label: value})),
+        },
         {sheet},
       ),
     isStale: isLoading && outcome.isStale,
-    needsDate: isLoading && !outcome.isStale && Boolean(outcome.sharesFromFault),
+    needsDate:
+      isLoading && !outcome.isStale && Boolean(outcome.sharesFromFault),
     tiles: [
       tile(counts.added, `new ${one}`),
       tile(counts.changed, 'changed', 'changed'),
-      list === 'horses' ? tile(counts.newOwners, 'new owner') : tile(counts.unchanged, 'unchanged', 'unchanged'),
+      list === 'horses'
+        ? tile(counts.newOwners, 'new owner')
+        : tile(counts.unchanged, 'unchanged', 'unchanged'),
       tile(counts.problems, 'problem'),
     ],
     hasProblems: counts.problems > 0,
-    problems: problems.map(({row = '', column = '', message}) => ({row, column, message})),
-    unlisted: counts.problems > problems.length && showCount(counts.problems - problems.length),
+    problems: problems.map(({row = '', column = '', message}) => ({
+      row,
+      column,
+      message,
+    })),
+    unlisted:
+      counts.problems > problems.length &&
+      showCount(counts.problems - problems.length),
     columns: columns.map(column => describeColumn(list, column)),
-    unused: columns.filter(({field}) => !field).map(({heading, letter}) => heading || letter).join(', '),
+    unused: columns
+      .filter(({field}) => !field)
+      .map(({heading, letter}) => heading || letter)
+      .join(', '),
     rows: review.rows.map(row => describeRow(list, columns, row)),
     paging: review.pages > 1 && {
       position: `Page ${showCount(review.page)} of ${showCount(review.pages)}`,
       previous: review.page - 1,
       next: review.page < review.pages && review.page + 1,
     },
-    unchanged: counts.unchanged > 0 && showCounted(counts.unchanged, `unchanged ${one} is`, `unchanged ${list} are`),
+    unchanged:
+      counts.unchanged > 0 &&
+      showCounted(
+        counts.unchanged,
+        `unchanged ${one} is`,
+        `unchanged ${list} are`,
+      ),
     sale: counts.sold > 0 && describeSale(outcome, typed, isLoading),
     isNothingNew: counts.problems === 0 && loaded === 0,
-    loadLabel: counts.problems === 0 && loaded > 0 && `Load ${showCounted(loaded, one)}`,
+    loadLabel:
+      counts.problems === 0 && loaded > 0 && `Load ${showCounted(loaded, one)}`,
   };
 };

@@ -3,7 +3,11 @@ import {catchRefusal} from './pages.js';
 import {SHEETS} from '../../services/desk/sheets/lists.js';
 
 const FIELDS = [
-  {name: 'code', isRequired: true, hint: 'Short, such as TRAIN. It cannot be changed later.'},
+  {
+    name: 'code',
+    isRequired: true,
+    hint: 'Short, such as TRAIN. It cannot be changed later.',
+  },
   {name: 'description', isRequired: true},
   {
     name: 'defaultRate',
@@ -11,7 +15,10 @@ const FIELDS = [
     hint: 'For new charges. Without one, charges are held back until it has one.',
   },
   {name: 'accountCode', hint: 'Leave it empty to use the stable’s.'},
-  {name: 'taxType', hint: 'As your accounting program spells it. Leave it empty to use the stable’s.'},
+  {
+    name: 'taxType',
+    hint: 'As your accounting program spells it. Leave it empty to use the stable’s.',
+  },
   {
     name: 'status',
     hint: 'Phones do not offer a retired item. Its charges are still billed.',
@@ -44,5 +51,7 @@ export const itemRoutes = async (app, {relay}) => {
   app.get('/lists/items/edit', async ({user, query: {code = ''}}, reply) =>
     showForm(reply, code, await relay.run(user.serial, 'findItem', {code})),
   );
-  app.post('/lists/items/edit', (request, reply) => save(request, reply, request.query.code ?? ''));
+  app.post('/lists/items/edit', (request, reply) =>
+    save(request, reply, request.query.code ?? ''),
+  );
 };

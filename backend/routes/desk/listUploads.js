@@ -3,7 +3,10 @@ import multipart from '@fastify/multipart';
 import {checkView} from './listCheckView.js';
 import {catchRefusal} from './pages.js';
 import {BYTE_LIMITS} from '../../../contract/limits.js';
-import {fileRefusal, sheetRefusal} from '../../services/desk/sheets/refusals.js';
+import {
+  fileRefusal,
+  sheetRefusal,
+} from '../../services/desk/sheets/refusals.js';
 import {describeCounts} from '../../services/desk/sheets/wording.js';
 
 const GONE =
@@ -27,7 +30,9 @@ const readChoices = body => ({
   columns:
     body.sheet === body.checkedSheet
       ? Object.entries(body).flatMap(([name, field]) =>
-          /^column\d+$/.test(name) ? {index: Number(name.replace('column', '')), field} : [],
+          /^column\d+$/.test(name)
+            ? {index: Number(name.replace('column', '')), field}
+            : [],
         )
       : [],
   sharesFrom: body.sharesKind === 'correction' ? 'correction' : body.sharesDate,
@@ -44,7 +49,12 @@ export const uploadRoutes = async (app, {relay, list, uploads, showList}) => {
 
   // A copy, since a large body is handed over to its thread.
   const run = ({user}, {bytes}, choices) =>
-    relay.run(user.serial, 'loadSheet', {list, bytes: new Uint8Array(bytes), ...choices}, {isHeavy: true});
+    relay.run(
+      user.serial,
+      'loadSheet',
+      {list, bytes: new Uint8Array(bytes), ...choices},
+      {isHeavy: true},
+    );
 
   app.post(`/lists/${list}/upload`, async (request, reply) => {
     const refusal = await catchRefusal(async () => {
@@ -53,7 +63,9 @@ export const uploadRoutes = async (app, {relay, list, uploads, showList}) => {
       const upload = uploads.keep(request.user.serial, list, file);
       reply.page('sheetCheck', checkView({list, upload, outcome, typed: {}}));
     });
-    return refusal ? showList(request, reply.code(refusal.status), refusal.message) : reply;
+    return refusal
+      ? showList(request, reply.code(refusal.status), refusal.message)
+      : reply;
   });
 
   app.post(`/lists/${list}/load`, async (request, reply) => {
@@ -76,12 +88,18 @@ export const uploadRoutes = async (app, {relay, list, uploads, showList}) => {
       uploads.drop(user.serial, list, upload.id);
       return reply.goTo(
         listPath,
-        `Loaded: ${describeCounts(list, outcome.counts)}. Phones get them at their next import.`,
+        `Loaded: ${describeCounts(
+          list,
+          outcome.counts,
+        )}. Phones get them at their next import.`,
       );
     }
     return reply
       .code(isLoading ? 409 : 200)
-      .page('sheetCheck', checkView({list, upload, outcome, typed: body, isLoading}));
+      .page(
+        'sheetCheck',
+        checkView({list, upload, outcome, typed: body, isLoading}),
+      );
   });
 
   // Where the address bar points after an upload.

@@ -1,9 +1,19 @@
-import {showAmount, showCount, showCounted, showRate, showTime} from './format.js';
+import {
+  showAmount,
+  showCount,
+  showCounted,
+  showRate,
+  showTime,
+} from './format.js';
 import {itemRoutes} from './listItems.js';
 import {uploadRoutes} from './listUploads.js';
 import {pageRange, pagerView} from './pager.js';
 import {createPendingUploads} from './pendingUploads.js';
-import {BYTE_LIMITS, SHEET_LIMITS, inMegabytes} from '../../../contract/limits.js';
+import {
+  BYTE_LIMITS,
+  SHEET_LIMITS,
+  inMegabytes,
+} from '../../../contract/limits.js';
 import {writeTemplate} from '../../services/desk/sheets/download.js';
 import {LIST_NAMES, SHEETS} from '../../services/desk/sheets/lists.js';
 
@@ -11,20 +21,28 @@ const ROWS_PER_PAGE = 50;
 const MOST_SHARES_SHOWN = 4;
 
 const capitalised = text => text.replace(/^./, first => first.toUpperCase());
-const ifNumber = (value, show) => (typeof value === 'number' ? show(value) : '');
-const stateOf = ({status}) => (status && status !== 'active' ? capitalised(String(status)) : '');
+const ifNumber = (value, show) =>
+  typeof value === 'number' ? show(value) : '';
+const stateOf = ({status}) =>
+  status && status !== 'active' ? capitalised(String(status)) : '';
 
 const describeShares = shares =>
   [
     ...shares
       .slice(0, MOST_SHARES_SHOWN)
-      .map(({owner = '(not listed)', sharePercent}) => `${owner} ${sharePercent ?? '?'}%`),
-    ...(shares.length > MOST_SHARES_SHOWN ? [`and ${shares.length - MOST_SHARES_SHOWN} more`] : []),
+      .map(
+        ({owner = '(not listed)', sharePercent}) =>
+          `${owner} ${sharePercent ?? '?'}%`,
+      ),
+    ...(shares.length > MOST_SHARES_SHOWN
+      ? [`and ${shares.length - MOST_SHARES_SHOWN} more`]
+      : []),
   ].join(', ');
 
 const VIEWS = {
   horses: {
-    advice: 'One row for each owner of a horse, with an Owner and a Share column. Owners who are not listed yet are added.',
+    advice:
+      'One row for each owner of a horse, with an Owner and a Share column. Owners who are not listed yet are added.',
     describe: horse => ({
       ...horse,
       state: stateOf(horse),
@@ -32,7 +50,8 @@ const VIEWS = {
     }),
   },
   owners: {
-    advice: 'Xero’s contacts and QuickBooks’ customers load as they are exported. A Balance column shows on Admins’ phones.',
+    advice:
+      'Xero’s contacts and QuickBooks’ customers load as they are exported. A Balance column shows on Admins’ phones.',
     describe: owner => ({
       ...owner,
       balance: ifNumber(owner.balance, showAmount),
@@ -40,12 +59,15 @@ const VIEWS = {
     }),
   },
   items: {
-    advice: 'Each item needs a code. Xero’s items and QuickBooks’ products and services load as they are exported.',
+    advice:
+      'Each item needs a code. Xero’s items and QuickBooks’ products and services load as they are exported.',
     describe: item => ({
       ...item,
       state: stateOf(item),
       rate: ifNumber(item.defaultRate, showRate),
-      editPath: `/desk/lists/items/edit?${new URLSearchParams({code: item.code})}`,
+      editPath: `/desk/lists/items/edit?${new URLSearchParams({
+        code: item.code,
+      })}`,
     }),
   },
 };
@@ -60,13 +82,21 @@ const oneListRoutes = async (app, {relay, list, uploads}) => {
   const showList = async (request, reply, uploadFault) => {
     const range = pageRange(request, ROWS_PER_PAGE);
     const search = (request.query.search ?? '').trim();
-    const {records, found, total} = await relay.run(request.user.serial, 'browseList', {list, search, ...range});
+    const {records, found, total} = await relay.run(
+      request.user.serial,
+      'browseList',
+      {list, search, ...range},
+    );
     const counted = showCounted(total, SHEETS[list].one);
     return reply.page('list', {
       title: capitalised(list),
       list,
       shows: {[list]: true},
-      tabs: LIST_NAMES.map(name => ({name, label: capitalised(name), isCurrent: name === list})),
+      tabs: LIST_NAMES.map(name => ({
+        name,
+        label: capitalised(name),
+        isCurrent: name === list,
+      })),
       mayChange: request.settings.office !== 'program',
       search,
       isEmpty: total === 0,
@@ -75,7 +105,9 @@ const oneListRoutes = async (app, {relay, list, uploads}) => {
       rows: records.map(VIEWS[list].describe),
       pager: pagerView(request, range, found),
       advice: VIEWS[list].advice,
-      limits: `XLSX or CSV, up to ${inMegabytes(BYTE_LIMITS.sheet)} MB and ${showCount(SHEET_LIMITS.rows)} rows.`,
+      limits: `XLSX or CSV, up to ${inMegabytes(
+        BYTE_LIMITS.sheet,
+      )} MB and ${showCount(SHEET_LIMITS.rows)} rows.`,
       uploadFault,
     });
   };
@@ -85,7 +117,11 @@ const oneListRoutes = async (app, {relay, list, uploads}) => {
     sendCsv(reply, `${list}-template`, writeTemplate(list)),
   );
   app.get(`/lists/${list}/download`, async ({user}, reply) =>
-    sendCsv(reply, list, await relay.run(user.serial, 'writeSheet', {list}, {isHeavy: true})),
+    sendCsv(
+      reply,
+      list,
+      await relay.run(user.serial, 'writeSheet', {list}, {isHeavy: true}),
+    ),
   );
   app.register(uploadRoutes, {relay, list, showList, uploads});
 };

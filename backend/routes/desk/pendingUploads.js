@@ -30,6 +30,7 @@ export const createPendingUploads = () => {
       files.set(`${serial} ${list}`, upload);
       return upload;
     },
-    drop: (serial, list, id) => find(serial, list, id) && files.delete(`${serial} ${list}`),
+    drop: (serial, list, id) =>
+      find(serial, list, id) && files.delete(`${serial} ${list}`),
   };
 };

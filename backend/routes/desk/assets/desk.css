@@ -403,6 +403,60 @@ tfoot tr {
   color: var(--error);
 }
 
+/* One input with its button. */
+.inline-form {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  margin: 4px 0 8px;
+}
+.inline-form input {
+  flex: 1 1 12rem;
+  min-width: 0;
+}
+.inline-form input[type='file'] {
+  flex-basis: 18rem;
+}
+.count-row {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px;
+}
+.count-row a {
+  padding: 12px 0;
+}
+.cell-link {
+  display: block;
+  margin: -11px 0;
+  padding: 12px 0;
+}
+
+/* An uploaded sheet, with the match of each column under its heading. */
+.sheet {
+  max-height: 70vh;
+}
+.sheet thead {
+  position: sticky;
+  top: 0;
+  background: var(--card);
+}
+.sheet thead th {
+  padding-bottom: 0;
+}
+.sheet td {
+  white-space: nowrap;
+}
+.sheet select {
+  display: block;
+  max-width: none;
+  min-height: 44px;
+  padding: 0;
+  border: 0;
+  color: var(--primary);
+  field-sizing: content;
+}
+
 /* Links that choose among views. */
 .chips {
   display: flex;

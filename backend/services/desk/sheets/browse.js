@@ -17,14 +17,29 @@ const withShares = (db, horses) =>
 
 const withHorseCounts = (db, owners) => {
   const shares = groupBy(listRecords(db, 'ownerships'), ({ownerId}) => ownerId);
-  return owners.map(owner => ({...owner, horseCount: shares.get(owner.id)?.length ?? 0}));
+  return owners.map(owner => ({
+    ...owner,
+    horseCount: shares.get(owner.id)?.length ?? 0,
+  }));
 };
 
 // A list is in the order of its first searched field.
 const LISTS = {
-  horses: {stored: 'horses', searched: ['name', 'sire', 'dam', 'location'], complete: withShares},
-  owners: {stored: 'owners', searched: ['name', 'email', 'phone'], complete: withHorseCounts},
-  items: {stored: 'chargeItems', searched: ['code', 'description'], complete: (db, items) => items},
+  horses: {
+    stored: 'horses',
+    searched: ['name', 'sire', 'dam', 'location'],
+    complete: withShares,
+  },
+  owners: {
+    stored: 'owners',
+    searched: ['name', 'email', 'phone'],
+    complete: withHorseCounts,
+  },
+  items: {
+    stored: 'chargeItems',
+    searched: ['code', 'description'],
+    complete: (db, items) => items,
+  },
 };
 
 /** One page of the `records` that fit a search, how many were `found`, and the list's `total`. */
@@ -33,10 +48,17 @@ export const browseList = (db, {list, search, offset, limit}) =>
     const {stored, searched, complete} = LISTS[list];
     const all = listRecords(db, stored);
     const key = searchKeyOf(search);
-    const fits = text => (key ? searchKeyOf(text).includes(key) : text.includes(search));
+    const fits = text =>
+      key ? searchKeyOf(text).includes(key) : text.includes(search);
     const found = search
-      ? all.filter(record => searched.some(field => fits(String(record[field] ?? ''))))
+      ? all.filter(record =>
+          searched.some(field => fits(String(record[field] ?? ''))),
+        )
       : all;
     const page = sortedBy(found, searched[0]).slice(offset, offset + limit);
-    return {records: complete(db, page), found: found.length, total: all.length};
+    return {
+      records: complete(db, page),
+      found: found.length,
+      total: all.length,
+    };
   });

@@ -11,7 +11,8 @@ const SEPARATORS = ['\t', ',', ';', '|'];
 const REFUSED_STARTS = {'%PDF': 'pdf', '\xd0\xcf\x11\xe0': 'oldExcel'};
 const SAMPLE_BYTES = 8 * 1024;
 const ZIP_START = 'PK\x03\x04';
-const NOT_CSV = /^[^\n]*\0|^\W?PNG|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
+const NOT_CSV =
+  /^[^\n]*\0|^\W?PNG|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
 
 export const isFilled = cell =>
   typeof cell === 'string' ? !isBlank(cell) : (cell ?? null) !== null;

@@ -1,7 +1,11 @@
 import {readRate} from './cells.js';
 import {downloadCell} from './download.js';
 import {SHEETS} from './lists.js';
-import {asOneLine, countCharacters, isBlank} from '../../../../contract/characters.js';
+import {
+  asOneLine,
+  countCharacters,
+  isBlank,
+} from '../../../../contract/characters.js';
 import {problemMessage} from '../../../../contract/problems.js';
 import {ITEM_STATUSES, RECORDS} from '../../../../contract/records.js';
 import {Refusal, refuseProblems} from '../../refusal.js';
@@ -15,7 +19,9 @@ const readText = (field, isRequired) => typed => {
   if (count > limit) {
     return {fault: problemMessage({code: 'tooLong', limit, count})};
   }
-  return isRequired && !value ? {fault: problemMessage({code: 'required'})} : {value};
+  return isRequired && !value
+    ? {fault: problemMessage({code: 'required'})}
+    : {value};
 };
 
 const READERS = {
@@ -25,7 +31,9 @@ const READERS = {
   accountCode: readText('accountCode'),
   taxType: readText('taxType'),
   status: value =>
-    ITEM_STATUSES.includes(value) ? {value} : {fault: problemMessage({code: 'notListed'})},
+    ITEM_STATUSES.includes(value)
+      ? {value}
+      : {fault: problemMessage({code: 'notListed'})},
 };
 
 const asTyped = (item, field) =>
@@ -41,7 +49,9 @@ const requireItem = (items, code) => {
 /** An item's fields as its form shows them. */
 export const findItem = (db, {code}) => {
   const item = requireItem(readItems(db), code);
-  return Object.fromEntries(Object.keys(READERS).map(field => [field, asTyped(item, field)]));
+  return Object.fromEntries(
+    Object.keys(READERS).map(field => [field, asTyped(item, field)]),
+  );
 };
 
 /** Adds an item, or changes the one with `code`. What was left alone may be over its limit, as a sheet's text can be. */
@@ -50,15 +60,30 @@ export const saveItem = (db, {code, typed}) =>
     const items = readItems(db);
     const held = code === undefined ? undefined : requireItem(items, code);
     const isChanged = field =>
-      !held || (field !== 'code' && field in typed && typed[field] !== asTyped(held, field));
+      !held ||
+      (field !== 'code' &&
+        field in typed &&
+        typed[field] !== asTyped(held, field));
     const results = Object.keys(READERS)
       .filter(isChanged)
-      .map(field => ({field, ...READERS[field](typed[field] ?? asTyped({}, field))}));
-    const item = {...held, ...Object.fromEntries(results.map(({field, value}) => [field, value]))};
+      .map(field => ({
+        field,
+        ...READERS[field](typed[field] ?? asTyped({}, field)),
+      }));
+    const item = {
+      ...held,
+      ...Object.fromEntries(results.map(({field, value}) => [field, value])),
+    };
     const twin =
-      !held && [...items.keys()].find(other => other.toLowerCase() === item.code?.toLowerCase());
+      !held &&
+      [...items.keys()].find(
+        other => other.toLowerCase() === item.code?.toLowerCase(),
+      );
     refuseProblems(
-      [...results, {field: 'code', fault: twin && `There is an item ${twin} already.`}]
+      [
+        ...results,
+        {field: 'code', fault: twin && `There is an item ${twin} already.`},
+      ]
         .filter(({fault}) => fault)
         .map(({field, fault}) => ({
           field,

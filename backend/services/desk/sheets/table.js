@@ -178,8 +178,8 @@ export const readTable = async (
     headingRow.cells.every((cell, index) => cell === cells[index]);
   const total = below.length > 1 && below.slice(-1).find(isTotal);
   const rows = below.filter(
- row => row !== total && !isHeadings(row) && !isRule(row),
-);
+    row => row !== total && !isHeadings(row) && !isRule(row),
+  );
   if (rows.length === 0) {
     throw fileRefusal('noRows');
   }
