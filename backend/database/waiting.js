@@ -13,18 +13,21 @@ export const deleteWaiting = (db, chargeId) =>
 export const clearWaiting = db => db.run('DELETE FROM waiting');
 
 /** What waits with a date up to `through`, as `{waited, charge}`, oldest first. */
-export const listWaiting = (db, through = '9999') =>
-  JSON.parse(
-    // One piece of JSON is read several times quicker than its rows.
-    db.get(
-      `SELECT concat('[', group_concat(entry), ']') AS entries FROM (
-         SELECT concat('{"waited":', json_object('chargeId', chargeId, 'date', date,
-           'receivedAt', receivedAt, 'isRebill', isRebill), ',"charge":{', open, prices, '}}') AS entry
-         FROM waiting CROSS JOIN records ON list = 'charges' AND key = chargeId
-         WHERE date <= ? ORDER BY date, waiting.rowid)`,
-      through,
-    ).entries,
+export const listWaiting = (db, through = '9999') => {
+  // One piece of JSON is read several times quicker than its rows.
+  const {entries} = db.get(
+    `SELECT concat('[', group_concat(concat('[', waiting.rowid, ',', json_quote(date), ',',
+       receivedAt, ',', isRebill, ',{', open, prices, '}]')), ']') AS entries
+     FROM waiting CROSS JOIN records ON list = 'charges' AND key = chargeId WHERE date <= ?`,
+    through,
   );
+  return JSON.parse(entries)
+    .sort((a, b) => (a[1] === b[1] ? a[0] - b[0] : a[1] < b[1] ? -1 : 1))
+    .map(([, date, receivedAt, isRebill, charge]) => ({
+      waited: {chargeId: charge.id, date, receivedAt, isRebill},
+      charge,
+    }));
+};
 
 /** The count, sum and first and last date of what waits. Reversals count against their originals. */
 export const summariseWaiting = db =>

@@ -1,16 +1,7 @@
+import {dayText as showDay} from '../../../contract/dayText.js';
 import {showAmount, showCount, showRate} from '../../../contract/figures.js';
 
-export {showAmount, showCount, showRate};
-
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
-/** "31 Dec 2026". A program's date in another form is shown as it is. */
-export const showDay = day => {
-  const [, year, month, date] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(day) ?? [];
-  return MONTHS[month - 1]
-    ? `${Number(date)} ${MONTHS[month - 1]} ${year}`
-    : String(day ?? '');
-};
+export {showAmount, showCount, showDay, showRate};
 
 /** "1 Dec 2026 to 31 Dec 2026", or one day. */
 export const showDayRange = (first, last) =>

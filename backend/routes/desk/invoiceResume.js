@@ -1,4 +1,4 @@
-import {fieldView} from './fields.js';
+import {fieldView, formView} from './fields.js';
 import {showDay, showTime} from './format.js';
 import {INVOICES, runPath, showNumbers} from './invoiceViews.js';
 import {catchRefusal} from './pages.js';
@@ -40,7 +40,7 @@ export const resumeRoutes = (app, run) => {
         href: runPath(latest.number),
         text: `${showNumbers(latest)}, up to ${showDay(latest.through)}`,
       },
-      formError: refusal?.message,
+      formError: formView([NEXT_NUMBER], values, refusal).formError,
       nextNumber: fieldView(NEXT_NUMBER, values, refusal),
       lostRuns: readLostRuns(values, 'adds' in values).map((_, index) => ({
         place: index + 1,

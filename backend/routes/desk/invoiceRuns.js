@@ -76,7 +76,8 @@ const withdrawRoutes = (app, run) => {
   app.get('/invoices/runs/:number/withdraw', async (request, reply) => {
     const head = await run(request, 'readRunHead', {number: numberOf(request)});
     return reply.page('invoiceWithdraw', {
-      title: `Withdraw ${showNumbers(head)}?`,
+      title: `Withdraw run ${head.number}?`,
+      numbers: showNumbers(head),
       path: runPath(head.number),
       charges: showCounted(head.chargeCount, 'charge'),
     });

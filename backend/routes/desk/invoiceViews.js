@@ -36,7 +36,7 @@ export const showNumbers = ({firstInvoice, lastInvoice}) =>
 const showHorses = horses => {
   const named = horses
     .slice(0, HORSES_NAMED)
-    .map(([, name, share]) => `${name} ${showShare(share)}`);
+    .map(([, name, share]) => (share ? `${name} ${showShare(share)}` : name));
   const others = horses.length - named.length;
   return (
     named.join(', ') + (others > 0 ? `, and ${showCount(others)} more` : '')

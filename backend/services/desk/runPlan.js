@@ -32,17 +32,22 @@ const describeCharge = (charge, {horses, items}, settings) => {
   };
 };
 
-/** One invoice for each owner with a line, in the order of their names. `horses` are `[id, name, share]`. */
-const listInvoices = (postings, owners, {invoicePrefix, nextNumber}) => {
+/** Sums each owner's lines. `trace` has every line's owner and amount, as numbers that are quick to hash. */
+const sumByOwner = (postings, {owners, horses}) => {
   const sums = new Map();
+  const trace = [];
   for (const {charge, lines} of postings) {
-    for (const {ownerId, amount, sharePercent} of lines) {
+    const {horseId, horse} = charge;
+    const isThisHorse = entry => entry[0] === horseId;
+    for (const {ownerId, amount} of lines) {
       let sum = sums.get(ownerId);
       if (!sum) {
         const owner = owners.get(ownerId);
+        const sortKey = sortKeyOf(textOf(owner.name));
         sum = {
           owner,
-          sortKey: sortKeyOf(textOf(owner.name)),
+          sortKey,
+          place: sums.size,
           cents: 0,
           lineCount: 0,
           horses: [],
@@ -51,15 +56,21 @@ const listInvoices = (postings, owners, {invoicePrefix, nextNumber}) => {
       }
       sum.cents += toCents(amount);
       sum.lineCount += 1;
-      const horse = sum.horses.find(entry => entry[0] === charge.horseId);
-      if (horse) {
-        horse[2] = sharePercent;
-      } else {
-        sum.horses.push([charge.horseId, charge.horse, sharePercent]);
+      trace.push(sum.place, amount);
+      if (!sum.horses.some(isThisHorse)) {
+        const held = horses
+          .get(horseId)
+          ?.ownerships.find(share => share.ownerId === ownerId);
+        sum.horses.push([horseId, horse, held?.sharePercent ?? null]);
       }
     }
   }
-  return [...sums.values()]
+  return {sums, trace};
+};
+
+/** One invoice an owner, in the order of their names. `horses` are `[id, name, present share]`. */
+const listInvoices = (sums, {invoicePrefix, nextNumber}) =>
+  [...sums.values()]
     .sort((a, b) =>
       a.sortKey < b.sortKey ? -1 : Number(a.sortKey > b.sortKey),
     )
@@ -70,28 +81,14 @@ const listInvoices = (postings, owners, {invoicePrefix, nextNumber}) => {
       lineCount,
       horses,
     }));
-};
 
-// Numbers are hashed as they are, since printing them would cost more than the plan.
-const fingerprintOf = (head, postings, invoices) => {
-  const places = new Map(invoices.map(({owner}, index) => [owner.id, index]));
-  const numbers = new Float64Array(
-    2 * invoices.reduce((count, {lineCount}) => count + lineCount, 0),
-  );
-  let next = 0;
-  for (const {lines} of postings) {
-    for (const {ownerId, amount} of lines) {
-      numbers[next++] = places.get(ownerId);
-      numbers[next++] = amount;
-    }
-  }
-  return createHash('sha256')
+const fingerprintOf = (head, postings, {sums, trace}) =>
+  createHash('sha256')
     .update(JSON.stringify(head))
-    .update([...places.keys()].join())
+    .update([...sums.keys()].join())
     .update(postings.map(({charge}) => charge.id).join())
-    .update(numbers)
+    .update(new Float64Array(trace))
     .digest('hex');
-};
 
 /** All that a run through this day would hold. Its `fingerprint` changes whenever an invoice would. */
 export const planRun = untilChanged((db, through) => {
@@ -103,7 +100,8 @@ export const planRun = untilChanged((db, through) => {
   for (const posting of postings) {
     posting.charge = describe(posting.charge);
   }
-  const invoices = listInvoices(postings, books.owners, settings);
+  const summed = sumByOwner(postings, books);
+  const invoices = listInvoices(summed.sums, settings);
   const head = {
     through,
     invoiceDate: through,
@@ -128,7 +126,7 @@ export const planRun = untilChanged((db, through) => {
     held,
     invoices,
     head,
-    fingerprint: fingerprintOf(head, postings, invoices),
+    fingerprint: fingerprintOf(head, postings, summed),
   };
 });
 

@@ -1,4 +1,5 @@
 import {showDays} from './format';
+import {ownWordsOf} from '../../../contract/dayText.js';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 
 // A charge by the day carries its dates in its description, for offices that ignore `fromDate`.
@@ -11,13 +12,4 @@ const LONGEST_DAYS =
 
 export const DAY_TEXT_LIMIT = TEXT_LIMITS.charge.description - LONGEST_DAYS;
 
-/** What a user wrote about a charge: its description without the dates or the item's name. */
-export const ownTextOf = charge => {
-  const {description, fromDate, itemName} = charge;
-  const days = fromDate && showDays(charge);
-  const text =
-    days && description.endsWith(days)
-      ? description.slice(0, -days.length).replace(/, $/, '')
-      : description;
-  return text === itemName ? '' : text;
-};
+export const ownTextOf = charge => ownWordsOf(charge, charge.itemName);

@@ -24,20 +24,7 @@ export const showCalendarDate = text => {
 export const showMonth = ({date}) =>
   moment(date, DATE_FORMAT).format('MMM YYYY');
 
-/** "1–31 Dec 2026", "28 Nov – 3 Dec 2026", or one day. */
-export const showDays = ({fromDate, date}) => {
-  const last = showCalendarDate(date);
-  if (!fromDate || fromDate === date) {
-    return last;
-  }
-  const [day, month, year] = showCalendarDate(fromDate).split(' ');
-  if (last.endsWith(` ${month} ${year}`)) {
-    return `${day}–${last}`;
-  }
-  return `${
-    last.endsWith(` ${year}`) ? `${day} ${month}` : showCalendarDate(fromDate)
-  } – ${last}`;
-};
+export {daysText as showDays} from '../../../contract/dayText.js';
 
 /** "today, 06:10", "yesterday, 18:00" or "3 Jan 2027, 09:15". */
 export const showTime = time => {

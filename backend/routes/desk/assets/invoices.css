@@ -4,6 +4,14 @@
   align-items: center;
   gap: 8px;
 }
+@media (max-width: 30rem) {
+  .last-day label {
+    width: 100%;
+  }
+  .tiles li:last-child {
+    grid-column: 1 / -1;
+  }
+}
 .with-link {
   display: flex;
   align-items: center;
@@ -11,7 +19,7 @@
   gap: 16px;
 }
 /* These links are as tall as a thumb without making their rows taller. */
-.with-link a,
+.with-link a:last-child,
 .linked a {
   display: inline-block;
   flex: none;

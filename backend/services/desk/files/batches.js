@@ -1,4 +1,4 @@
-import {toCsv} from '../csv.js';
+import {csvBytes} from './csvPieces.js';
 
 /** Divides invoices, in order and each whole, into as few batches as the limits allow. */
 const listBatches = (invoices, {mostInvoices, mostLines = Infinity}) => {
@@ -25,9 +25,5 @@ export const writeBatches = (stem, invoices, {headings, rowsOf, ...limits}) =>
             String(length).length,
             '0',
           )}-of-${length}.csv`,
-    bytes: Buffer.from(
-      toCsv([headings.split(','), ...batch.flatMap(rowsOf)], {
-        hasByteOrderMark: false,
-      }),
-    ),
+    bytes: csvBytes(`${headings}\r\n`, batch, rowsOf),
   }));

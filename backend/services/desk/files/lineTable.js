@@ -1,7 +1,9 @@
+import {csvBytes, csvPiece} from './csvPieces.js';
 import {
   billedRateOf,
   centDigits,
   oncePerCharge,
+  oncePerShare,
   remarkOf,
   roundShare,
 } from './lineText.js';
@@ -30,40 +32,60 @@ const descriptionOf = oncePerCharge(charge =>
     .join(', '),
 );
 
-const listRows = (run, showAmount) =>
-  run.invoices.flatMap(({number, owner, lines}) =>
-    lines.map(({charge, amount, sharePercent, isCredit}) => [
-      number,
-      owner.name,
-      charge.horse,
-      charge.date,
-      charge.item,
-      isCredit
-        ? ['Credit', descriptionOf(charge)].filter(Boolean).join(': ')
-        : descriptionOf(charge),
-      charge.quantity,
-      billedRateOf(charge),
-      roundShare(sharePercent),
-      showAmount(amount),
-      charge.id,
-    ]),
+/** The cells from Horse to Share. */
+const chargeCells = oncePerShare(({charge, sharePercent, isCredit}) => [
+  charge.horse,
+  charge.date,
+  charge.item,
+  isCredit
+    ? ['Credit', descriptionOf(charge)].filter(Boolean).join(': ')
+    : descriptionOf(charge),
+  charge.quantity,
+  billedRateOf(charge),
+  roundShare(sharePercent),
+]);
+
+const chargePiece = oncePerShare(line => csvPiece(chargeCells(line)));
+const idPiece = oncePerCharge(({id}) => csvPiece([id]));
+
+const csvRowsOf = ({number, owner, lines}) => {
+  const start = csvPiece([number, owner.name]);
+  return lines.map(
+    line =>
+      `${start},${chargePiece(line)},${centDigits(line.amount)},${idPiece(
+        line.charge,
+      )}`,
   );
+};
 
 export const writeCsv = (stem, run) => [
   {
     name: `${stem}.csv`,
-    bytes: Buffer.from(
-      toCsv([
-        COLUMNS.map(({heading}) => heading),
-        ...listRows(run, centDigits),
-      ]),
+    bytes: csvBytes(
+      toCsv([COLUMNS.map(({heading}) => heading)]),
+      run.invoices,
+      csvRowsOf,
     ),
   },
 ];
 
+function* iterateRows({invoices}) {
+  for (const {number, owner, lines} of invoices) {
+    for (const line of lines) {
+      yield [
+        number,
+        owner.name,
+        ...chargeCells(line),
+        line.amount,
+        line.charge.id,
+      ];
+    }
+  }
+}
+
 export const writeXlsx = (stem, run) => [
   {
     name: `${stem}.xlsx`,
-    bytes: writeWorkbook('Invoice lines', COLUMNS, listRows(run, Number)),
+    bytes: writeWorkbook('Invoice lines', COLUMNS, iterateRows(run)),
   },
 ];

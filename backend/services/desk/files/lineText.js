@@ -13,6 +13,19 @@ export const oncePerCharge = work => {
   };
 };
 
+/** The same for a line without its owner and amount, which equal shares have in common. */
+export const oncePerShare = work => {
+  const resultsOf = oncePerCharge(() => new Map());
+  return line => {
+    const results = resultsOf(line.charge);
+    const key = line.isCredit ? -line.sharePercent : line.sharePercent;
+    if (!results.has(key)) {
+      results.set(key, work(line));
+    }
+    return results.get(key);
+  };
+};
+
 /** A mean share, after a sale within a charge's days, has no end of decimals. */
 export const roundShare = percent => Math.round(percent * 1e4) / 1e4;
 

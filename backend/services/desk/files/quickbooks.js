@@ -1,5 +1,12 @@
 import {writeBatches} from './batches.js';
-import {centDigits, lineText, orderedDate} from './lineText.js';
+import {csvPiece} from './csvPieces.js';
+import {
+  centDigits,
+  lineText,
+  oncePerCharge,
+  oncePerShare,
+  orderedDate,
+} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
 import {totalAmount} from '../../../../contract/money.js';
@@ -28,7 +35,7 @@ const combine = (lines, fields) => {
     return group.length === 1
       ? group[0]
       : {
-          charge,
+          charge: {item: charge.item, taxType: charge.taxType},
           amount: totalAmount(group.map(({amount}) => amount)),
           text: asOneLine(
             `${subject}, ${group.length} lines of the printed invoice`,
@@ -62,27 +69,26 @@ export const writeQuickBooks = (stem, run) => {
   const memo = `Charges up to ${dayText(run.through)}`;
   const dateOf = date => orderedDate(date, run.dateOrder);
   const dates = [run.invoiceDate, run.dueDate].map(dateOf);
+  const textPiece = oncePerShare(line =>
+    csvPiece([line.charge.item, line.text ?? lineText(line), 1]),
+  );
+  const lastPiece = oncePerCharge(({taxType, date}) =>
+    csvPiece([taxType, date && dateOf(date)]),
+  );
   const rowsOf = ({number, owner, lines}) => {
-    const firstCells = [
+    const start = csvPiece([
       number,
       asOneLine(owner.name),
       ...dates,
       null,
       null,
       memo,
-    ];
+    ]);
     return lines.map(line => {
-      const {item, taxType, date} = line.charge;
       const amount = centDigits(line.amount);
-      return firstCells.concat([
-        item,
-        line.text ?? lineText(line),
-        1,
-        amount,
-        amount,
-        taxType,
-        line.text ? null : dateOf(date),
-      ]);
+      return `${start},${textPiece(line)},${amount},${amount},${lastPiece(
+        line.charge,
+      )}`;
     });
   };
   const layout = {headings: HEADINGS, rowsOf, ...LIMITS};

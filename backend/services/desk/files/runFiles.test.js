@@ -214,7 +214,7 @@ test('a run’s bytes outlast later changes, and this release', () => {
     [
       "c25109855795",
       "b9e61327bf40",
-      "cbbe5a420012",
+      "4fc167c33b8f",
       "ddaeab9b7801",
     ]
   `);

@@ -17,24 +17,54 @@ const FORMAT_NAMES = Object.keys(NUMBER_FORMATS);
 const FIRST_FORMAT_ID = 164;
 const HEADING_STYLE = FORMAT_NAMES.length + 1;
 const FIRST_DAY = '1899-12-31';
+const CHUNK_LENGTH = 30000;
+const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 
-const STYLES = `<styleSheet ${MAIN}><numFmts count="${
-  FORMAT_NAMES.length
-}">${FORMAT_NAMES.map(
-  (name, index) =>
-    `<numFmt numFmtId="${FIRST_FORMAT_ID + index}" formatCode="${
-      NUMBER_FORMATS[name]
-    }"/>`,
-).join('')}</numFmts>
-<fonts count="2"><font><sz val="11"/><name val="Calibri"/></font><font><b/><sz val="11"/><name val="Calibri"/></font></fonts>
-<fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
-<borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
-<cellStyleXfs count="1"><xf/></cellStyleXfs><cellXfs count="${
-  HEADING_STYLE + 1
-}"><xf/>${FORMAT_NAMES.map(
-  (_, index) =>
-    `<xf numFmtId="${FIRST_FORMAT_ID + index}" applyNumberFormat="1"/>`,
-).join('')}<xf fontId="1" applyFont="1"/></cellXfs></styleSheet>`;
+const styleOf = (format, font) =>
+  `<xf numFmtId="${format}" fontId="${font}" fillId="0" borderId="0" applyNumberFormat="1" applyFont="1"/>`;
+
+const formatXml = (name, index) =>
+  `<numFmt numFmtId="${FIRST_FORMAT_ID + index}" formatCode="${
+    NUMBER_FORMATS[name]
+  }"/>`;
+
+const counted = (tag, items) =>
+  `<${tag} count="${items.length}">${items.join('')}</${tag}>`;
+
+const STYLES = [
+  `<styleSheet ${MAIN}>`,
+  counted('numFmts', FORMAT_NAMES.map(formatXml)),
+  counted(
+    'fonts',
+    ['', '<b/>'].map(
+      weight => `<font>${weight}<sz val="11"/><name val="Arial"/></font>`,
+    ),
+  ),
+  counted(
+    'fills',
+    ['none', 'gray125'].map(
+      type => `<fill><patternFill patternType="${type}"/></fill>`,
+    ),
+  ),
+  counted('borders', [
+    '<border><left/><right/><top/><bottom/><diagonal/></border>',
+  ]),
+  counted('cellStyleXfs', [styleOf(0, 0)]),
+  counted('cellXfs', [
+    styleOf(0, 0),
+    ...FORMAT_NAMES.map((_, index) => styleOf(FIRST_FORMAT_ID + index, 0)),
+    styleOf(0, 1),
+  ]),
+  '</styleSheet>',
+].join('');
+
+const FROZEN_HEADINGS =
+  '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
+
+const columnXml = ({width}, index) =>
+  `<col min="${index + 1}" max="${
+    index + 1
+  }" width="${width}" customWidth="1"/>`;
 
 const PARTS = {
   worksheet: 'worksheets/sheet1.xml',
@@ -110,30 +140,28 @@ export const writeWorkbook = (sheetName, columns, rows) => {
         xml += starts[index] + place + cellOf(value, index);
       }
     });
-    return Buffer.from(`${xml}</row>`);
+    return `${xml}</row>`;
   };
 
-  const sheet = [
-    Buffer.from(
-      `<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews><cols>${columns
-        .map(
-          ({width}, index) =>
-            `<col min="${index + 1}" max="${
-              index + 1
-            }" width="${width}" customWidth="1"/>`,
-        )
-        .join('')}</cols><sheetData>`,
-    ),
-    rowXml(
-      columns,
-      1,
-      ({heading}) => `" s="${HEADING_STYLE}${textCell(heading)}`,
-    ),
-    ...rows.map((row, index) =>
-      rowXml(row, index + 2, (value, column) => cellWriters[column](value)),
-    ),
-    Buffer.from('</sheetData></worksheet>'),
-  ];
+  const cellOf = (value, column) => cellWriters[column](value);
+  const widths = columns.map(columnXml).join('');
+  const sheet = [];
+  let chunk = `${DECLARATION}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths}</cols><sheetData>`;
+  chunk += rowXml(
+    columns,
+    1,
+    ({heading}) => `" s="${HEADING_STYLE}${textCell(heading)}`,
+  );
+  let rowNumber = 1;
+  for (const row of rows) {
+    chunk += rowXml(row, ++rowNumber, cellOf);
+    if (chunk.length > CHUNK_LENGTH) {
+      sheet.push(Buffer.from(chunk));
+      chunk = '';
+    }
+  }
+  sheet.push(Buffer.from(`${chunk}</sheetData></worksheet>`));
+
   const parts = {
     '[Content_Types].xml': CONTENT_TYPES,
     '_rels/.rels': relationships({officeDocument: 'xl/workbook.xml'}),
@@ -148,7 +176,7 @@ export const writeWorkbook = (sheetName, columns, rows) => {
   return zipFiles([
     ...Object.entries(parts).map(([name, xml]) => ({
       name,
-      bytes: Buffer.from(xml),
+      bytes: Buffer.from(DECLARATION + xml),
     })),
     {name: `xl/${PARTS.worksheet}`, bytes: Buffer.concat(sheet)},
   ]);
