@@ -40,12 +40,13 @@ export const summariseWaiting = db =>
 /** Pairs of ids: a waiting charge, and another of the same horse and item on one of its days. */
 export const listLikelyDoubles = (db, through) =>
   db.all(
-    `SELECT own.id, min(other.id) AS otherId FROM waiting
-     CROSS JOIN chargedDays AS own ON own.id = chargeId
+    // One pass in the table's own order is quicker than a search for each waiting charge.
+    `SELECT own.id, min(other.id) AS otherId FROM chargedDays AS own NOT INDEXED
      CROSS JOIN chargedDays AS other ON other.horseId = own.horseId AND other.itemCode = own.itemCode
        AND other.date >= own.firstDay AND other.firstDay <= own.date AND other.id <> own.id
-     WHERE waiting.date <= ? AND NOT isRebill AND NOT EXISTS (
+     CROSS JOIN waiting ON chargeId = own.id
+     WHERE own.date IN (SELECT date FROM waiting WHERE date <= ?) AND NOT isRebill AND NOT EXISTS (
        SELECT 1 FROM waiting AS later WHERE later.chargeId = other.id AND later.rowid > waiting.rowid)
-     GROUP BY own.id`,
+     GROUP BY +own.id ORDER BY own.date, own.id`,
     through,
   );
