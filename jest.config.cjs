@@ -8,6 +8,7 @@ const COMPILED_PACKAGES = [
   '@shopify/flash-list',
   '@noble',
   'standard-navigation',
+  'iconv-lite',
   'p-limit',
   'yocto-queue',
   'file-type',

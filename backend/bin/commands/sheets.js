@@ -72,16 +72,14 @@ const load = async (db, list, file, {dryRun, column, sheet, sharesFrom}) => {
     isDryRun: dryRun,
   });
   printColumns(list, outcome);
+  if (outcome.counts.problems === 0) {
+    const counts = describeCounts(list, outcome.counts);
+    console.log(`${outcome.isLoaded ? 'Loaded' : 'Would load'}: ${counts}.`);
+  }
   const faults = listFaults(outcome);
   if (faults.length > 0) {
     throw new Error(['Nothing was loaded.', ...faults].join('\n'));
   }
-  console.log(
-    `${dryRun ? 'Would load' : 'Loaded'}: ${describeCounts(
-      list,
-      outcome.counts,
-    )}.`,
-  );
 };
 
 const listArgument = () =>

@@ -444,6 +444,9 @@ tfoot tr {
 .sheet thead th {
   padding-bottom: 0;
 }
+.sheet :is(th, td) {
+  padding-right: 4px;
+}
 .sheet td {
   white-space: nowrap;
 }
@@ -451,6 +454,7 @@ tfoot tr {
   display: block;
   max-width: none;
   min-height: 44px;
+  margin-left: -4px;
   padding: 0;
   border: 0;
   color: var(--primary);

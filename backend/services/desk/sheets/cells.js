@@ -93,7 +93,7 @@ const numberReader = (cells, {most, findFault, digitsOf = text => text}) => {
     const found = isWritten(cell)
       ? read(digitsOf(text))
       : {value: asShown(cell)};
-    const fault = found.fault ?? findFault(found.value);
+    const fault = found.fault ?? findFault?.(found.value);
     return fault ? {fault} : found;
   };
 };
@@ -108,8 +108,6 @@ const shareReader = cells => {
   const read = numberReader(cells, {
     most: WHOLE_HORSE,
     digitsOf: text => text.replace(PERCENT_SIGN, ''),
-    findFault: size =>
-      (size < 0 || size > WHOLE_HORSE) && `${size} is not from 0 to 100.`,
   });
   return (text, cell) => {
     const hasSign = PERCENT_SIGN.test(text);

@@ -8,11 +8,17 @@ import {BYTE_LIMITS, SHEET_LIMITS} from '../../../../contract/limits.js';
 
 // Tab comes first, so that a single column keeps its commas.
 const SEPARATORS = ['\t', ',', ';', '|'];
-const REFUSED_STARTS = {'%PDF': 'pdf', '\xd0\xcf\x11\xe0': 'oldExcel'};
+const REFUSED_STARTS = [
+  ['%PDF', 'pdf'],
+  ['\xd0\xcf\x11\xe0', 'oldExcel'],
+  ['\xff\xd8\xff', 'notSheet'],
+  ['\x89PNG', 'notSheet'],
+];
+const ONLY_SEPARATORS = /^[\s,;|]*$/;
 const SAMPLE_BYTES = 8 * 1024;
 const ZIP_START = 'PK\x03\x04';
 const NOT_CSV =
-  /^[^\n]*\0|^\W?PNG|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
+  /^[^\n]*\0|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
 
 export const isFilled = cell =>
   typeof cell === 'string' ? !isBlank(cell) : (cell ?? null) !== null;
@@ -42,7 +48,7 @@ const parseCsv = (text, delimiter, most) => {
     fastMode: false,
     step: ({data: cells, errors}, parser) => {
       number += 1;
-      if (cells.some(isFilled)) {
+      if (cells.some(cell => isFilled(cell) && !ONLY_SEPARATORS.test(cell))) {
         rows.push({number, cells, isBadlyQuoted: errors.length > 0});
       }
       if (rows.length >= most) {
@@ -95,8 +101,10 @@ export const readGrids = async content => {
   if (bytes.length === 0 || bytes.length > BYTE_LIMITS.sheet) {
     throw fileRefusal(bytes.length === 0 ? 'empty' : 'tooLarge');
   }
-  if (REFUSED_STARTS[start]) {
-    throw fileRefusal(REFUSED_STARTS[start]);
+  const [, cause] =
+    REFUSED_STARTS.find(([sign]) => start.startsWith(sign)) ?? [];
+  if (cause) {
+    throw fileRefusal(cause);
   }
   return start === ZIP_START ? workbookGrids(bytes) : csvGrids(bytes);
 };

@@ -12,11 +12,11 @@ import {comparableName} from '../../../../contract/nameKeys.js';
 
 const HORSE_FIELDS = ['id', ...recordFields('horses')];
 const COUNTRY = / ?\([A-Z]{2,3}\)$/i;
-const NO_NAME = /^(ex |un-?named\b|$)/i;
+const NO_NAME = /^(ex |un-?named\b|$)| \/ /i;
 
 export const nameFromDam = dam => `ex ${dam}`;
 
-/** What tells one horse from another. `isNamed` is false for "Unnamed" and "ex DAM". */
+/** What tells one horse from another. `isNamed` is false for "Unnamed", "ex DAM" and "SIRE / DAM". */
 const marksOf = ({name, dam, foalYear}) => {
   const [given, damName] = [name, dam].map(text => String(text ?? ''));
   return {

@@ -27,7 +27,7 @@ export const SHEETS = {
     columns: {
       name: column(
         'Name',
-        'Horse name, Horse, Name of horse, Registered name, Racing name, Racehorse, Horses name, Animal',
+        'Horse name, Horse, Name of horse, Registered name, Racing name, Racehorse, Horses name, Lot name, Animal',
       ),
       foalYear: column(
         'Foal year',

@@ -9,10 +9,11 @@ import {reviewRows} from './review.js';
 import {readTable} from './table.js';
 import {RECORDS} from '../../../../contract/records.js';
 import {refuseOtherOffice} from '../../office.js';
-import {MOST_PROBLEMS} from '../../refusal.js';
 import {readHorses, readItems, readOwners} from '../books.js';
 import {changeRecords} from '../changeRecords.js';
 import {readSettings} from '../settings.js';
+
+const MOST_PROBLEMS = 500;
 
 const PLANNERS = {
   horses: [

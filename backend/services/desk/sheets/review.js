@@ -26,7 +26,10 @@ const describeCell = (
 ) => {
   const {held, record, changed = []} = entry;
   const text = shortened(cellText(row.cells[index]));
-  if (field === 'share' && text && (!held || changed.includes('ownerships'))) {
+  if (row.read[field]?.fault) {
+    return {text};
+  }
+  if (field === 'share' && (!held || changed.includes('ownerships'))) {
     const percent = record.ownerships?.[position]?.sharePercent;
     return {text: percent === undefined ? text : `${percent}%`};
   }

@@ -60,6 +60,10 @@ const findOwnerId = ({owner: name, ownerId: id}, held, finder) => {
 };
 
 const findRowFault = (row, index, {rows, ownerIds, firstIndexes}) => {
+  const size = row.read.share?.value.size;
+  if (size < 0 || size > WHOLE_HORSE) {
+    return ['share', `${size} is not from 0 to 100.`];
+  }
   const first = firstIndexes.get(ownerIds[index]);
   if (first !== index) {
     return [

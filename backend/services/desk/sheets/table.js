@@ -8,12 +8,13 @@ import {
   headingKey,
   matchHeadings,
 } from './headings.js';
-import {SHEETS} from './lists.js';
+import {SHEETS, downloadFields} from './lists.js';
 import {fileRefusal, sheetRefusal} from './refusals.js';
 import {SHEET_LIMITS} from '../../../../contract/limits.js';
 
 const MOST_TITLE_ROWS = 30;
 const LONGEST_HEADING = 100;
+const SECOND_OWNER = /^(owner|client)(name)?2/;
 const TOTAL = /^(grand |sub-?)?totals?:?$/i;
 
 const headingsOf = ({cells}) =>
@@ -137,6 +138,12 @@ const findColumnProblems = (list, columns, chosen) => {
       `No column is matched to ${
         declared[needs[0]].label
       }. Match one, or give it that heading.`,
+    list === 'horses' &&
+      columns.some(
+        ({heading, index}) =>
+          !chosen.has(index) && SECOND_OWNER.test(headingKey(heading)),
+      ) &&
+      'The sheet has several owners in one row. Give each further owner a row of its own, under one Owner and one Share column.',
     ...clashes,
   ].filter(Boolean);
 };
@@ -180,7 +187,10 @@ export const readTable = async (
   const rows = below.filter(
     row => row !== total && !isHeadings(row) && !isRule(row),
   );
-  if (rows.length === 0) {
+  const isEmptyDownload = downloadFields(list).every(
+    (field, index) => SHEETS[list].columns[field].label === headings[index],
+  );
+  if (rows.length === 0 && !isEmptyDownload) {
     throw fileRefusal('noRows');
   }
 
