@@ -83,7 +83,7 @@ test('5. a Staff charge shows its default rate to an Admin, whoever imported', a
   await user.signOut();
   await user.context.setOffline(true);
   await user.signIn('staff');
-  await addCharge(user, {Quantity: '3'}, 'Copper Lantern');
+  await addCharge(user, {Quantity: '3'}, "Bold O'Mara (IRE)");
   await user.signOut();
   await user.signIn('admin');
   await user.tap('Charges');
@@ -150,7 +150,7 @@ test('9. pending changes hold an import back until the user chooses', async () =
   await user.tap('Save');
   await user.sees('01632 960002');
   await addCharge(user, {Quantity: '1'});
-  await addCharge(user, {Quantity: '2'}, 'Copper Lantern');
+  await addCharge(user, {Quantity: '2'}, "Bold O'Mara (IRE)");
 
   await user.visit('Import', 'Import now');
   await user.sees('1 owner and 2 charges are not at the office yet');
@@ -171,7 +171,7 @@ test('9. pending changes hold an import back until the user chooses', async () =
 test('10. an export that is cut and sent again records each charge once', async () => {
   const user = await suite.start('staff');
   await addCharge(user, {Quantity: '1'});
-  await addCharge(user, {Quantity: '2'}, 'Copper Lantern');
+  await addCharge(user, {Quantity: '2'}, "Bold O'Mara (IRE)");
   const loseAnswer = route => route.fetch().then(() => route.abort());
   await user.page.route('**/export', loseAnswer, {times: 1});
   await user.visit('Export', 'Send');

@@ -28,6 +28,7 @@ test('padded codes and shares of a third go back exactly as they came', async ()
   await user.tap('Edit');
   await user.tap('Split evenly');
   await user.tap('Save');
+  await user.tap('It is a correction');
   await user.sees('Unexported edits');
   await user.runExport();
 

@@ -50,3 +50,17 @@ export const listLikelyDoubles = (db, through) =>
      GROUP BY +own.id ORDER BY own.date, own.id`,
     through,
   );
+
+/** The stored charges that are dated after a day or in another form, or are among `ids`. */
+export const listChargesAfter = (db, day, ids) =>
+  JSON.parse(
+    db.get(
+      `SELECT concat('[', group_concat(concat('{', open, prices, '}')), ']') AS charges
+       FROM records INDEXED BY recordsInOrder WHERE list = 'charges' AND open IS NOT NULL AND (
+         NOT (substr(open, instr(open, '"date":"') + 8, 11) BETWEEN '1000' AND concat(?, '"')
+           AND substr(open, instr(open, '"date":"') + 8, 11) GLOB '????-??-??"')
+         OR key IN (SELECT value FROM json_each(?)))`,
+      day,
+      JSON.stringify(ids),
+    ).charges,
+  );

@@ -44,7 +44,7 @@ const checkDailyCap = ({db, mail}, stableId, count) => {
 const isFinalRefusal = error =>
   error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
 
-const mailOne = async ({db, mail}, {stableId, noteId, message}, address) => {
+const mailOne = async ({db, mail}, {message, mailed}, address) => {
   if (!isEmailAddress(address)) {
     return {address, reason: 'This is not an e-mail address.'};
   }
@@ -55,12 +55,15 @@ const mailOne = async ({db, mail}, {stableId, noteId, message}, address) => {
       ? {address, reason: error.response}
       : {address, error};
   }
-  const delivery = {stableId, noteId, address: keyOf(address)};
-  mailRecords.insertDelivery(db, {...delivery, sentAt: Date.now()});
+  const delivery = {...mailed, address: keyOf(address), sentAt: Date.now()};
+  db.write(() => {
+    mailRecords.insertMailedNote(db, delivery);
+    mailRecords.insertDelivery(db, delivery);
+  });
   return {address};
 };
 
-const deliver = async (relay, {stableId, serial}, note) => {
+const deliver = async (relay, {stableId, serial, username}, note) => {
   const {db} = relay;
   const {noteId} = note;
   const addresses = distinctAddresses(note.recipients);
@@ -76,10 +79,16 @@ const deliver = async (relay, {stableId, serial}, note) => {
     {...note, horseName: String(horseName ?? '')},
     findMediaFiles(db, stableId, note.mediaIds),
   );
+  const mailed = {
+    stableId,
+    noteId,
+    sentBy: username,
+    horseName: String(horseName ?? ''),
+    subject: note.subject,
+    body: note.body ?? '',
+  };
   const outcomes = await Promise.all(
-    missing.map(address =>
-      mailOne(relay, {stableId, noteId, message}, address),
-    ),
+    missing.map(address => mailOne(relay, {message, mailed}, address)),
   );
 
   const failure = outcomes.find(outcome => outcome.error);

@@ -1,5 +1,5 @@
-import {insertDelivery, insertMailedNote} from '../../database/mail.js';
 import {signInAtDesk} from '../../testing/deskVisitor.js';
+import {call} from '../../testing/http.js';
 import {smallStable} from '../../testing/smallStable.js';
 import {shareStandIn} from '../../testing/standIn.js';
 
@@ -9,15 +9,18 @@ const notesOf = async stable =>
 
 test('a mailed note is listed with its sender and those who have it, for its stable only', async () => {
   const stable = relay.addStable(smallStable());
-  const key = {stableId: stable.stableId, noteId: 'n', sentAt: Date.now()};
-  insertMailedNote(relay.relay.db, {
-    ...key,
-    sentBy: 'staff',
-    horseName: 'Amber Meridian',
-    subject: '<b>Galloped',
-    body: 'Went well.',
+  relay.smtpRefusals.set('gone@example.com', 550);
+  await call(relay.url, 'POST /notes/send', {
+    token: stable.session('staff').token,
+    body: {
+      noteId: 'n',
+      horseId: 'amber',
+      subject: '<b>Galloped',
+      body: 'Went well.',
+      recipients: ['lark@example.com', 'gone@example.com'],
+      mediaIds: [],
+    },
   });
-  insertDelivery(relay.relay.db, {...key, address: 'lark@example.com'});
 
   const {html, words} = await notesOf(stable);
   expect(html).not.toContain('<b>');

@@ -1,6 +1,7 @@
 import {billingDateOf} from './books.js';
 import {changeRecords} from './changeRecords.js';
 import {requireDay} from './days.js';
+import {totalAmount} from '../../../contract/money.js';
 import {markDaysCharged} from '../../database/chargedDays.js';
 import {listUnapplied, recordEntry, findEntry} from '../../database/exports.js';
 import {collectedThrough} from '../../database/officeCursor.js';
@@ -14,6 +15,7 @@ import {
 import {
   addWaiting,
   clearWaiting,
+  listChargesAfter,
   summariseWaiting,
 } from '../../database/waiting.js';
 import {Refusal} from '../refusal.js';
@@ -36,17 +38,31 @@ const noteChargedDays = (db, charges) => {
   }
 };
 
-// Whatever their dates, the program cannot have invoiced charges that it never collected.
-const listUninvoiced = (db, charges, invoicedThrough) => {
-  const uncollected = new Set(
-    listUnapplied(db, collectedThrough(db)).flatMap(exported =>
-      exported.charges.map(({id}) => id),
-    ),
+const listUninvoiced = (db, invoicedThrough) => {
+  if (findOfficeKind(db) === 'program') {
+    requireDay(
+      'invoicedThrough',
+      'The day through which the program has invoiced',
+      invoicedThrough,
+    );
+  }
+  // Whatever their dates, the program cannot have invoiced charges that it never collected.
+  const uncollected = listUnapplied(db, collectedThrough(db)).flatMap(
+    ({charges}) => charges.map(({id}) => id),
   );
-  return charges.filter(charge => {
-    const date = billingDateOf(charge);
-    return !date || date > invoicedThrough || uncollected.has(charge.id);
-  });
+  return listChargesAfter(db, invoicedThrough ?? '', uncollected);
+};
+
+/** What `takeOver` would leave to bill. */
+export const previewTakeOver = (db, {invoicedThrough}) => {
+  const charges = db.read(() => listUninvoiced(db, invoicedThrough));
+  const dates = charges.map(billingDateOf).sort();
+  return {
+    count: charges.length,
+    firstDate: dates[0] ?? null,
+    lastDate: dates.at(-1) ?? null,
+    amount: totalAmount(charges.map(({amount}) => amount || 0)),
+  };
 };
 
 // A program's balances would never move again, so they go, unless kept with their time.
@@ -65,19 +81,11 @@ const settleBalances = (db, keepsBalances) => {
 /** Makes the desk the stable's office. Gives what is left to bill, as `summariseWaiting` does. */
 export const takeOver = (db, {invoicedThrough, keepsBalances}) =>
   db.write(() => {
-    const kind = findOfficeKind(db);
-    if (kind !== 'desk') {
-      const charges = listRecords(db, 'charges');
-      if (kind === 'program') {
-        requireDay(
-          'invoicedThrough',
-          'The day through which the program has invoiced',
-          invoicedThrough,
-        );
-      }
+    if (findOfficeKind(db) !== 'desk') {
+      const uninvoiced = listUninvoiced(db, invoicedThrough);
       storeOfficeKind(db, 'desk');
-      noteChargedDays(db, charges);
-      for (const charge of listUninvoiced(db, charges, invoicedThrough ?? '')) {
+      noteChargedDays(db, listRecords(db, 'charges'));
+      for (const charge of uninvoiced) {
         addWaiting(db, {
           chargeId: charge.id,
           date: billingDateOf(charge),

@@ -9,7 +9,11 @@ import {Notice} from '../feedback/Notice';
 
 // Paper's own has no accessible name.
 const Spinner = ({size, color}) => (
-  <ActivityIndicator aria-hidden size={size} color={color} />
+  <ActivityIndicator
+    aria-label={useTranslation().t('common.loading')}
+    size={size}
+    color={color}
+  />
 );
 
 /** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
