@@ -16,5 +16,8 @@ export const toCsv = (rows, {hasByteOrderMark = true} = {}) =>
     escapeFormulae: FORMULA,
   })}\r\n`;
 
+export const withFormulaGuard = text =>
+  FORMULA.test(text) ? `'${text}` : text;
+
 export const withoutFormulaGuard = text =>
   text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;

@@ -2,6 +2,7 @@ import {textOf} from './cells.js';
 import {downloadCell} from './download.js';
 import {SHEETS, recordFields} from './lists.js';
 import {comparableName} from '../../../../contract/nameKeys.js';
+import {withFormulaGuard} from '../csv.js';
 
 // An entry is what a sheet says about one record: its `rows`, the cells `read` from
 // them with the `row` of each, and once matched, the record `held` for it, if any.
@@ -48,9 +49,14 @@ export const groupBy = (members, keyOf) => {
   return groups;
 };
 
+const readBack = (value, type) =>
+  textOf(withFormulaGuard(String(downloadCell(value))), type);
+
 /** Records by their key as a cell would give it. */
 export const byCellKey = records =>
-  new Map(Array.from(records, ([key, record]) => [textOf(key, 'key'), record]));
+  new Map(
+    Array.from(records, ([key, record]) => [readBack(key, 'key'), record]),
+  );
 
 export const withoutLeadingZeros = text => text.replace(/^\+?0*(?=\d+$)/, '');
 
@@ -60,7 +66,7 @@ export const withoutLeadingZeros = text => text.replace(/^\+?0*(?=\d+$)/, '');
  */
 export const isAsHeld = (list, field, text, held) => {
   const {type} = SHEETS[list].columns[field];
-  const written = textOf(downloadCell(held[field]), type);
+  const written = readBack(held[field], type);
   return (
     text === written ||
     (type === 'digits' && text === withoutLeadingZeros(written))

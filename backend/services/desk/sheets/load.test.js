@@ -280,7 +280,7 @@ test('whatever an office left in the lists, their downloads change nothing', asy
     }),
     {seed: 14, numRuns: 60},
   );
-}, 30000);
+});
 
 test.each(LIST_NAMES)('the download of no %s loads back', async list => {
   expect(await desk.load(list, writeSheet(desk.db, list))).toMatchObject({

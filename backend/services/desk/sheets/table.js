@@ -154,7 +154,7 @@ const isRule = ({cells}) =>
 
 const isTotal = ({cells}) => {
   const [first, ...others] = cells.filter(isFilled).map(cellText);
-  return TOTAL.test(first) && others.every(text => !/\p{L}{2}/u.test(text));
+  return TOTAL.test(first) && others.every(text => !/\p{L}/u.test(text));
 };
 
 /**
