@@ -10,6 +10,8 @@ import {Notice} from '../feedback/Notice';
 // Paper's own has no accessible name.
 const Spinner = ({size, color}) => (
   <ActivityIndicator
+    accessible
+    role="progressbar"
     aria-label={useTranslation().t('common.loading')}
     size={size}
     color={color}
