@@ -63,7 +63,7 @@
   margin: 0;
 }
 
-.sheet {
+.invoice {
   max-width: 48rem;
   margin-bottom: 16px;
   padding: clamp(16px, 4vw, 32px);
@@ -72,7 +72,7 @@
   background: var(--card);
   overflow-wrap: anywhere;
 }
-.sheet header,
+.invoice header,
 .parties {
   display: flex;
   flex-wrap: wrap;
@@ -81,7 +81,7 @@
   gap: 0 16px;
   margin-bottom: 20px;
 }
-.sheet h2 {
+.invoice h2 {
   margin: 0;
   color: var(--text);
   font-size: 1.375rem;
@@ -89,10 +89,10 @@
   letter-spacing: 0;
   text-transform: none;
 }
-.sheet tr > :first-child {
+.invoice tr > :first-child {
   padding-left: 0;
 }
-.sheet tr > :last-child {
+.invoice tr > :last-child {
   padding-right: 0;
 }
 
@@ -100,16 +100,16 @@
   margin: 18mm;
 }
 @media print {
-  .sheet {
+  .invoice {
     max-width: none;
     margin: 0;
     padding: 0;
     border: 0;
   }
-  .sheet + .sheet {
+  .invoice + .invoice {
     break-before: page;
   }
-  .sheet td {
+  .invoice td {
     padding-block: 6px;
   }
 }
