@@ -209,29 +209,26 @@ export const readRate = typed => {
  * `read`, which has for each filled field its `text`, and a `value` or a `fault`.
  */
 export const readRows = (list, table, settings) => {
-  const rows = table.rows.map(row => ({...row, read: {}}));
+  const rows = table.rows.map(({number, cells}) => ({number, cells, read: {}}));
   for (const {index, field} of table.columns.filter(column => column.field)) {
     const {type = 'text'} = SHEETS[list].columns[field];
-    const cells = rows
-      .map(row => ({
-        row,
-        cell: row.cells[index],
-        text: textOf(row.cells[index], type),
-      }))
-      .filter(({text}) => text);
-    const read = READERS[type](cells, settings);
-    const known = new Map();
-    for (const {row, cell, text} of cells) {
-      if (!known.has(cell)) {
-        known.set(cell, {
-          text,
-          ...(FORMULA_ERROR.test(text)
-            ? {fault: `${text} is a spreadsheet’s error, not a value.`}
-            : read(text, cell)),
-        });
-      }
-      row.read[field] = known.get(cell);
+    // Most cells repeat, and each is read once.
+    const distinct = new Set(rows.map(({cells}) => cells[index]));
+    const filled = Array.from(distinct, cell => ({
+      cell,
+      text: textOf(cell, type),
+    })).filter(({text}) => text);
+    const read = READERS[type](filled, settings);
+    const results = new Map();
+    for (const {cell, text} of filled) {
+      const {value, fault} = FORMULA_ERROR.test(text)
+        ? {fault: `${text} is a spreadsheet’s error, not a value.`}
+        : read(text, cell);
+      results.set(cell, {text, value, fault});
+    }
+    for (const row of rows) {
+      row.read[field] = results.get(row.cells[index]);
     }
   }
-  return rows.filter(({read}) => Object.keys(read).length > 0);
+  return rows.filter(({read}) => Object.values(read).some(Boolean));
 };

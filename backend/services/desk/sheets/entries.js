@@ -21,7 +21,8 @@ export const addRow = (entry, row, fields, report) => {
   for (const field of fields) {
     const [earlier, cell] = [entry.read[field], row.read[field]];
     if (cell && !earlier) {
-      entry.read[field] = {...cell, row: row.number};
+      const {text, value, fault} = cell;
+      entry.read[field] = {text, value, fault, row: row.number};
     } else if (cell && !sayTheSame(earlier, cell)) {
       report(
         row.number,

@@ -11,7 +11,8 @@ const MARKS = Object.keys(FORMS);
 const MARK_NAMES = {'.': 'a decimal point', ',': 'a decimal comma'};
 
 /** Without the noise that a spreadsheet's arithmetic leaves past its fifteen digits. */
-export const asShown = number => Number(number.toPrecision(15));
+export const asShown = number =>
+  Number.isInteger(number) ? number : Number(number.toPrecision(15));
 
 /** What the text is worth under each decimal mark that can read it. */
 const readingsOf = (text, most) => {
