@@ -52,29 +52,31 @@ const weigh = holdings => {
   };
 };
 
-/** Gives `divideCharge` for many charges of one horse, whose present shares it weighs once. */
-export const createDivider = horse => {
+/** Gives a function that weighs the owners of a horse's charge. Its present shares are weighed once. */
+export const createScales = horse => {
   let present;
   return charge => {
     const holdings = listHoldings(horse, firstDayOf(charge), charge.date);
     const [{ownerships, days}] = holdings;
     const isPresent =
       holdings.length === 1 && ownerships === horse.ownerships && days > 0;
-    const weighed = isPresent ? (present ??= weigh(holdings)) : weigh(holdings);
-    return (
-      weighed &&
-      apportion(charge.amount, weighed.weights).map((amount, index) => ({
-        ownerId: weighed.ownerIds[index],
-        amount,
-        sharePercent: weighed.percents[index],
-      }))
-    );
+    return isPresent ? (present ??= weigh(holdings)) : weigh(holdings);
   };
 };
+
+export const divideByWeight = (amount, {ownerIds, weights, percents}) =>
+  apportion(amount, weights).map((part, index) => ({
+    ownerId: ownerIds[index],
+    amount: part,
+    sharePercent: percents[index],
+  }));
 
 /**
  * Divides a charge's amount among its horse's owners, by their shares on the days
  * that it covers. Gives `{ownerId, amount, sharePercent}` for each who pays, with
  * their mean share, or null if the shares of some day are not whole.
  */
-export const divideCharge = (charge, horse) => createDivider(horse)(charge);
+export const divideCharge = (charge, horse) => {
+  const weighed = createScales(horse)(charge);
+  return weighed && divideByWeight(charge.amount, weighed);
+};

@@ -1,21 +1,19 @@
 import {firstDayOf} from '../../contract/chargeDays.js';
 
-const daysOf = charge => ({...charge, firstDay: firstDayOf(charge)});
-
-export const areDaysCharged = (db, charge) =>
-  Boolean(
-    db.get(
-      `SELECT 1 FROM chargedDays WHERE horseId = :horseId AND itemCode = :itemCode
-         AND date >= :firstDay AND firstDay <= :date LIMIT 1`,
-      daysOf(charge),
-    ),
+/** Says whether the horse already had the item on one of the charge's days. */
+export const markDaysCharged = (db, charge) => {
+  const days = {...charge, firstDay: firstDayOf(charge)};
+  const {isRepeat} = db.get(
+    `SELECT EXISTS (SELECT 1 FROM chargedDays WHERE horseId = :horseId AND itemCode = :itemCode
+       AND date >= :firstDay AND firstDay <= :date) AS isRepeat`,
+    days,
   );
-
-export const markDaysCharged = (db, charge) =>
   db.run(
-    'INSERT OR IGNORE INTO chargedDays VALUES (:horseId, :itemCode, :date, :id, :firstDay)',
-    daysOf(charge),
+    'INSERT OR IGNORE INTO chargedDays VALUES (:horseId, :itemCode, :date, :id, :firstDay, :isRepeat)',
+    {...days, isRepeat},
   );
+  return Boolean(isRepeat);
+};
 
 export const freeChargedDays = (db, id) =>
   db.run('DELETE FROM chargedDays WHERE id = ?', id);

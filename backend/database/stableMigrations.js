@@ -65,9 +65,11 @@ const FIRST_STEP = `
     date TEXT NOT NULL,
     id TEXT NOT NULL,
     firstDay TEXT NOT NULL,
+    isRepeat INTEGER NOT NULL,
     PRIMARY KEY (horseId, itemCode, date, id)
   ) WITHOUT ROWID;
   CREATE INDEX chargedDaysById ON chargedDays (id);
+  CREATE INDEX repeatedDays ON chargedDays (date) WHERE isRepeat;
 
   -- The latest edit of each field, by the sequence that it first had.
   CREATE TABLE fieldEdits (

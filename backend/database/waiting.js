@@ -37,16 +37,14 @@ export const summariseWaiting = db =>
     WHERE NOT isRebill AND NOT EXISTS (
       SELECT 1 FROM lostRuns WHERE date <= through AND receivedAt <= createdAt)`);
 
-/** Pairs of ids: a waiting charge, and another of the same horse and item on one of its days. */
+/** Pairs of ids: a charge, and an earlier one of its horse and item on one of its days. One of them waits. */
 export const listLikelyDoubles = (db, through) =>
   db.all(
-    // One pass in the table's own order is quicker than a search for each waiting charge.
-    `SELECT own.id, min(other.id) AS otherId FROM chargedDays AS own NOT INDEXED
+    `SELECT own.id, min(other.id) AS otherId FROM chargedDays AS own INDEXED BY repeatedDays
      CROSS JOIN chargedDays AS other ON other.horseId = own.horseId AND other.itemCode = own.itemCode
        AND other.date >= own.firstDay AND other.firstDay <= own.date AND other.id <> own.id
-     CROSS JOIN waiting ON chargeId = own.id
-     WHERE own.date IN (SELECT date FROM waiting WHERE date <= ?) AND NOT isRebill AND NOT EXISTS (
-       SELECT 1 FROM waiting AS later WHERE later.chargeId = other.id AND later.rowid > waiting.rowid)
+     WHERE own.isRepeat AND EXISTS (
+       SELECT 1 FROM waiting WHERE chargeId IN (own.id, other.id) AND date <= ? AND NOT isRebill)
      GROUP BY +own.id ORDER BY own.date, own.id`,
     through,
   );

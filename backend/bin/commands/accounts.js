@@ -1,6 +1,5 @@
 import {text} from 'node:stream/consumers';
 
-import promptHidden from '@inquirer/password';
 import {Option} from 'commander';
 
 import {defineSettingsCommand} from './settings.js';
@@ -11,7 +10,10 @@ import {dataCommand, withExistingRelay, withRelay} from '../dataFolder.js';
 // Only the line's end is dropped: spaces are part of a password.
 const readPassword = async () =>
   process.stdin.isTTY
-    ? promptHidden({message: 'Password:'}, {output: process.stderr})
+    ? (await import('@inquirer/password')).default(
+        {message: 'Password:'},
+        {output: process.stderr},
+      )
     : (await text(process.stdin)).replace(/\r?\n$/, '');
 
 const printOfficeKey = (heading, officeKey) =>

@@ -32,8 +32,9 @@ const groupByHorse = changedParts => {
 const readPreviewPage = (db, {through, list, range}) => {
   const {invoices, held, doubles, changedParts, ...head} = previewRun(db, {
     through,
+    range,
   });
-  const lists = {invoices, held, doubles, changed: groupByHorse(changedParts)};
+  const lists = {held, doubles, changed: groupByHorse(changedParts)};
   return {
     ...head,
     firstProblem: held[0]?.problem,
@@ -42,8 +43,8 @@ const readPreviewPage = (db, {through, list, range}) => {
       doubles: doubles.length,
       changed: changedParts.length,
     },
-    rows: pageOf(lists[list], range),
-    rowCount: lists[list].length,
+    rows: list in lists ? pageOf(lists[list], range) : invoices,
+    rowCount: lists[list]?.length ?? head.invoiceCount,
   };
 };
 

@@ -1,6 +1,6 @@
 import {chargeAmount} from '../../../contract/money.js';
 import {comparableName} from '../../../contract/nameKeys.js';
-import {createDivider} from '../../../contract/ownerParts.js';
+import {createScales, divideByWeight} from '../../../contract/ownerParts.js';
 import {findEntry} from '../../database/exports.js';
 import {findRow} from '../../database/records.js';
 import {findBilledParts, listLostRuns} from '../../database/runs.js';
@@ -8,6 +8,7 @@ import {listWaiting} from '../../database/waiting.js';
 
 // A posting is what a run does with one waiting charge: `lines` go on invoices, and
 // `parts` say who has paid what of it afterwards. Both are `{ownerId, amount, sharePercent}`.
+// Most have only an `amount` and its owners `weighed`, since a page needs few of their lines.
 
 const NOTHING = {lines: [], parts: []};
 
@@ -16,6 +17,12 @@ const numberOrNull = value => (typeof value === 'number' ? value : null);
 export const amountOf = ({amount, quantity, rate}) =>
   numberOrNull(amount) ??
   chargeAmount(numberOrNull(quantity), numberOrNull(rate));
+
+export const linesOf = ({lines, amount, weighed}) =>
+  lines ?? divideByWeight(amount, weighed);
+
+export const ownerIdsOf = ({lines, weighed}) =>
+  weighed?.ownerIds ?? lines.map(({ownerId}) => ownerId);
 
 const asCredits = parts =>
   parts.map(part => ({...part, amount: 0 - part.amount, isCredit: true}));
@@ -37,22 +44,18 @@ const createOwnerCheck = owners => {
   return ownerId => (owners.has(ownerId) ? causes.get(ownerId) : 'ownerGone');
 };
 
-const divideAmong = (horses, dividers, charge) => {
+const weighCharge = (horses, scales, charge) => {
   const horse = horses.get(charge.horseId);
   const amount = amountOf(charge);
   if (amount === null || !horse) {
     return {cause: horse ? 'noRate' : 'horseGone'};
   }
-  if (!dividers.has(horse)) {
-    dividers.set(horse, createDivider(horse));
+  if (!scales.has(horse)) {
+    scales.set(horse, createScales(horse));
   }
-  const parts = dividers.get(horse)({
-    amount,
-    fromDate: charge.fromDate,
-    date: charge.date,
-  });
-  if (parts) {
-    return {lines: parts, parts};
+  const weighed = scales.get(horse)(charge);
+  if (weighed) {
+    return {amount, weighed};
   }
   if (Number.isNaN(Date.parse(charge.date)) || !/^\d{4}-/.test(charge.date)) {
     return {cause: 'badDate'};
@@ -71,35 +74,39 @@ export const planPostings = (db, {horses, owners}, through) => {
     !isRebill &&
     lostRuns.some(run => date <= run.through && receivedAt <= run.createdAt);
   const checkOwner = createOwnerCheck(owners);
-  const reversals = new Map(
+  const reversals = new Set(
     waiting
       .filter(({charge}) => charge.reverses)
-      .map(entry => [String(entry.charge.reverses), entry]),
+      .map(({charge}) => String(charge.reverses)),
   );
   const outcomes = new Map();
-  const dividers = new Map();
-  const divide = charge => divideAmong(horses, dividers, charge);
+  const scales = new Map();
+  const faultyOwners = new Map();
 
   const checked = outcome => {
-    const line = outcome.lines?.find(({ownerId}) => checkOwner(ownerId));
-    return line
-      ? {cause: checkOwner(line.ownerId), ownerId: line.ownerId}
-      : outcome;
+    const ownerIds = outcome.cause ? [] : ownerIdsOf(outcome);
+    if (!faultyOwners.has(ownerIds)) {
+      faultyOwners.set(ownerIds, ownerIds.find(checkOwner));
+    }
+    const ownerId = faultyOwners.get(ownerIds);
+    return ownerId ? {cause: checkOwner(ownerId), ownerId} : outcome;
   };
+  const weigh = charge => checked(weighCharge(horses, scales, charge));
 
   const postCharge = ({charge, waited}) => {
     const paid = waited.isRebill ? findBilledParts(db, charge.id) : [];
-    const reversal = reversals.get(charge.id);
-    const fresh = checked(divide(charge));
-    if (fresh.parts && wasInLostRun(waited)) {
-      return {lines: [], parts: fresh.parts};
+    const fresh = weigh(charge);
+    if (fresh.weighed && wasInLostRun(waited)) {
+      return {lines: [], parts: linesOf(fresh)};
     }
-    if (reversal) {
+    if (reversals.has(charge.id)) {
       return {lines: [], parts: paid};
     }
-    return fresh.parts && paid.length > 0
-      ? checked({...fresh, lines: [...asCredits(paid), ...fresh.lines]})
-      : fresh;
+    if (fresh.cause || paid.length === 0) {
+      return fresh;
+    }
+    const parts = linesOf(fresh);
+    return checked({lines: [...asCredits(paid), ...parts], parts});
   };
 
   const postReversal = ({charge, waited}) => {
@@ -115,13 +122,13 @@ export const planPostings = (db, {horses, owners}, through) => {
       return {cause: 'originalMissing'};
     }
     // A program billed the original.
-    const credit = amountOf(charge) === 0 ? NOTHING : checked(divide(charge));
-    return credit.lines
-      ? {
-          lines: credit.lines.map(line => ({...line, isCredit: true})),
+    const credit = amountOf(charge) === 0 ? NOTHING : weigh(charge);
+    return credit.cause
+      ? credit
+      : {
+          lines: linesOf(credit).map(line => ({...line, isCredit: true})),
           parts: [],
-        }
-      : credit;
+        };
   };
 
   // Originals come first, since a reversal depends on what becomes of its own.

@@ -1,16 +1,13 @@
 import {explainHold} from './heldBack.js';
 import {listChangedParts} from './rebills.js';
-import {planRun, withLines} from './runPlan.js';
+import {listInvoices, planRun, postingsFor, withLines} from './runPlan.js';
 import {fromRow} from '../../database/recordRows.js';
 import {findRow} from '../../database/records.js';
 import {untilChanged} from '../../database/untilChanged.js';
 import {listLikelyDoubles} from '../../database/waiting.js';
 
 const readPreview = untilChanged((db, through) => {
-  const {books, describe, held, invoices, head, fingerprint} = planRun(
-    db,
-    through,
-  );
+  const {books, describe, held, head, fingerprint} = planRun(db, through);
   const ownerName = id => String(books.owners.get(id)?.name ?? '');
   const named = parts =>
     parts.map(part => ({...part, owner: ownerName(part.ownerId)}));
@@ -19,7 +16,6 @@ const readPreview = untilChanged((db, through) => {
   return {
     ...head,
     fingerprint,
-    invoices: invoices,
     held: held.map(({charge, cause, ownerId}) => {
       const described = describe(charge);
       return {
@@ -45,19 +41,29 @@ const readPreview = untilChanged((db, through) => {
 });
 
 /**
- * What a run through this day would be: its head, its `invoices` without lines, the
- * charges `held` back, likely `doubles`, and billed charges with `changedParts`.
+ * What a run through this day would be: its head, a `range` of its `invoices` without
+ * lines, the charges `held` back, likely `doubles`, and billed charges with `changedParts`.
  */
-export const previewRun = (db, {through}) =>
-  db.read(() => readPreview(db, through));
+export const previewRun = (
+  db,
+  {through, range: {offset = 0, limit = Infinity} = {}},
+) =>
+  db.read(() => {
+    const plan = planRun(db, through);
+    return {
+      ...readPreview(db, through),
+      invoices: listInvoices(plan, plan.ownerIds.slice(offset, offset + limit)),
+    };
+  });
 
 /** One owner's invoice of a preview, with its lines, or nothing if they have none. */
 export const previewInvoice = (db, {through, ownerId}) =>
   db.read(() => {
-    const {invoices, postings, head} = planRun(db, through);
+    const plan = planRun(db, through);
+    const postings = postingsFor(plan, [ownerId]);
     const [invoice] = withLines(
-      invoices.filter(({owner}) => owner.id === ownerId),
+      listInvoices(plan, [ownerId], postings),
       postings,
     );
-    return invoice && {...head, invoice};
+    return invoice && {...plan.head, invoice};
   });

@@ -2,8 +2,9 @@ import {createHash} from 'node:crypto';
 
 import {readBooks} from './books.js';
 import {requireDay} from './days.js';
-import {amountOf, planPostings} from './postings.js';
+import {amountOf, linesOf, ownerIdsOf, planPostings} from './postings.js';
 import {readSettings} from './settings.js';
+import {splitEqually} from '../../../contract/apportion.js';
 import {addDays} from '../../../contract/days.js';
 import {sortKeyOf} from '../../../contract/nameKeys.js';
 import {untilChanged} from '../../database/untilChanged.js';
@@ -32,63 +33,40 @@ const describeCharge = (charge, {horses, items}, settings) => {
   };
 };
 
-/** Sums each owner's lines. `trace` has every line's owner and amount, as numbers that are quick to hash. */
-const sumByOwner = (postings, {owners, horses}) => {
-  const sums = new Map();
-  const trace = [];
-  for (const {charge, lines} of postings) {
-    const {horseId, horse} = charge;
-    const isThisHorse = entry => entry[0] === horseId;
-    for (const {ownerId, amount} of lines) {
-      let sum = sums.get(ownerId);
-      if (!sum) {
-        const owner = owners.get(ownerId);
-        const sortKey = sortKeyOf(textOf(owner.name));
-        sum = {
-          owner,
-          sortKey,
-          place: sums.size,
-          cents: 0,
-          lineCount: 0,
-          horses: [],
-        };
-        sums.set(ownerId, sum);
-      }
-      sum.cents += toCents(amount);
-      sum.lineCount += 1;
-      trace.push(sum.place, amount);
-      if (!sum.horses.some(isThisHorse)) {
-        const held = horses
-          .get(horseId)
-          ?.ownerships.find(share => share.ownerId === ownerId);
-        sum.horses.push([horseId, horse, held?.sharePercent ?? null]);
-      }
-    }
+/** The ids of the owners who get an invoice, in the order of their names. */
+const listInvoicedOwners = (postings, owners) => {
+  const ids = new Set();
+  for (const ownerIds of new Set(postings.map(ownerIdsOf))) {
+    ownerIds.forEach(id => ids.add(id));
   }
-  return {sums, trace};
+  return Array.from(ids, id => [sortKeyOf(textOf(owners.get(id).name)), id])
+    .sort((a, b) => (a[0] < b[0] ? -1 : Number(a[0] > b[0])))
+    .map(([, id]) => id);
 };
 
-/** One invoice an owner, in the order of their names. `horses` are `[id, name, present share]`. */
-const listInvoices = (sums, {invoicePrefix, nextNumber}) =>
-  [...sums.values()]
-    .sort((a, b) =>
-      a.sortKey < b.sortKey ? -1 : Number(a.sortKey > b.sortKey),
-    )
-    .map(({owner, cents, lineCount, horses}, index) => ({
-      number: invoicePrefix + String(nextNumber + index).padStart(4, '0'),
-      owner,
-      total: cents / 100,
-      lineCount,
-      horses,
-    }));
+const invoiceNumber = ({invoicePrefix, nextNumber}, place) =>
+  invoicePrefix + String(nextNumber + place).padStart(4, '0');
 
-const fingerprintOf = (head, postings, {sums, trace}) =>
-  createHash('sha256')
+const centsOf = posting =>
+  posting.lines?.reduce((cents, {amount}) => cents + toCents(amount), 0) ??
+  toCents(splitEqually(posting.amount, 1)[0]);
+
+const fingerprintOf = (head, postings) => {
+  const seen = new Map();
+  const traces = postings.map(({charge, lines, amount, weighed}) => {
+    if (weighed && !seen.has(weighed)) {
+      seen.set(weighed, seen.size);
+      return `${charge.id} ${amount} ${weighed.ownerIds} ${weighed.weights}`;
+    }
+    return `${charge.id} ${amount} ${
+      seen.get(weighed) ?? JSON.stringify(lines)
+    }`;
+  });
+  return createHash('sha256')
     .update(JSON.stringify(head))
-    .update([...sums.keys()].join())
-    .update(postings.map(({charge}) => charge.id).join())
-    .update(new Float64Array(trace))
+    .update(traces.join())
     .digest('hex');
+};
 
 /** All that a run through this day would hold. Its `fingerprint` changes whenever an invoice would. */
 export const planRun = untilChanged((db, through) => {
@@ -96,39 +74,99 @@ export const planRun = untilChanged((db, through) => {
   const books = readBooks(db);
   const settings = readSettings(db);
   const {postings, held} = planPostings(db, books, through);
-  const describe = charge => describeCharge(charge, books, settings);
-  for (const posting of postings) {
-    posting.charge = describe(posting.charge);
-  }
-  const summed = sumByOwner(postings, books);
-  const invoices = listInvoices(summed.sums, settings);
+  const ownerIds = listInvoicedOwners(postings, books.owners);
+  const billed = postings.filter(posting => ownerIdsOf(posting).length > 0);
   const head = {
     through,
     invoiceDate: through,
     dueDate: addDays(through, settings.daysToPay),
     stableName: settings.name,
     prefix: settings.invoicePrefix,
-    lastNumber: settings.nextNumber + invoices.length - 1,
-    firstInvoice: invoices[0]?.number,
-    lastInvoice: invoices.at(-1)?.number,
-    invoiceCount: invoices.length,
-    chargeCount: postings.filter(({lines}) => lines.length > 0).length,
-    untaxedCount: postings.filter(
-      ({charge, lines}) => lines.length > 0 && !charge.taxType,
+    lastNumber: settings.nextNumber + ownerIds.length - 1,
+    firstInvoice: invoiceNumber(settings, 0),
+    lastInvoice: invoiceNumber(settings, ownerIds.length - 1),
+    invoiceCount: ownerIds.length,
+    chargeCount: billed.length,
+    untaxedCount: billed.filter(
+      ({charge}) =>
+        !settings.taxType && !books.items.get(charge.itemCode)?.taxType,
     ).length,
-    total: invoices.reduce((cents, {total}) => cents + toCents(total), 0) / 100,
+    total: billed.reduce((cents, posting) => cents + centsOf(posting), 0) / 100,
   };
   return {
     books,
     settings,
-    describe,
+    describe: charge => describeCharge(charge, books, settings),
     postings,
     held,
-    invoices,
+    ownerIds,
     head,
-    fingerprint: fingerprintOf(head, postings, summed),
+    fingerprint: fingerprintOf(head, postings),
   };
 });
+
+/** A planned posting as it is sealed: divided, and with its charge described. */
+export const completePosting = (plan, posting) => {
+  const lines = linesOf(posting);
+  return {
+    waited: posting.waited,
+    charge: plan.describe(posting.charge),
+    lines,
+    parts: posting.parts ?? lines,
+  };
+};
+
+/** The complete postings that have a line for any of these owners. */
+export const postingsFor = (plan, ownerIds) => {
+  const wanted = new Set(ownerIds);
+  return plan.postings
+    .filter(posting => ownerIdsOf(posting).some(id => wanted.has(id)))
+    .map(posting => completePosting(plan, posting));
+};
+
+/** The invoices of some of a plan's owners, from their `postings`. `horses` are `[id, name, present share]`. */
+export const listInvoices = (
+  plan,
+  ownerIds,
+  postings = postingsFor(plan, ownerIds),
+) => {
+  const sums = new Map(
+    ownerIds.map(id => [id, {cents: 0, lineCount: 0, horses: []}]),
+  );
+  for (const {
+    charge: {horseId, horse},
+    lines,
+  } of postings) {
+    const isThisHorse = entry => entry[0] === horseId;
+    for (const {ownerId, amount} of lines.filter(line =>
+      sums.has(line.ownerId),
+    )) {
+      const sum = sums.get(ownerId);
+      sum.cents += toCents(amount);
+      sum.lineCount += 1;
+      if (!sum.horses.some(isThisHorse)) {
+        const held = plan.books.horses
+          .get(horseId)
+          ?.ownerships.find(share => share.ownerId === ownerId);
+        sum.horses.push([horseId, horse, held?.sharePercent ?? null]);
+      }
+    }
+  }
+  return plan.ownerIds.flatMap((id, place) => {
+    const {cents, lineCount, horses} = sums.get(id) ?? {};
+    return horses
+      ? [
+          {
+            number: invoiceNumber(plan.settings, place),
+            owner: plan.books.owners.get(id),
+            total: cents / 100,
+            lineCount,
+            horses,
+          },
+        ]
+      : [];
+  });
+};
 
 /** Gives each invoice its `lines`: `{charge, amount, sharePercent, isCredit}`, by horse and date. */
 export const withLines = (invoices, postings) => {

@@ -1,6 +1,6 @@
 import {requireDay} from './days.js';
 import {noteAgreeingShares} from './rebills.js';
-import {planRun, withLines} from './runPlan.js';
+import {completePosting, listInvoices, planRun, withLines} from './runPlan.js';
 import {changeSettings, readSettings} from './settings.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import * as runs from '../../database/runs.js';
@@ -37,7 +37,7 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
         'Charges or shares have changed since this was shown. Check it again.',
       );
     }
-    if (plan.invoices.length === 0) {
+    if (plan.ownerIds.length === 0) {
       const held =
         plan.held.length > 0 ? ` Charges held back: ${plan.held.length}.` : '';
       throw new Refusal(
@@ -48,23 +48,28 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
     }
 
     noteAgreeingShares(db, plan.books.horses);
+    const postings = plan.postings.map(posting =>
+      completePosting(plan, posting),
+    );
     const number = runs.insertRun(db, {
       fingerprint: plan.fingerprint,
       head: {...plan.head, createdAt: new Date().toISOString(), createdBy},
-      invoices: plan.invoices.map(({owner, ...invoice}) => ({
-        ...invoice,
-        owner: {
-          id: owner.id,
-          ...normaliseFields('owner', owner, [
-            'name',
-            'email',
-            'address1',
-            'address2',
-          ]),
-        },
-      })),
+      invoices: listInvoices(plan, plan.ownerIds, postings).map(
+        ({owner, ...invoice}) => ({
+          ...invoice,
+          owner: {
+            id: owner.id,
+            ...normaliseFields('owner', owner, [
+              'name',
+              'email',
+              'address1',
+              'address2',
+            ]),
+          },
+        }),
+      ),
     });
-    for (const posting of plan.postings) {
+    for (const posting of postings) {
       runs.insertPosting(db, number, posting);
       deleteWaiting(db, posting.charge.id);
     }

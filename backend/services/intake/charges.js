@@ -3,7 +3,7 @@ import {ENTERED_FIELDS, PHONE_SET_FIELDS} from '../../../contract/fields.js';
 import {FIELDS, normaliseFields} from '../../../contract/fieldTypes.js';
 import {isSame} from '../../../contract/merge.js';
 import {chargeAmount} from '../../../contract/money.js';
-import {areDaysCharged, markDaysCharged} from '../../database/chargedDays.js';
+import {markDaysCharged} from '../../database/chargedDays.js';
 import {findEntry, recordEntry} from '../../database/exports.js';
 import {findLastRate} from '../../database/records.js';
 import {addWaiting} from '../../database/waiting.js';
@@ -32,11 +32,10 @@ const priceOf = ({db, records}, sent, warnIf) => {
   warnIf(!item, 'itemRemoved');
   warnIf(item && rate === null, 'itemUnpriced');
   warnIf(sent.wasDefaultRate && rate !== defaultRate, 'defaultChanged');
-  warnIf(!sent.isMeantTwice && areDaysCharged(db, sent), 'likelyDouble');
   // After a restore, its reversal may have come first.
-  if (!findEntry(db, 'reversed', sent.id)) {
-    markDaysCharged(db, sent);
-  }
+  const isRepeat =
+    !findEntry(db, 'reversed', sent.id) && markDaysCharged(db, sent);
+  warnIf(isRepeat && !sent.isMeantTwice, 'likelyDouble');
   return {rate, amount: chargeAmount(sent.quantity, rate)};
 };
 
