@@ -101,8 +101,14 @@ const DESK_STEP = `
     chargeId TEXT PRIMARY KEY,
     date TEXT NOT NULL,
     receivedAt INTEGER NOT NULL,
-    isRebill INTEGER NOT NULL DEFAULT 0
+    isRebill INTEGER NOT NULL DEFAULT 0,
+    charge TEXT NOT NULL
   );
+  -- A month's charges lie all over records, so each waits with a copy of itself.
+  CREATE TRIGGER followCharge AFTER UPDATE ON records WHEN new.list = 'charges' AND new.open IS NOT NULL
+  BEGIN
+    UPDATE waiting SET charge = concat('{', new.open, new.prices, '}') WHERE chargeId = new.key;
+  END;
 
   CREATE TABLE runs (
     number INTEGER PRIMARY KEY,

@@ -1,13 +1,25 @@
+const anyChange = db => [
+  db.get('PRAGMA data_version').data_version,
+  db.get('SELECT total_changes() AS own').own,
+];
+
+/** A state for `untilChanged` that only a change to these lists moves. */
+export const changeIn = lists => db =>
+  lists.map(list =>
+    db.get(
+      'SELECT token FROM revisions WHERE number >= (SELECT max(touchedAt) FROM records WHERE list = ?) ORDER BY number LIMIT 1',
+      list,
+    ),
+  );
+
 /**
  * Keeps the latest result of `work(db, key)` for a connection, until it or any other
  * changes the database. Call it in a transaction, and leave the result as it is.
  */
-export const untilChanged = work => {
+export const untilChanged = (work, readState = anyChange) => {
   const kept = new WeakMap();
   return (db, key) => {
-    const {data_version: byOthers} = db.get('PRAGMA data_version');
-    const {own} = db.get('SELECT total_changes() AS own');
-    const state = JSON.stringify([byOthers, own, key]);
+    const state = JSON.stringify([readState(db), key]);
     if (kept.get(db)?.state !== state) {
       kept.delete(db);
       kept.set(db, {state, result: work(db, key)});

@@ -1,10 +1,11 @@
 export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
   db.run(
-    'INSERT OR IGNORE INTO waiting VALUES (?, ?, ?, ?)',
-    chargeId,
+    `INSERT OR IGNORE INTO waiting SELECT key, ?, ?, ?, concat('{', open, prices, '}')
+     FROM records WHERE list = 'charges' AND key = ?`,
     date,
     receivedAt,
     isRebill,
+    chargeId,
   );
 
 export const deleteWaiting = (db, chargeId) =>
@@ -17,8 +18,8 @@ export const listWaiting = (db, through = '9999') => {
   // One piece of JSON is read several times quicker than its rows.
   const {entries} = db.get(
     `SELECT concat('[', group_concat(concat('[', waiting.rowid, ',', json_quote(date), ',',
-       receivedAt, ',', isRebill, ',{', open, prices, '}]')), ']') AS entries
-     FROM waiting CROSS JOIN records ON list = 'charges' AND key = chargeId WHERE date <= ?`,
+       receivedAt, ',', isRebill, ',', charge, ']')), ']') AS entries
+     FROM waiting WHERE date <= ?`,
     through,
   );
   return JSON.parse(entries)
@@ -32,9 +33,8 @@ export const listWaiting = (db, through = '9999') => {
 /** The count, sum and first and last date of what waits. Reversals count against their originals. */
 export const summariseWaiting = db =>
   db.get(`SELECT count(*) AS count, min(date) AS firstDate, max(date) AS lastDate,
-      coalesce(sum(round(concat('{"":0', prices, '}') ->> 'amount' * 100)), 0) / 100.0 AS amount
-    FROM waiting CROSS JOIN records ON list = 'charges' AND key = chargeId
-    WHERE NOT isRebill AND NOT EXISTS (
+      coalesce(sum(round(charge ->> 'amount' * 100)), 0) / 100.0 AS amount
+    FROM waiting WHERE NOT isRebill AND NOT EXISTS (
       SELECT 1 FROM lostRuns WHERE date <= through AND receivedAt <= createdAt)`);
 
 /** Pairs of ids: a charge, and an earlier one of its horse and item on one of its days. One of them waits. */

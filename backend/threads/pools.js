@@ -17,8 +17,6 @@ const startPool = (options, workerData) =>
     filename: new URL('./worker.js', import.meta.url).href,
     workerData,
     recordTiming: false,
-    // Each thread would otherwise grow a nursery of 48 MB.
-    resourceLimits: {maxYoungGenerationSizeMb: 12},
     ...options,
   });
 
@@ -41,7 +39,12 @@ export const startThreads = folder => {
   const threads = Math.min(MOST_THREADS, Math.max(2, availableParallelism()));
   const quick = Array.from({length: threads}, () =>
     startPool(
-      {minThreads: 1, maxThreads: 1},
+      // Each of these would otherwise grow a nursery of 48 MB.
+      {
+        minThreads: 1,
+        maxThreads: 1,
+        resourceLimits: {maxYoungGenerationSizeMb: 12},
+      },
       {folder, mostOpen: 256, cacheKilobytes: 128, waitMs: 20},
     ),
   );

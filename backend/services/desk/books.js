@@ -1,5 +1,6 @@
 import {normaliseField} from '../../../contract/fieldTypes.js';
 import {listRecords} from '../../database/records.js';
+import {changeIn, untilChanged} from '../../database/untilChanged.js';
 
 // The desk keeps no books of its own: the records that the phones import are its lists.
 
@@ -30,11 +31,14 @@ export const readOwners = db => byKey(listRecords(db, 'owners'), 'id');
 
 export const readItems = db => byKey(listRecords(db, 'chargeItems'), 'code');
 
-export const readBooks = db => ({
-  horses: readHorses(db),
-  owners: readOwners(db),
-  items: readItems(db),
-});
+export const readBooks = untilChanged(
+  db => ({
+    horses: readHorses(db),
+    owners: readOwners(db),
+    items: readItems(db),
+  }),
+  changeIn(['horses', 'ownerships', 'owners', 'chargeItems']),
+);
 
 /** A program's date in another form comes up in every run, where it is held back. */
 export const billingDateOf = ({date}) =>
