@@ -1,6 +1,7 @@
 // Takes the README's pictures from the demo.
 import {launchChromium} from '../browser-tests/testing/chromium.js';
 import {startDemo} from '../browser-tests/testing/demo.js';
+import {openDesk} from '../browser-tests/testing/desk.js';
 import {tourApp} from '../browser-tests/testing/tour.js';
 import {openApp} from '../browser-tests/testing/user.js';
 
@@ -23,4 +24,13 @@ for (const [role, colorScheme, screens] of SITTINGS) {
   });
   await demo.stop();
 }
+
+const demo = await startDemo();
+const desk = await openDesk(browser, demo.url, {
+  viewport: {width: 1000, height: 640},
+});
+await desk.follow('Invoices');
+await desk.see('Invoice the owners');
+await desk.page.screenshot({path: 'docs/screenshots/desk.png'});
+await demo.stop();
 await browser.close();

@@ -13,10 +13,12 @@ export const startDemo = async ({snapshot, bin} = {}) => {
     writeFileSync(seed[1], JSON.stringify(snapshot));
   }
   const {url, stop} = await startCli(['demo', ...data, ...seed], {bin});
+  const run = (args, input) => runCli([...args, ...data], {bin, input});
   return {
     url,
+    run,
     collect: async list => {
-      const {stdout} = await runCli(['collect', 'DEMO1', ...data], {bin});
+      const {stdout} = await run(['collect', 'DEMO1']);
       return JSON.parse(stdout).exports.flatMap(exported => exported[list]);
     },
     stop: async () => {

@@ -59,8 +59,8 @@ export const openApp = async (browser, url, options) => {
         await shown.waitForElementState('hidden');
       }
     },
-    submitLogin: async (username, password = 'paddock') => {
-      await user.fill('Serial number', 'DEMO1');
+    submitLogin: async (username, password = 'paddock', serial = 'DEMO1') => {
+      await user.fill('Serial number', serial);
       await user.fill('Username', username);
       await user.fill('Password', password);
       await user.tap('Login');
