@@ -2,6 +2,8 @@ import {hmac} from '@noble/hashes/hmac.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 
+import {remember} from './remember.js';
+
 // A signature shows that an Admin set a charge's rate, or reversed one, whoever
 // exports it. Charges saved together have ids that differ only in their last four
 // digits, which count up, so that one signature can name them all.
@@ -15,16 +17,6 @@ export const idsFrom = (uuid, count) =>
   );
 
 const counterOf = id => parseInt(COUNTER.exec(id)?.[0], 16);
-
-const remember = compute => {
-  const known = new Map();
-  return key => {
-    if (!known.has(key)) {
-      known.set(key, compute(key));
-    }
-    return known.get(key);
-  };
-};
 
 /**
  * Gives a function that signs a charge, and all of its batch between the counters

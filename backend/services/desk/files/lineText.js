@@ -1,17 +1,10 @@
 import {asOneLine} from '../../../../contract/characters.js';
 import {daysText, ownWordsOf} from '../../../../contract/dayText.js';
 import {rateDigits} from '../../../../contract/money.js';
+import {remember} from '../../../../contract/remember.js';
 
 /** Works something out once for a charge, however many owners have a line of it. */
-export const oncePerCharge = work => {
-  const results = new WeakMap();
-  return charge => {
-    if (!results.has(charge)) {
-      results.set(charge, work(charge));
-    }
-    return results.get(charge);
-  };
-};
+export const oncePerCharge = work => remember(work, new WeakMap());
 
 /** The same for a line without its owner and amount, which equal shares have in common. */
 export const oncePerShare = work => {
