@@ -88,10 +88,15 @@ export const noteRequest = v.looseObject({
   mediaIds: v.nullish(v.pipe(v.array(text), v.maxLength(2)), []),
 });
 
+const refusedAddresses = v.array(
+  v.object({address: text, reason: text, code: v.optional(text)}),
+);
+
 export const noteAnswer = v.object({
   noteId: text,
   delivered: v.array(text),
-  refused: v.array(v.object({address: text, reason: text})),
+  refused: refusedAddresses,
+  waiting: v.optional(v.array(text), []),
 });
 
 export const appliedThrough = v.nullish(sequence);
@@ -100,6 +105,7 @@ export const errorAnswer = v.object({
   error: text,
   message: text,
   packageId: v.optional(text),
+  refused: v.optional(refusedAddresses),
   problems: v.optional(
     v.array(
       v.looseObject({

@@ -32,7 +32,7 @@ export const BYTE_LIMITS = {
   snapshot: 100 * MEGABYTE,
   export: 20 * MEGABYTE,
   mediaFile: 50 * MEGABYTE,
-  attachments: 15 * MEGABYTE,
+  attachments: 7 * MEGABYTE,
   sheet: 10 * MEGABYTE,
   unpackedWorkbook: 50 * MEGABYTE,
 };

@@ -35,3 +35,29 @@ export const plainAddress = copied => {
     .includes('@');
   return namesAnother ? text : address;
 };
+
+const LIST_ITEM = /(?:"[^"]*"|<[^>]*>|[^,;\n])+/g;
+
+/** Each plain address in a field that may hold several. Text without any is kept, to be refused by name. */
+export const splitAddresses = text => {
+  const addresses = (text.match(LIST_ITEM) ?? [])
+    .map(plainAddress)
+    .flatMap(item =>
+      /^\S+@\S+(\s+\S+@\S+)+$/.test(item)
+        ? item.split(/\s+/).map(plainAddress)
+        : item,
+    )
+    .filter(item => item.includes('@'));
+  return addresses.length > 0
+    ? addresses
+    : [plainAddress(text)].filter(Boolean);
+};
+
+/** The addresses in these fields, each once, whatever its case. */
+export const distinctAddresses = fields => [
+  ...new Map(
+    fields
+      .flatMap(splitAddresses)
+      .map(address => [address.toLowerCase(), address]),
+  ).values(),
+];

@@ -68,3 +68,13 @@ export const problemMessage = problem =>
     /{{(\w+)}}/g,
     (_, detail) => problem[detail],
   );
+
+/** Why a note did not reach an address. */
+export const REFUSAL_MESSAGES = {
+  notAddress: 'This is not an e-mail address.',
+  noMailbox: 'The mail server knows no such address.',
+  mailboxFull: 'This mailbox is full.',
+  gaveUp: 'The mail could not be sent in 24 hours of trying.',
+  unconfirmed:
+    'The mail server never confirmed it, so it may or may not have arrived.',
+};

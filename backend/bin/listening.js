@@ -31,10 +31,12 @@ export const findFreePort = async (port, host) => {
 
 /** Lets requests under way finish, but not a phone that has stalled. */
 export const closeOnSignal = app => {
-  const close = () => {
+  const close = async () => {
     setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
     setInterval(() => app.server.closeIdleConnections(), 100).unref();
-    return app.close();
+    await app.close();
+    // A mail server that hangs would keep its connection, and so the process, alive.
+    process.exit(0);
   };
   process.once('SIGTERM', close).once('SIGINT', close);
 };

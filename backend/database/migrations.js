@@ -90,7 +90,7 @@ const FIRST_RELEASE = `
 `;
 
 const SECOND_RELEASE = `
-  -- Each note that has a delivery. The first release kept no sender, and a
+  -- Each note that the relay has taken. The first release kept no sender, and a
   -- note's words only once it was exported.
   CREATE TABLE mailedNotes (
     stableId INTEGER NOT NULL REFERENCES stables,
@@ -100,6 +100,10 @@ const SECOND_RELEASE = `
     horseName TEXT,
     subject TEXT,
     body TEXT,
+    fingerprint TEXT,
+    letterhead TEXT,
+    mediaIds TEXT,
+    usesLinks INTEGER NOT NULL DEFAULT 0,
     UNIQUE (stableId, noteId)
   );
   CREATE INDEX mailedNotesByTime ON mailedNotes (stableId, sentAt);
@@ -109,6 +113,27 @@ const SECOND_RELEASE = `
     subject = note.value ->> 'subject', body = note.value ->> 'body'
     FROM exports, json_each(exports.body, '$.notes') AS note
     WHERE mailedNotes.stableId = exports.stableId AND noteId = note.value ->> 'id';
+
+  -- One mail. Its state is 'waiting', 'sending', 'delivered' or 'refused', and
+  -- isInDoubt says that the mail server may have taken an earlier try.
+  CREATE TABLE outbox (
+    id INTEGER PRIMARY KEY,
+    stableId INTEGER NOT NULL REFERENCES stables,
+    noteId TEXT NOT NULL,
+    address TEXT NOT NULL COLLATE NOCASE,
+    state TEXT NOT NULL,
+    refusal TEXT,
+    queuedAt INTEGER NOT NULL,
+    dueAt INTEGER NOT NULL DEFAULT 0,
+    tries INTEGER NOT NULL DEFAULT 0,
+    isInDoubt INTEGER NOT NULL DEFAULT 0,
+    UNIQUE (stableId, noteId, address)
+  );
+  CREATE INDEX outboxByTime ON outbox (stableId, queuedAt);
+  CREATE INDEX waitingMail ON outbox (stableId, dueAt) WHERE state = 'waiting';
+  INSERT INTO outbox (stableId, noteId, address, state, queuedAt)
+    SELECT stableId, noteId, address, 'delivered', sentAt FROM deliveries;
+  DROP TABLE deliveries;
 
   DROP TABLE publishes;
   DROP TABLE records;

@@ -1,8 +1,8 @@
 import {rmSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {listMailedNotes} from './mail.js';
-import {listDeliveredAddresses, listMediaFileNames} from './mail.js';
+import {listMediaFileNames} from './media.js';
+import {listMailedNotes} from './notes.js';
 import {findLastRate} from './records.js';
 import {listExports} from '../services/collect.js';
 import {publishSnapshot} from '../services/publish.js';
@@ -49,6 +49,7 @@ test('a 1.0.0 database opens whole', async () => {
   expected.charges.push(...exported.charges);
   expect(JSON.parse(buildSnapshot(records, user))).toEqual({
     office: 'program',
+    letterhead: {name: '', replyTo: '', signature: ''},
     ...expected,
     version: expect.any(String),
   });
@@ -62,9 +63,6 @@ test('a 1.0.0 database opens whole', async () => {
       .accepted.charges,
   ).toBe(0);
   expect(findLastRate(records, 'DAY')).toBe(77.25);
-  expect(listDeliveredAddresses(db, user.stableId, 'sent')).toEqual([
-    'ann@example.com',
-  ]);
   expect(listMediaFileNames(db)).toHaveLength(1);
   close();
 });
@@ -108,7 +106,7 @@ test('a note that 1.0.0 mailed is listed with its words', () => {
       subject: 'Worked well',
       horseName: 'Amber Meridian',
       body: 'Five furlongs.',
-      addresses: ['ann@example.com'],
+      mails: [{address: 'ann@example.com', state: 'delivered'}],
       sentBy: null,
     },
   ]);

@@ -1,6 +1,6 @@
 import serveStatic from '@fastify/static';
 
-import {findMediaByFileName} from '../database/mail.js';
+import {findMediaByFileName} from '../database/media.js';
 
 /** The links in owners' mail. Knowing the file's random name is the permission. */
 export const mediaLinkRoutes = async (app, {relay}) => {

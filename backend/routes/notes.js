@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 
 import {BYTE_LIMITS} from '../../contract/limits.js';
 import {mediaTooLarge, storeMedia} from '../services/media.js';
-import {createNoteMailer} from '../services/noteMail.js';
+import {sendNote} from '../services/notes/sendNote.js';
 import {Refusal} from '../services/refusal.js';
 
 const MULTIPART_FRAME_BYTES = 16 * 1024;
@@ -11,7 +11,9 @@ export const noteRoutes = async (app, {relay}) => {
   await app.register(multipart, {
     limits: {fileSize: BYTE_LIMITS.mediaFile, files: 1, fields: 10},
   });
-  const mailNote = createNoteMailer(relay);
+  relay.outbox?.on('trouble', err =>
+    app.log.warn({err}, 'A mail will be tried again.'),
+  );
 
   app.post('/media', async (request, reply) => {
     const announced = Number(request.headers['content-length']);
@@ -28,5 +30,5 @@ export const noteRoutes = async (app, {relay}) => {
     return storeMedia(relay, request.user.stableId, upload);
   });
 
-  app.post('/notes/send', async ({user, body}) => mailNote(user, body));
+  app.post('/notes/send', async ({user, body}) => sendNote(relay, user, body));
 };

@@ -25,6 +25,7 @@ test('it is 404 until the office publishes, then served whole and compressed', a
     ...smallStable(),
     horseBirthday: '01-01',
     office: 'program',
+    letterhead: {name: '', replyTo: '', signature: ''},
     users: {[admin.userId]: 'admin', [stable.session('staff').userId]: 'staff'},
     version: expect.any(String),
   });

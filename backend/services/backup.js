@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {makeDataFolder, openAccounts} from './dataFolder.js';
 import {listSerials} from '../database/accounts.js';
 import {stampBackup, takeBackupStamp} from '../database/backups.js';
-import {listMediaFileNames} from '../database/mail.js';
+import {listMediaFileNames} from '../database/media.js';
 import {findOfficeKind, storeSettings} from '../database/settings.js';
 import {openStableFiles, stableFile} from '../database/stableFiles.js';
 

@@ -9,7 +9,7 @@ import {fileTypeFromFile} from 'file-type';
 import {Refusal} from './refusal.js';
 import {newSecret} from './secrets.js';
 import {BYTE_LIMITS, inMegabytes} from '../../contract/limits.js';
-import {insertMedia} from '../database/mail.js';
+import {findMedia, insertMedia} from '../database/media.js';
 
 const PLAYABLE =
   /^(image\/(jpeg|png|gif|webp|heic|heif|avif)$|video\/|audio\/)/;
@@ -60,3 +60,16 @@ export const storeMedia = async ({db, mediaDir}, stableId, upload) => {
     await rm(partial, {force: true});
   }
 };
+
+/** Gives uploads to a note. */
+export const takeMedia = (db, stableId, mediaIds) => {
+  if (!mediaIds.every(id => findMedia(db, stableId, id))) {
+    const message =
+      'The relay does not have this note’s media. Upload it again.';
+    throw new Refusal(422, 'unknown_media', message);
+  }
+};
+
+/** The files of a stored note, ready to be mailed. */
+export const findNoteMedia = async ({db}, {stableId, mediaIds}) =>
+  mediaIds.map(id => findMedia(db, stableId, id));

@@ -1,31 +1,9 @@
-import nodemailer from 'nodemailer';
-
 import {makeDataFolder, openAccounts} from './dataFolder.js';
+import {startOutbox} from './notes/outbox.js';
 import {STABLE_JOBS} from './stableJobs.js';
 import {openStableFiles} from '../database/stableFiles.js';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 export const DEFAULT_DAILY_MAIL_CAP = 2000;
-
-// Without this, anyone on the way could hide STARTTLS and read the password.
-const needsTls = smtpUrl => {
-  const {password, hostname} = new URL(smtpUrl);
-  return password !== '' && !LOOPBACK_HOSTS.includes(hostname);
-};
-
-const openMail = ({smtpUrl, dailyCap = DEFAULT_DAILY_MAIL_CAP, ...sender}) => ({
-  ...sender,
-  dailyCap,
-  transport: nodemailer.createTransport({
-    url: smtpUrl,
-    pool: true,
-    requireTLS: needsTls(smtpUrl),
-    // The pool would otherwise resend a message whose answer it never got.
-    maxRequeues: 0,
-    connectionTimeout: 20000,
-    socketTimeout: 120000,
-  }),
-});
 
 /**
  * What the routes and commands work on. Without `mail`, notes are refused.
@@ -44,13 +22,16 @@ export const openRelay = ({dataDir, inMemory = false, mail, startThreads}) => {
       threads?.run ??
       (async (serial, job, input) =>
         STABLE_JOBS[job].run(stables.get(serial), input)),
-    mail: mail && openMail(mail),
-    close: () => {
-      relay.mail?.transport.close();
+    mail: mail && {...mail, dailyCap: mail.dailyCap ?? DEFAULT_DAILY_MAIL_CAP},
+    close: async () => {
+      if (relay.outbox) {
+        await relay.outbox.close();
+      }
       db.close();
       stables.close();
       return threads?.close();
     },
   };
+  relay.outbox = mail && startOutbox(relay, mail);
   return relay;
 };

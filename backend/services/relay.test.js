@@ -8,14 +8,14 @@ test.each([
   ['smtp://user:secret@mail.example:587', true],
   ['smtp://user:secret@127.0.0.1:25', false],
   ['smtp://mail.example:25', false],
-])('%s insists on TLS: %s', (smtpUrl, requireTLS) => {
+])('%s insists on TLS: %s', async (smtpUrl, requireTLS) => {
   const dataDir = makeTempFolder();
   const relay = openRelay({dataDir, inMemory: true, mail: {smtpUrl}});
-  expect(relay.mail.transport.transporter.options).toMatchObject({
+  expect(relay.outbox.transport.transporter.options).toMatchObject({
     requireTLS,
     pool: true,
     maxRequeues: 0,
   });
-  relay.close();
+  await relay.close();
   rmSync(dataDir, {recursive: true});
 });

@@ -1,5 +1,6 @@
 import {gzipSync} from 'node:zlib';
 
+import {readLetterhead} from './desk/settings.js';
 import {Refusal} from './refusal.js';
 import {hashSecret} from './secrets.js';
 import {readVersion, versionsAfter} from './versions.js';
@@ -26,6 +27,7 @@ const readHead = (db, {users}) => {
   return {
     ...pickFields(publish, ['snapshotId', 'createdAt', 'horseBirthday']),
     office: findOfficeKind(db),
+    letterhead: readLetterhead(db),
     users,
   };
 };

@@ -2,6 +2,7 @@ import {collectPage} from './collect.js';
 import {INVOICE_JOBS} from './desk/invoiceJobs.js';
 import {LIST_JOBS} from './desk/listJobs.js';
 import {OFFICE_JOBS} from './desk/officeJobs.js';
+import {readLetterhead} from './desk/settings.js';
 import {claimOffice} from './office.js';
 import {checkRecordCount} from './packageCheck.js';
 import {publishSnapshot} from './publish.js';
@@ -45,5 +46,10 @@ export const STABLE_JOBS = {
   prepareSnapshot: {run: prepareSnapshot},
   buildSnapshot: {run: buildGzippedSnapshot},
   findMissing: {run: (db, {packageIds}) => findMissingPackages(db, packageIds)},
-  findHorse: {run: (db, {id}) => storedRecords(db).find('horses', id)},
+  readNoteContext: {
+    run: (db, {horseId}) => ({
+      letterhead: readLetterhead(db),
+      horseName: String(storedRecords(db).find('horses', horseId)?.name ?? ''),
+    }),
+  },
 };

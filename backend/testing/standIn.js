@@ -63,6 +63,7 @@ export const createStableMaker = async relay => {
 export const startStandIn = async ({
   dataDir,
   withMail = true,
+  firstPauseMs,
   ...options
 } = {}) => {
   const folder = dataDir ?? makeTempFolder();
@@ -84,7 +85,7 @@ export const startStandIn = async ({
     dataDir: folder,
     inMemory: !dataDir,
     mail: withMail
-      ? {smtpUrl: inbox.smtpUrl, from: 'notes@example.com'}
+      ? {smtpUrl: inbox.smtpUrl, from: 'notes@example.com', firstPauseMs}
       : undefined,
   });
   const app = buildServer(relay, {logLevel: 'silent', ...options});
@@ -110,7 +111,7 @@ export const startStandIn = async ({
       const closing = app.close();
       app.server.closeAllConnections();
       await closing;
-      relay.close();
+      await relay.close();
       await inbox.close();
       if (!dataDir) {
         rmSync(folder, {recursive: true});

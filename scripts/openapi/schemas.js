@@ -89,6 +89,11 @@ const byOwnList = itemOf =>
 const servedSnapshot = v.object({
   ...snapshot.entries,
   office: v.picklist(['program', 'desk']),
+  letterhead: v.object({
+    name: v.string(),
+    replyTo: v.string(),
+    signature: v.string(),
+  }),
   users: v.record(v.string(), v.string()),
   version: v.string(),
   pricesVersion: v.optional(v.string()),

@@ -1,28 +1,27 @@
 import {showCounted, showTime} from './format.js';
 import {pageRange, pagerView} from './pager.js';
-import {countMailedNotes, listMailedNotes} from '../../database/mail.js';
+import {countMailedNotes, listMailedNotes} from '../../database/notes.js';
+import {sortMails} from '../../services/notes/sendNote.js';
 
 const NOTES_PER_PAGE = 20;
 const ADDRESSES_IN_VIEW = 3;
 
-const describeNote = ({
-  sentAt,
-  sentBy,
-  horseName,
-  subject,
-  body,
-  addresses,
-}) => ({
-  subject: subject ?? 'A note whose words were not kept',
-  body: body ?? '',
-  details: [horseName, sentBy && `from ${sentBy}`, showTime(sentAt)]
-    .filter(Boolean)
-    .join(' · '),
-  addresses: addresses.join(', '),
-  manyAddresses:
-    addresses.length > ADDRESSES_IN_VIEW &&
-    showCounted(addresses.length, 'address', 'addresses'),
-});
+const describeNote = ({sentAt, sentBy, horseName, subject, body, mails}) => {
+  const {delivered, refused, waiting} = sortMails(mails);
+  return {
+    subject: subject ?? 'A note whose words were not kept',
+    body: body ?? '',
+    details: [horseName, sentBy && `from ${sentBy}`, showTime(sentAt)]
+      .filter(Boolean)
+      .join(' · '),
+    addresses: delivered.join(', '),
+    manyAddresses:
+      delivered.length > ADDRESSES_IN_VIEW &&
+      showCounted(delivered.length, 'address', 'addresses'),
+    waiting: waiting.join(', '),
+    refused,
+  };
+};
 
 export const noteRoutes = async (app, {relay}) => {
   app.get('/notes', async (request, reply) => {

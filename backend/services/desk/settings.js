@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import {asMultiline, asOneLine} from '../../../contract/characters.js';
 import * as entry from '../../../contract/entrySchemas.js';
-import {mapValues} from '../../../contract/fields.js';
+import {mapValues, pickFields} from '../../../contract/fields.js';
 import {plainAddress} from '../../../contract/plainAddress.js';
 import {problemMessage} from '../../../contract/problems.js';
 import {HORSE_BIRTHDAYS, RECORDS} from '../../../contract/records.js';
@@ -129,3 +129,7 @@ export const changeSettings = (db, typed) =>
       replacePublish(db, {...publish, horseBirthday: after.horseBirthday});
     }
   });
+
+/** What a stable's mail says of it. */
+export const readLetterhead = db =>
+  pickFields(readSettings(db), ['name', 'replyTo', 'signature']);

@@ -104,6 +104,7 @@ const SECOND_RELEASE = [
   `ALTER TABLE chargeItems ADD COLUMN ${TEXT('accountCode')}`,
   `ALTER TABLE chargeItems ADD COLUMN ${TEXT('taxType')}`,
   "ALTER TABLE syncMeta ADD COLUMN office TEXT NOT NULL DEFAULT 'program'",
+  "ALTER TABLE syncMeta ADD COLUMN letterhead TEXT NOT NULL DEFAULT '{}'",
   'ALTER TABLE horses ADD COLUMN arrivedOn TEXT',
   'ALTER TABLE horses ADD COLUMN leftOn TEXT',
   "ALTER TABLE horses ADD COLUMN earlierShares TEXT NOT NULL DEFAULT '[]'",

@@ -67,7 +67,7 @@ const HEAD_FIELDS = [
 
 const readHead = async sql => {
   const parts = await sql.all(
-    `SELECT name, type, CASE WHEN type = 'text' THEN part WHEN name = 'users' AND type = 'object' THEN json(part) END AS text,
+    `SELECT name, type, CASE WHEN type = 'text' THEN part WHEN name IN ('users', 'letterhead') AND type = 'object' THEN json(part) END AS text,
        length(part) > length(jsonb('[]')) AS isFilled
      FROM temp.snapshot`,
   );
@@ -85,6 +85,7 @@ const readHead = async sql => {
   return {
     ...head,
     users: find('users', 'object')?.text ?? '{}',
+    letterhead: find('letterhead', 'object')?.text ?? '{}',
     isWhole: !find('removed', 'object'),
     hasItems: list => Boolean(find(list, 'array')?.isFilled),
   };

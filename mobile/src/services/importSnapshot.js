@@ -44,6 +44,7 @@ export const updateCopy = (task, text, discardThrough) => {
       snapshotAt: head.createdAt,
       version: head.version,
       users: head.users,
+      letterhead: head.letterhead,
       office: head.office ?? 'program',
       horseBirthday: head.horseBirthday ?? HORSE_BIRTHDAYS[0],
       lastImportAt: new Date().toISOString(),
