@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+export {jpegBytes, m4aBytes, mp4Bytes} from './mediaBytes.js';
+
 /** Calls a relay as any client would. `route` is, say, 'POST /export'. */
 export const call = async (url, route, {token, body, headers} = {}) => {
   const [method, path] = route.split(' ');
@@ -48,12 +50,3 @@ export const uploadOf = (bytes, type = 'application/octet-stream') => {
   form.append('file', new Blob([bytes], {type}), 'upload');
   return form;
 };
-
-const padded = (head, size) =>
-  Buffer.concat([head, Buffer.alloc(size - head.length, 1)]);
-
-export const jpegBytes = (size = 4096) =>
-  padded(Buffer.from('ffd8ffe000104a46494600', 'hex'), size);
-
-export const mp4Bytes = (size = 4096) =>
-  padded(Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'latin1'), size);

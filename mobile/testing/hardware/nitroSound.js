@@ -2,17 +2,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-const box = (type, content) => {
-  const header = Buffer.alloc(8);
-  header.writeUInt32BE(header.length + content.length);
-  header.write(type, 4);
-  return Buffer.concat([header, content]);
-};
-
-const M4A_FILE = Buffer.concat([
-  box('ftyp', Buffer.from('M4A \0\0\0\0M4A mp42isom', 'latin1')),
-  box('mdat', Buffer.alloc(1024)),
-]);
+import {m4aBytes} from '../../../backend/testing/mediaBytes';
 
 let tickMilliseconds = 60;
 let recorder = null;
@@ -52,7 +42,7 @@ export const Sound = {
     }
     const {file} = recorder;
     recorder = null;
-    fs.writeFileSync(file, M4A_FILE);
+    fs.writeFileSync(file, m4aBytes());
     lastRecordingUri = `file://${encodeURI(file)}`;
     return lastRecordingUri;
   },
