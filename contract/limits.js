@@ -1,7 +1,7 @@
 import {EXPORTED_KINDS} from './fields.js';
 import {RECORDS} from './records.js';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 const limitsOf = (kind, sort) =>
   Object.entries(RECORDS[kind].fields)
@@ -32,6 +32,7 @@ export const BYTE_LIMITS = {
   snapshot: 100 * MEGABYTE,
   export: 20 * MEGABYTE,
   mediaFile: 50 * MEGABYTE,
+  stableMedia: 5000 * MEGABYTE,
   attachments: 7 * MEGABYTE,
   sheet: 10 * MEGABYTE,
   unpackedWorkbook: 50 * MEGABYTE,
@@ -39,6 +40,10 @@ export const BYTE_LIMITS = {
 
 /** Rows are those below the headings that hold something. A cell takes what one of Excel's does. */
 export const SHEET_LIMITS = {rows: 20000, columns: 250, cellLength: 32767};
+
+/** The relay refuses a photo with more pixels, and scales a longer side down. */
+export const PHOTO_LIMITS = {megapixels: 50, longestSide: 4096};
+export const UNTAKEN_MEDIA_DAYS = 7;
 
 export const SECONDS_LIMITS = {video: 60, audio: 5 * 60};
 export const SESSION_DAYS = 30;

@@ -135,6 +135,11 @@ const SECOND_RELEASE = `
     SELECT stableId, noteId, address, 'delivered', sentAt FROM deliveries;
   DROP TABLE deliveries;
 
+  -- The first release left the location in its files, and did not record which were mailed.
+  ALTER TABLE media ADD COLUMN isClean INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE media ADD COLUMN untakenSince INTEGER;
+  CREATE INDEX mediaByStable ON media (stableId, bytes);
+
   DROP TABLE publishes;
   DROP TABLE records;
   DROP TABLE lastRates;

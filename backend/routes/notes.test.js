@@ -6,6 +6,7 @@ import {changeSettings} from '../services/desk/settings.js';
 import {
   call,
   jpegBytes,
+  m4aBytes,
   mp4Bytes,
   packageOf,
   uploadOf,
@@ -45,7 +46,7 @@ const mailedTo = () => relay.mails.flatMap(mail => mail.envelope).sort();
 test('each distinct recipient gets one message that names nobody else', async () => {
   const mediaIds = [
     await uploadedId(jpegBytes(), 'text/html'),
-    await uploadedId(mp4Bytes(), 'audio/mp4'),
+    await uploadedId(m4aBytes(), 'video/mp4'),
   ];
   await send(noteOf({mediaIds, recipients: [' ANN@example.com', ANN, BOB]}));
 
@@ -154,7 +155,7 @@ test('a refused address is named and holds up nobody', async () => {
 
 test('media past 7 MB goes as a link that serves ranges', async () => {
   const mediaIds = [
-    await uploadedId(mp4Bytes(BYTE_LIMITS.attachments)),
+    await uploadedId(mp4Bytes(BYTE_LIMITS.attachments + 4096)),
     await uploadedId(jpegBytes()),
   ];
   await send(noteOf({mediaIds, recipients: [ANN]}));

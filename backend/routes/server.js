@@ -8,6 +8,7 @@ import {throttleLogins} from './loginThrottle.js';
 import {mediaLinkRoutes} from './mediaLinks.js';
 import {officeRoutes} from './office.js';
 import {signedInRoutes} from './signedIn.js';
+import {startMediaUpkeep} from '../services/media/upkeep.js';
 
 const IDLE_CONNECTION_MS = 120 * 1000;
 
@@ -59,5 +60,11 @@ export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
   app.register(signedInRoutes, {relay});
   app.register(officeRoutes, {relay});
   app.register(mediaLinkRoutes, {relay});
+
+  let stopUpkeep;
+  app.addHook('onReady', async () => {
+    stopUpkeep = startMediaUpkeep(relay, app.log);
+  });
+  app.addHook('preClose', async () => stopUpkeep?.());
   return app;
 };

@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {makeDataFolder, openAccounts} from './dataFolder.js';
 import {listSerials} from '../database/accounts.js';
 import {stampBackup, takeBackupStamp} from '../database/backups.js';
-import {listMediaFileNames} from '../database/media.js';
+import {forgetUntakenFile, listMediaFileNames} from '../database/media.js';
 import {findOfficeKind, storeSettings} from '../database/settings.js';
 import {openStableFiles, stableFile} from '../database/stableFiles.js';
 
@@ -28,9 +28,16 @@ export const backUpRelay = (relay, targetDir) => {
       relay.stableDb(serial).copyTo(stableFile(target.stablesDir, serial));
       holdInvoicing(copies.get(serial), takenAt);
     }
-    // Files never change and precede their rows, so all that the copy names exist.
+    // A file is in place, and clean, before its row says so.
     for (const name of listMediaFileNames(copy)) {
-      copyFileSync(join(relay.mediaDir, name), join(target.mediaDir, name));
+      try {
+        copyFileSync(join(relay.mediaDir, name), join(target.mediaDir, name));
+      } catch (error) {
+        // The sweep may have removed it since.
+        if (error.code !== 'ENOENT' || !forgetUntakenFile(copy, name)) {
+          throw error;
+        }
+      }
     }
   } finally {
     copy.close();

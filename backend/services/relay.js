@@ -1,4 +1,5 @@
 import {makeDataFolder, openAccounts} from './dataFolder.js';
+import {openMediaStore} from './media/store.js';
 import {startOutbox} from './notes/outbox.js';
 import {STABLE_JOBS} from './stableJobs.js';
 import {openStableFiles} from '../database/stableFiles.js';
@@ -9,13 +10,20 @@ export const DEFAULT_DAILY_MAIL_CAP = 2000;
  * What the routes and commands work on. Without `mail`, notes are refused.
  * `run` does one of STABLE_JOBS, in this thread unless given `startThreads`.
  */
-export const openRelay = ({dataDir, inMemory = false, mail, startThreads}) => {
+export const openRelay = ({
+  dataDir,
+  inMemory = false,
+  mail,
+  mediaQuota,
+  startThreads,
+}) => {
   const folders = makeDataFolder(dataDir);
   const db = openAccounts(folders, {inMemory});
   const stables = openStableFiles({folder: !inMemory && folders.stablesDir});
   const threads = startThreads?.(folders.stablesDir);
   const relay = {
     mediaDir: folders.mediaDir,
+    media: openMediaStore(mediaQuota),
     db,
     stableDb: stables.get,
     run:
@@ -24,6 +32,7 @@ export const openRelay = ({dataDir, inMemory = false, mail, startThreads}) => {
         STABLE_JOBS[job].run(stables.get(serial), input)),
     mail: mail && {...mail, dailyCap: mail.dailyCap ?? DEFAULT_DAILY_MAIL_CAP},
     close: async () => {
+      relay.media.cleaner.stop();
       if (relay.outbox) {
         await relay.outbox.close();
       }

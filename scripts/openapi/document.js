@@ -15,6 +15,8 @@ const UPLOAD = {
   },
 };
 
+const refused = description => ({description, content: json('Error')});
+
 const operation = (summary, {auth, body, answer, parameters, responses}) => ({
   summary,
   security: auth ? [{[auth]: []}] : [],
@@ -23,7 +25,7 @@ const operation = (summary, {auth, body, answer, parameters, responses}) => ({
   responses: {
     200: {description: 'Done', content: answer && json(answer)},
     ...responses,
-    default: {description: 'Refused', content: json('Error')},
+    default: refused('Refused'),
   },
 });
 
@@ -113,12 +115,20 @@ export const OPENAPI = {
         auth: 'token',
         body: UPLOAD,
         answer: 'Media',
+        responses: {
+          409: refused('`media_quota`: the stable has no room for it'),
+          413: refused('`too_large`'),
+          415: refused('`unsupported_media`: its location cannot be removed'),
+        },
       }),
     },
     '/media/{fileName}': {
       get: operation('Play media from a link in a mail', {
         parameters: [parameter('path', 'fileName', 'string')],
-        responses: {206: {description: 'The range asked for'}},
+        responses: {
+          206: {description: 'The range asked for'},
+          410: refused('`media_withheld`: its location cannot be removed'),
+        },
       }),
     },
     '/notes/send': {

@@ -7,6 +7,7 @@ import {openRelay} from '../../services/relay.js';
 import {DEMO_FOLDER, dataCommand} from '../dataFolder.js';
 import {closeOnSignal, findFreePort, parsePort} from '../listening.js';
 import {MAIL_HELP, readMailSettings} from '../mailSettings.js';
+import {MEDIA_HELP, readMediaQuota} from '../mediaSettings.js';
 import {readSnapshotFile} from '../snapshotFile.js';
 
 const LOOPBACK = '127.0.0.1';
@@ -18,11 +19,12 @@ const BROWSER_APP = fileURLToPath(
 // The servers load late, which keeps the other subcommands quick to start.
 const serve = async ({data, port, host, trustProxy}) => {
   const mail = readMailSettings();
+  const mediaQuota = readMediaQuota();
   const freePort = await findFreePort(port, host);
   const {buildServer} = await import('../../routes/server.js');
   const {startThreads} = await import('../../threads/pools.js');
 
-  const relay = openRelay({dataDir: data, mail, startThreads});
+  const relay = openRelay({dataDir: data, mail, mediaQuota, startThreads});
   const app = buildServer(relay, {logLevel: 'info', trustProxy});
   app.addHook('onClose', async () => relay.close());
   closeOnSignal(app);
@@ -89,6 +91,6 @@ export const defineServerCommands = program => {
       '--trust-proxy <addresses>',
       'the TLS proxy’s addresses or ranges, whose X-Forwarded-For is believed',
     )
-    .addHelpText('after', MAIL_HELP)
+    .addHelpText('after', MAIL_HELP + MEDIA_HELP)
     .action(serve);
 };

@@ -1,4 +1,4 @@
-import {extname, join} from 'node:path';
+import {join} from 'node:path';
 
 import Mustache from 'mustache';
 import parseAddresses from 'nodemailer/lib/addressparser/index.js';
@@ -6,6 +6,7 @@ import parseAddresses from 'nodemailer/lib/addressparser/index.js';
 import {NOTE_HTML} from './messageTemplate.js';
 import {BYTE_LIMITS} from '../../../contract/limits.js';
 import {noteLetter} from '../../../contract/noteLetter.js';
+import {EXTENSIONS} from '../media/cleaner.js';
 import {hashSecret} from '../secrets.js';
 
 const MEDIA_WORDS = {
@@ -84,7 +85,7 @@ export const composeMessage = ({mediaDir, mail}, note, mediaFiles, address) => {
       attached: attached.filter(media => media !== photo).map(sayAttached),
     }),
     attachments: attached.map(media => ({
-      filename: wordsFor(media).name + extname(media.fileName),
+      filename: `${wordsFor(media).name}.${EXTENSIONS[media.mimeType]}`,
       contentType: media.mimeType,
       path: join(mediaDir, media.fileName),
       ...(media === photo && {cid: PHOTO_ID}),

@@ -6,7 +6,7 @@ import {CONNECTIONS, openTransport, trySending} from './smtp.js';
 import {DAY_MS} from '../../../contract/limits.js';
 import {findNote, switchToLinks} from '../../database/notes.js';
 import * as mails from '../../database/outbox.js';
-import {findNoteMedia} from '../media.js';
+import {findNoteMedia} from '../media/stored.js';
 
 const FIRST_PAUSE_MS = 60 * 1000;
 const LONGEST_PAUSE_MS = 30 * 60 * 1000;

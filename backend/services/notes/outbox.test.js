@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {rmSync} from 'node:fs';
-import {Readable} from 'node:stream';
 import {setTimeout as pause} from 'node:timers/promises';
 
 import {sendNote} from './sendNote.js';
@@ -14,7 +13,7 @@ import {
   startStrictMailServer,
 } from '../../testing/strictMailServer.js';
 import {makeTempFolder} from '../../testing/tempFolder.js';
-import {storeMedia} from '../media.js';
+import {storeMedia} from '../media/upload.js';
 import {openRelay} from '../relay.js';
 
 const ANN = 'ann@example.com';
@@ -125,10 +124,7 @@ describe('the outbox', () => {
   });
 
   test('sends links after a 552', async () => {
-    const upload = {
-      file: Readable.from([mp4Bytes(200000)]),
-      mimetype: 'video/mp4',
-    };
+    const upload = [mp4Bytes(200000)];
     const {mediaId} = await storeMedia(relay, user.stableId, upload);
     expect(
       (await send(noteTo(owners(3), {mediaIds: [mediaId]}))).delivered,

@@ -13,7 +13,7 @@ import {
   insertMail,
   listMailsOfNote,
 } from '../../database/outbox.js';
-import {takeMedia} from '../media.js';
+import {findNoteMedia, takeMedia} from '../media/stored.js';
 import {Refusal, parseRequest, refuseProblems} from '../refusal.js';
 import {hashSecret} from '../secrets.js';
 
@@ -80,6 +80,8 @@ const acceptNote = async (relay, user, note) => {
     'readNoteContext',
     {horseId: note.horseId},
   );
+  // This cleans any that the first release stored.
+  await findNoteMedia(relay, {...note, stableId});
   db.write(() => {
     // A retry may have got here first.
     if (isStored(db, user, note)) {

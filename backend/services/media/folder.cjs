@@ -1,0 +1,2 @@
+// CommonJS, because Jest cannot read import.meta.
+module.exports = __dirname;
