@@ -32,6 +32,7 @@ const PHONE_HARDWARE = {
   '^@dr.pogodin/react-native-fs$': hardware('fs'),
   '^@op-engineering/op-sqlite$': hardware('sqlite'),
   '^@react-native-community/netinfo$': hardware('netInfo'),
+  '^@react-native-documents/viewer$': hardware('documentViewer'),
   '^react-native-device-info$': hardware('deviceInfo'),
   '^react-native-image-picker$': hardware('imagePicker'),
   '^react-native-nitro-sound$': hardware('nitroSound'),

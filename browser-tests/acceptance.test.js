@@ -193,6 +193,13 @@ test('11. a refused microphone is explained, and the note still sends', async ()
   await startNote(user);
   await user.tap('Record');
   await user.sees(/needs the microphone.*browser’s settings/);
+  // Its last line is what the bar with Send could cover.
+  await user.page.waitForFunction(alert => {
+    const {left, bottom} = alert.getBoundingClientRect();
+    return alert.contains(
+      alert.ownerDocument.elementFromPoint(left + 2, bottom - 2),
+    );
+  }, await user.page.getByRole('alert').filter({hasText: 'microphone'}).elementHandle());
   await user.tap('Send');
   await user.sees(/^Sent$/);
 });

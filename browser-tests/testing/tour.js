@@ -90,10 +90,18 @@ export const tourApp = async (user, role, look) => {
   await user.tap('New note');
   await user.fill('Subject', 'Worked well this morning');
   await stop('note', 'Recipients');
+  await user.tap('Preview e-mail');
+  await stop('note-preview', 'Subject: Amber Meridian');
+  await user.tap('Done');
+  await user.context.setOffline(true);
   await user.tap('Send');
-  await stop('notes', /^Sent$/);
+  await user.sees(/^Queued$/);
   await user.tapRow('Worked well this morning');
-  await stop('note-sent', 'Recipients');
+  await stop('note-queued', 'Edit note');
+  await user.context.setOffline(false);
+  await stop('note-sent', 'Send again');
+  await user.tap('Back');
+  await stop('notes', /^Sent$/);
 
   await user.visit('Charges');
   await stop('charges', 'Unexported');

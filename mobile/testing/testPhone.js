@@ -50,7 +50,8 @@ export const NOTE = {
   mediaType: null,
   mediaFile: null,
   audioFile: null,
-  recipients: ['ann@example.com'],
+  recipients: ['oak@example.com'],
+  unticked: {addresses: [], ownerIds: ['lark']},
 };
 
 /**

@@ -23,6 +23,7 @@ export const FormPage = ({
   entry,
   submitLabel,
   isBlocked,
+  summary,
   secondary,
   children,
 }) => {
@@ -41,6 +42,7 @@ export const FormPage = ({
         {entry.failure && (
           <Notice tone="error" text={showFailure(entry.failure)} />
         )}
+        {summary}
         {secondary && (
           <ActionButton look="link" disabled={entry.isSaving} {...secondary} />
         )}

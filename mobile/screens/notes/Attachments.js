@@ -1,6 +1,8 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
+import {Photo, listenButton, watchButton} from './NoteMedia';
 import {SECONDS_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
 import {ButtonRow} from '../../components/ButtonRow';
@@ -8,14 +10,10 @@ import {Notice} from '../../components/feedback/Notice';
 import {FieldFrame} from '../../components/fields/FieldFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {
-  openPermissionSettings,
-  useFileUri,
-  useMediaPicker,
-} from '../../src/hooks/noteMedia';
+import {openPermissionSettings, useFileUri} from '../../src/hooks/noteMedia';
 import {showSeconds} from '../../src/locales/format';
 import {showFailure} from '../../src/locales/phrases';
-import {radius, space} from '../../src/theme';
+import {space} from '../../src/theme';
 
 const Trouble = ({denied, failure}) => {
   const {t} = useTranslation();
@@ -44,36 +42,32 @@ const Trouble = ({denied, failure}) => {
   );
 };
 
-const Attachment = ({label, aside, trouble, buttons, children}) => (
-  <FieldFrame label={label} aside={aside} asideTone="error">
-    <View style={styles.stack}>
-      {children}
-      <ButtonRow buttons={buttons} />
-      {trouble && <Trouble {...trouble} />}
-    </View>
-  </FieldFrame>
-);
-
-const Photo = ({name}) => {
-  const {t} = useTranslation();
-  const uri = useFileUri(name);
+const Attachment = ({entry, field, trouble, buttons, children, ...frame}) => {
+  const reveal = useRef(entry.reveal).current;
+  useEffect(() => {
+    if (trouble) {
+      reveal(field);
+    }
+  }, [field, reveal, trouble]);
   return (
-    <Image
-      source={uri && {uri}}
-      accessible
-      alt={t('media.photo')}
-      aria-label={t('media.photo')}
-      style={styles.photo}
-    />
+    <FieldFrame {...frame} anchorRef={entry.place(field).anchorRef}>
+      <View style={styles.stack}>
+        {children}
+        <ButtonRow buttons={buttons} />
+        {trouble && <Trouble {...trouble} />}
+      </View>
+    </FieldFrame>
   );
 };
 
-export const PictureAttachment = ({entry}) => {
+export const PictureAttachment = ({entry, player, isRecording}) => {
   const {t} = useTranslation();
-  const {trouble, pick} = useMediaPicker(entry.attach);
+  const {trouble, isReading, pick} = entry.picker;
   const {mediaFile, mediaType} = entry.values;
+  const videoUri = useFileUri(mediaType === 'video' ? mediaFile : null);
   const buttons = mediaFile
     ? [
+        !isRecording && watchButton(t, player, videoUri),
         {
           icon: 'close',
           label: t(`media.remove_${mediaType}`),
@@ -96,9 +90,15 @@ export const PictureAttachment = ({entry}) => {
           label: t('media.library'),
           onPress: () => pick({from: 'library'}),
         },
-      ];
+      ].map(button => ({...button, disabled: isReading}));
   return (
-    <Attachment label={t('media.section')} trouble={trouble} buttons={buttons}>
+    <Attachment
+      entry={entry}
+      field="mediaFile"
+      label={t('media.section')}
+      aside={isReading && t('media.reading')}
+      trouble={trouble}
+      buttons={buttons}>
       {mediaType === 'photo' && <Photo name={mediaFile} />}
       <Section>
         {mediaType === 'video' && <Row title={t('media.videoAttached')} />}
@@ -107,14 +107,14 @@ export const PictureAttachment = ({entry}) => {
   );
 };
 
-export const AudioAttachment = ({entry, recorder}) => {
+export const AudioAttachment = ({entry, recorder, player}) => {
   const {t} = useTranslation();
   const {audioFile} = entry.values;
-  const {seconds, isPlaying, record, play, stop} = recorder;
+  const {seconds, record, stop} = recorder;
   const isRecording = seconds !== null;
   const idleButtons = audioFile
     ? [
-        {icon: 'play', label: t('media.play'), onPress: () => play(audioFile)},
+        listenButton(t, player, audioFile),
         {
           icon: 'microphone-outline',
           label: t('media.rerecord'),
@@ -123,13 +123,19 @@ export const AudioAttachment = ({entry, recorder}) => {
         {
           icon: 'close',
           label: t('media.removeRecording'),
-          onPress: () => entry.attach({audioFile: null}),
+          onPress: () => {
+            player.stop();
+            entry.attach({audioFile: null});
+          },
         },
       ]
     : [{icon: 'microphone-outline', label: t('media.record'), onPress: record}];
 
   return (
     <Attachment
+      entry={entry}
+      field="audioFile"
+      asideTone="error"
       label={t('media.audio')}
       aside={
         isRecording &&
@@ -138,9 +144,9 @@ export const AudioAttachment = ({entry, recorder}) => {
           limit: showSeconds(SECONDS_LIMITS.audio),
         })
       }
-      trouble={recorder.trouble}
+      trouble={recorder.trouble ?? player.trouble}
       buttons={
-        isRecording || isPlaying
+        isRecording
           ? [{icon: 'stop', label: t('media.stop'), onPress: stop}]
           : idleButtons
       }
@@ -150,5 +156,4 @@ export const AudioAttachment = ({entry, recorder}) => {
 
 const styles = StyleSheet.create({
   stack: {gap: space.sm},
-  photo: {height: 180, borderRadius: radius.field},
 });

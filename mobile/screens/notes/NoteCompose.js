@@ -1,8 +1,11 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {AudioAttachment, PictureAttachment} from './Attachments';
-import {Recipients} from './Recipients';
+import {LetterPreview} from './LetterPreview';
+import {describeChange} from './noteRow';
+import {RecipientSummary, Recipients} from './Recipients';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
 import {Loaded} from '../../components/feedback/Loaded';
@@ -11,34 +14,42 @@ import {HorseField} from '../../components/fields/HorseField';
 import {TextField} from '../../components/fields/TextField';
 import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
-import {useRecorder} from '../../src/hooks/noteMedia';
-import {useNoteEntry, useNoteSeed} from '../../src/hooks/notes';
-import {showFailure} from '../../src/locales/phrases';
+import {useNoteEntry, useNoteSeed} from '../../src/hooks/noteEntry';
+import {usePlayer, useRecorder} from '../../src/hooks/noteMedia';
 import {space} from '../../src/theme';
 
-const NoteForm = ({note, onDone}) => {
+const NoteForm = ({note, ...endings}) => {
   const {t} = useTranslation();
-  const entry = useNoteEntry(note, onDone);
-  const recorder = useRecorder(entry.attach);
+  const entry = useNoteEntry(note, endings);
+  const player = usePlayer();
+  const recorder = useRecorder(entry.attach, player);
+  const [isPreviewing, setIsPreviewing] = useState(false);
+  const isRecording = recorder.seconds !== null;
+  const {recipientChange} = entry.audience;
 
   return (
     <FormPage
       entry={entry}
       submitLabel={t('note.send')}
-      isBlocked={recorder.seconds !== null}>
-      {note.failure && (
-        <View style={styles.failure}>
+      isBlocked={isRecording}
+      summary={<RecipientSummary audience={entry.audience} />}
+      secondary={{
+        label: t('note.sendAndRepeat'),
+        onPress: entry.submitAndRepeat,
+        disabled: entry.isSaving || isRecording,
+      }}>
+      {recipientChange && (
+        <View style={styles.change}>
           <Notice
-            tone="error"
-            title={t('state.failed')}
-            text={showFailure(note.failure)}
+            title={t('note.changed')}
+            text={describeChange(t, recipientChange)}
           />
         </View>
       )}
       <HorseField
         missingName={note.horseName}
         {...entry.bind('horseId')}
-        onChange={entry.chooseHorse}
+        onChange={entry.audience.chooseHorse}
       />
       <TextField
         label={t('field.subject')}
@@ -51,17 +62,32 @@ const NoteForm = ({note, onDone}) => {
         isLongText
         {...entry.bind('body')}
       />
-      <PictureAttachment entry={entry} />
-      <AudioAttachment entry={entry} recorder={recorder} />
-      <Recipients
-        horseId={entry.values.horseId}
-        {...entry.bind('recipients')}
+      <PictureAttachment
+        entry={entry}
+        player={player}
+        isRecording={isRecording}
       />
-      {note.state && (
+      <AudioAttachment entry={entry} recorder={recorder} player={player} />
+      <Recipients entry={entry} />
+      <View style={styles.actions}>
         <ActionButton
-          look="danger"
-          label={t('note.delete')}
-          onPress={entry.remove}
+          look="outline"
+          icon="eye-outline"
+          label={t('note.preview')}
+          onPress={() => setIsPreviewing(true)}
+        />
+        {note.state && (
+          <ActionButton
+            look="danger"
+            label={t('note.delete')}
+            onPress={entry.remove}
+          />
+        )}
+      </View>
+      {isPreviewing && (
+        <LetterPreview
+          note={{...note, ...entry.values}}
+          onClose={() => setIsPreviewing(false)}
         />
       )}
     </FormPage>
@@ -70,15 +96,26 @@ const NoteForm = ({note, onDone}) => {
 
 export const NoteCompose = ({route: {params}, navigation}) => {
   const {t} = useTranslation();
+  const onSent = ({subject, wantsAnother}) =>
+    wantsAnother
+      ? navigation.replace('NoteCompose', {subject})
+      : navigation.popTo('NoteList');
   return (
     <ScreenFrame title={t(params.id ? 'note.title' : 'note.add')}>
       <Loaded query={useNoteSeed(params)}>
         {note => (
-          <NoteForm note={note} onDone={() => navigation.popTo('NoteList')} />
+          <NoteForm
+            note={note}
+            onSent={onSent}
+            onDeleted={() => navigation.goBack()}
+          />
         )}
       </Loaded>
     </ScreenFrame>
   );
 };
 
-const styles = StyleSheet.create({failure: {paddingBottom: space.lg}});
+const styles = StyleSheet.create({
+  change: {paddingBottom: space.lg},
+  actions: {gap: space.sm},
+});

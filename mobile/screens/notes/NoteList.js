@@ -9,7 +9,7 @@ import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
 import {SectionHeading} from '../../components/Section';
-import {useNoteList, useRetryNote} from '../../src/hooks/notes';
+import {canRetry, useNoteList, useRetryNote} from '../../src/hooks/notes';
 import {space} from '../../src/theme';
 
 const markFirstOfHorse = notes =>
@@ -30,7 +30,7 @@ export const NoteList = ({navigation}) => {
         </View>
       )}
       <CardRow {...noteRow(t, note, navigation)} />
-      {note.state === 'failed' && (
+      {canRetry(note) && (
         <ActionButton
           look="compact"
           icon="refresh"

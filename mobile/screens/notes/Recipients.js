@@ -1,27 +1,19 @@
 import {useTranslation} from 'react-i18next';
 
+import {AppText} from '../../components/AppText';
 import {FieldFrame} from '../../components/fields/FieldFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {TickRow} from '../../components/TickRow';
-import {useAddressees} from '../../src/hooks/notes';
+import {hasAddress} from '../../src/rules/recipients';
 
-export const Recipients = ({horseId, value, onChange, problem, anchorRef}) => {
+export const Recipients = ({entry}) => {
   const {t} = useTranslation();
-  const {data: owners = []} = useAddressees(horseId);
-  const listed = owners.flatMap(({name, addresses}) =>
-    addresses.map(address => ({name, address})),
+  const {addressees, recipients, recipientChange, toggle} = entry.audience;
+  const {problem, anchorRef} = entry.place('recipients');
+  const emptyText = t(
+    entry.values.horseId ? 'note.noOwners' : 'note.chooseHorse',
   );
-  // A draft may hold an address that has left its owner since.
-  const others = value.filter(
-    address => !listed.some(row => row.address === address),
-  );
-  const toggle = address =>
-    onChange(
-      value.includes(address)
-        ? value.filter(held => held !== address)
-        : [...value, address],
-    );
 
   return (
     <FieldFrame
@@ -29,24 +21,46 @@ export const Recipients = ({horseId, value, onChange, problem, anchorRef}) => {
       aside={t('note.separately')}
       problem={problem}
       anchorRef={anchorRef}>
-      <Section emptyText={t(horseId ? 'note.noOwners' : 'note.chooseHorse')}>
-        {[...listed, ...others.map(address => ({address}))].map(
-          (row, index) => (
-            <TickRow
-              key={index}
-              title={row.name}
-              detail={row.address}
-              isTicked={value.includes(row.address)}
-              onToggle={() => toggle(row.address)}
-            />
+      <Section emptyText={addressees && emptyText}>
+        {addressees?.flatMap(({id, name, addresses}) =>
+          addresses.length === 0 ? (
+            <Row key={id} title={name} details={[t('note.noAddress')]} />
+          ) : (
+            addresses.map(address => (
+              <TickRow
+                key={`${id} ${address}`}
+                title={name}
+                detail={address}
+                warning={
+                  recipientChange?.added.includes(address) &&
+                  t('note.newRecipient')
+                }
+                isTicked={hasAddress(recipients, address)}
+                onToggle={() => toggle(address)}
+              />
+            ))
           ),
         )}
-        {owners
-          .filter(({addresses}) => addresses.length === 0)
-          .map(({name}, index) => (
-            <Row key={index} title={name} details={[t('note.noAddress')]} />
-          ))}
       </Section>
     </FieldFrame>
+  );
+};
+
+/** Whom Send will write to, for the bar that holds it. */
+export const RecipientSummary = ({audience}) => {
+  const {t} = useTranslation();
+  const {addressees = [], recipients = [], recipientChange} = audience;
+  const names = addressees
+    .filter(({addresses}) =>
+      addresses.some(address => hasAddress(recipients, address)),
+    )
+    .map(({name, addresses}) => name || addresses[0]);
+  return (
+    <AppText
+      variant="detail"
+      color={recipientChange ? 'pending' : 'secondary'}
+      numberOfLines={2}>
+      {t('note.to', {count: names.length, names: names.join(', ')})}
+    </AppText>
   );
 };

@@ -150,6 +150,24 @@ const SECOND_RELEASE = [
 
   // The horse in whose form a new owner was made.
   'ALTER TABLE owners ADD COLUMN createdForHorse TEXT',
+
+  // `isFixed` says that the relay may have a note, and `settledAt` when it had its last word.
+  'ALTER TABLE notes ADD COLUMN isFixed INTEGER NOT NULL DEFAULT 0',
+  "ALTER TABLE notes ADD COLUMN delivered TEXT NOT NULL DEFAULT '[]'",
+  "ALTER TABLE notes ADD COLUMN waiting TEXT NOT NULL DEFAULT '[]'",
+  'ALTER TABLE notes ADD COLUMN settledAt TEXT',
+  'ALTER TABLE notes ADD COLUMN unticked TEXT',
+  'ALTER TABLE notes ADD COLUMN recipientChange TEXT',
+  'ALTER TABLE notes ADD COLUMN copyOf TEXT',
+  // The first release tried every note at once, and counted no attempt for a lost answer.
+  "UPDATE notes SET isFixed = 1 WHERE state <> 'draft'",
+  `UPDATE notes SET settledAt = sentAt, delivered = (
+    SELECT json_group_array(value) FROM json_each(notes.recipients)
+    WHERE lower(trim(value)) NOT IN
+      (SELECT lower(trim(value ->> 'address')) FROM json_each(notes.refused))
+  ) WHERE state = 'sent'`,
+  `UPDATE notes SET state = 'failed', failure = '{"code":"nobodyHasIt"}'
+    WHERE state = 'sent' AND delivered = '[]' AND exportState = 'pending'`,
 ];
 
 /** Step n brings a database from version n to n + 1. A released step never changes. */

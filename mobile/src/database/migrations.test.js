@@ -78,3 +78,21 @@ test('a database from a later release is refused', async () => {
   device.sqlite.pragma('user_version = 999');
   expect(await failureOf(device.pending())).toBe('newerDatabase');
 });
+
+test('the first release’s notes are fixed if they were tried, and a sent one knows who has it', async () => {
+  device.sqlite.exec(`
+    DELETE FROM notes;
+    INSERT INTO notes (id, state, recipients, refused, revision) VALUES
+      ('a', 'draft', '["a@x.org"]', '[]', 1),
+      ('b', 'queued', '["a@x.org"]', '[]', 2),
+      ('c', 'failed', '["a@x.org"]', '[]', 3),
+      ('d', 'sent', '["a@x.org","B@x.org"]', '[{"address":"b@x.org"}]', 4),
+      ('e', 'sent', '["b@x.org"]', '[{"address":"b@x.org"}]', 5)`);
+  expect((await device.read(listNotes)).reverse()).toMatchObject([
+    {state: 'draft', isFixed: 0},
+    {state: 'queued', isFixed: 1},
+    {state: 'failed', isFixed: 1},
+    {state: 'sent', isFixed: 1, delivered: ['a@x.org']},
+    {state: 'failed', failure: {code: 'nobodyHasIt'}},
+  ]);
+});

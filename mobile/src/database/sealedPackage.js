@@ -16,6 +16,7 @@ export const RECORDS_PER_PACKAGE = 500;
 
 const asSent = (kind, row) => ({
   ...pickFields(recordOfRow(kind, row), SENT_FIELDS[kind]),
+  ...(kind === 'note' && {recipients: JSON.parse(row.delivered)}),
   ...(row.changeState && {changeState: row.changeState}),
   ...(row.previous && {previous: JSON.parse(row.previous)}),
   ...(row.rateSignature && {rateSignature: row.rateSignature}),

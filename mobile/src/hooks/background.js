@@ -3,6 +3,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useLostLoginWarning} from './account';
 import {useRuntime} from './runtime';
 import {fillPrices} from '../services/fillPrices';
+import {removeOldFiles} from '../services/noteMedia';
 import {sendQueuedNotes} from '../services/noteQueue';
 import {endSessionIfExpired} from '../services/signIn';
 
@@ -26,6 +27,7 @@ const useChore = (name, run) => {
 export const useBackgroundChores = () => {
   useChore('expiry', endSessionIfExpired);
   useChore('noteQueue', sendQueuedNotes);
+  useChore('oldMedia', removeOldFiles);
   useChore('prices', fillPrices);
   useLostLoginWarning();
 };

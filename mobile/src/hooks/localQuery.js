@@ -70,6 +70,7 @@ export const useFormSeed = read => {
 
 const QUERY_STAGES = {
   noteQueue: 'note',
+  oldMedia: 'media',
   officeSnapshot: 'peek',
   prices: 'prices',
 };

@@ -1,51 +1,33 @@
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useWakeChore} from './background';
-import {useEntry} from './entry';
 import {confirmAndRun, postFailure, postToast} from './feedback';
-import {useLeaveGuard} from './leaveGuard';
-import {useFormSeed, useLocalQuery, useRead} from './localQuery';
+import {useLocalQuery} from './localQuery';
 import {useRuntime} from './runtime';
-import {pickFields} from '../../../contract/fields.js';
+import {listAddressees} from '../database/addressees';
 import {findNote, listNotes} from '../database/notes';
-import {listOwnersOfHorse} from '../database/owners';
-import {newId} from '../database/rows';
-import {queueNote, removeNote, retryNote, saveDraft} from '../services/notes';
+import {followOwners} from '../rules/recipients';
+import {removeNote, reopenNote, retryNote} from '../services/notes';
 
-export {isNoteEditable} from '../services/notes';
-
-const DRAFT_DELAY_MS = 800;
-const FORM_ORDER = [
-  'horseId',
-  'subject',
-  'body',
-  'mediaType',
-  'mediaFile',
-  'audioFile',
-  'recipients',
-];
-
-/** Each owner with the addresses that take notes: their note addresses, else their main one. */
-const listAddressees = async (sql, horseId) =>
-  (await listOwnersOfHorse(sql, horseId)).map(({name, email, noteEmails}) => ({
-    name,
-    addresses: noteEmails.length > 0 ? noteEmails : [email].filter(Boolean),
-  }));
-
-const listAllAddresses = async (sql, horseId) => [
-  ...new Set(
-    (await listAddressees(sql, horseId)).flatMap(owner => owner.addresses),
-  ),
-];
+export {MEDIA_KEPT_DAYS} from '../database/notes';
+export {canRetry} from '../services/notes';
 
 export const useNoteList = () => useLocalQuery(['notes'], listNotes);
 
+/** Until the note is fixed, its recipients are the present ones. */
 export const useNote = id =>
-  useLocalQuery(['note', id], sql => findNote(sql, id));
-
-export const useAddressees = horseId =>
-  useLocalQuery(['addressees', horseId], sql => listAddressees(sql, horseId));
+  useLocalQuery(['note', id], async sql => {
+    const note = await findNote(sql, id);
+    if (!note) {
+      return null;
+    }
+    const addressees = await listAddressees(sql, note);
+    return {
+      ...note,
+      addressees,
+      ...(!note.isFixed && followOwners(addressees, note)),
+    };
+  });
 
 export const useRetryNote = () => {
   const runtime = useRuntime();
@@ -56,98 +38,31 @@ export const useRetryNote = () => {
     );
 };
 
-export const useNoteSeed = ({id, horseId = ''}) =>
-  useFormSeed(async sql =>
-    id
-      ? findNote(sql, id)
-      : {
-          id: await newId(sql),
-          horseId,
-          subject: '',
-          body: '',
-          mediaType: null,
-          mediaFile: null,
-          audioFile: null,
-          recipients: await listAllAddresses(sql, horseId),
-        },
-  );
-
-export const useNoteEntry = (note, onDone) => {
+export const useReopenNote = () => {
   const {t} = useTranslation();
   const runtime = useRuntime();
-  const read = useRead();
-  const wakeQueue = useWakeChore('noteQueue');
-  const {id} = note;
-  const draft = useRef({
-    isStored: Boolean(note.state),
-    isClosed: false,
-  }).current;
+  return (id, onReopened) =>
+    reopenNote(runtime, id).then(
+      () => {
+        postToast(t('note.reopened'));
+        onReopened();
+      },
+      failure => postFailure('note', failure),
+    );
+};
 
-  // While `work` runs, and for good if it succeeds, no draft may be written over it.
-  const closingDraft = async work => {
-    draft.isClosed = true;
-    await work().catch(failure => {
-      draft.isClosed = false;
-      throw failure;
-    });
-  };
-
-  const entry = useEntry({
-    initial: pickFields(note, FORM_ORDER),
-    isNew: true,
-    onSaved: onDone,
-    save: async values => {
-      await closingDraft(() => queueNote(runtime, id, values));
-      wakeQueue();
-      postToast(t('note.queued'));
-      return {saved: id};
-    },
-  });
-  useLeaveGuard(entry, {keepsDraft: true});
-
-  const keepDraft = useRef(async () => {
-    const values = entry.latest.current;
-    const hasContent =
-      values.subject || values.body || values.mediaFile || values.audioFile;
-    if (!draft.isClosed && (hasContent || draft.isStored)) {
-      draft.isStored = true;
-      await saveDraft(runtime, id, values).catch(failure =>
-        postFailure('save', failure),
-      );
-    }
-  }).current;
-  useEffect(() => {
-    const timer = setTimeout(keepDraft, DRAFT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [entry.values, keepDraft]);
-  useEffect(() => () => keepDraft(), [keepDraft]);
-
-  return {
-    ...entry,
-    chooseHorse: async horseId =>
-      entry.set({
-        horseId,
-        recipients: await read(sql => listAllAddresses(sql, horseId)),
-      }),
-    /** Saved at once, so that the note accounts for its files from the start. */
-    attach: changes => {
-      entry.set(changes);
-      return keepDraft();
-    },
-    remove: async () => {
-      const question = {
+/** Asks first, and resolves to whether the note went. `around` wraps the deletion. */
+export const useRemoveNote = () => {
+  const {t} = useTranslation();
+  const runtime = useRuntime();
+  return (id, around = work => work()) =>
+    confirmAndRun(
+      {
         title: t('note.deleteTitle'),
         message: t('note.deleteMessage'),
         action: t('note.delete'),
         done: t('note.deleted'),
-      };
-      if (
-        await confirmAndRun(question, () =>
-          closingDraft(() => removeNote(runtime, id)),
-        )
-      ) {
-        entry.close();
-      }
-    },
-  };
+      },
+      () => around(() => removeNote(runtime, id)),
+    );
 };

@@ -43,7 +43,13 @@ export const enFailures = {
   horseInUse: 'This horse has charges or notes, so it cannot be removed.',
   ownerInUse:
     'This owner has or had a share in a horse, so they cannot be removed.',
-  noteOnItsWay: 'This note is already on its way.',
+  noteFixed:
+    'Owners may have this note already, so it cannot be changed. A correction is a new note.',
+  noteDiffers:
+    'The relay has another version of this note. Tap Send again to send this one.',
+  nobodyHasIt: 'No address took the note.',
+  noRecipients:
+    'None of the horse’s present owners is ticked and has an address. Edit the note to choose.',
 
   mediaTooLarge: 'That file is {{size}} MB. The limit is {{limit}} MB.',
   videoTooLong:
@@ -51,8 +57,10 @@ export const enFailures = {
   audioTooLong:
     'That recording lasts {{seconds}} seconds. The limit is {{limit}} seconds.',
   mediaMissing:
-    'A file of this note is missing. Open the note and attach it again.',
+    'A file of this note is missing. Attach it again, to this note or to a copy.',
   mediaUnreadable: 'That photo or video could not be read. Try another.',
   recordingFailed: 'The recording did not work. Try again.',
+  videoUnplayable:
+    'The video could not be opened. The phone may have no player for it.',
   playingFailed: 'The recording could not be played.',
 };

@@ -1,3 +1,5 @@
+import {REFUSAL_MESSAGES} from '../../../contract/problems.js';
+
 /** The words of the note screens. */
 export const enNotes = {
   note: {
@@ -16,12 +18,43 @@ export const enNotes = {
     deleteMessage:
       'Its text, photo, video and recording will be gone for good.',
     deleted: 'Note deleted',
-    refused: 'Not delivered to {{address}}: {{reason}}',
-    attached: 'Attached',
+    edit: 'Edit note',
+    reopened: 'A draft again, until you send it',
+    preview: 'Preview e-mail',
+    sendAndRepeat: 'Send and write another',
+    sendAgain: 'Send again',
+    to_zero: 'No recipients yet',
+    to_one: 'To {{names}}',
+    to_other: 'To {{count}} owners: {{names}}',
+    changed: 'The recipients have changed',
+    added: 'Added: {{addresses}}.',
+    removed: 'Removed: {{addresses}}.',
+    newRecipient: 'New recipient',
+    waitingHint_one: '1 address is waiting. The relay keeps trying.',
+    waitingHint_other:
+      '{{count}} addresses are waiting. The relay keeps trying.',
+    refused_one: 'Not delivered to {{address}}',
+    refused_other: 'Not delivered to {{count}} addresses',
+    deliveredTo: 'Delivered',
+    waitingFor: 'Waiting',
+    refusedBy: 'Not delivered',
+    mend: 'Correct the address, then send again',
     chooseHorse: 'Choose a horse to see its owners.',
     noOwners: 'This horse has no owners to write to.',
     noAddress: 'No e-mail address',
     separately: 'One e-mail each',
+  },
+  refusal: {
+    ...REFUSAL_MESSAGES,
+    other: 'The mail server refused this address.',
+  },
+  letter: {
+    title: 'What owners get',
+    from: 'From: {{stable}}',
+    replyTo: 'Replies go to: {{replyTo}}',
+    subject: 'Subject: {{subject}}',
+    video: 'The video is attached, or linked if it is large.',
+    audio: 'The recording is attached, or linked if it is large.',
   },
   media: {
     section: 'Photo or video',
@@ -36,7 +69,13 @@ export const enNotes = {
     remove_video: 'Remove video',
     record: 'Record',
     stop: 'Stop',
-    play: 'Play',
+    play: 'Play recording',
+    playVideo: 'Play video',
+    reading: 'Reading…',
+    kept: 'Media stays on this phone for {{days}} days after sending.',
+    gone_photo: 'The photo is no longer on this phone.',
+    gone_video: 'The video is no longer on this phone.',
+    gone_audio: 'The recording is no longer on this phone.',
     rerecord: 'Re-record',
     removeRecording: 'Remove recording',
     recording: 'Recording {{elapsed}} of {{limit}}',

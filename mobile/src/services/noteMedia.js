@@ -3,7 +3,7 @@ import {
   SECONDS_LIMITS,
   inMegabytes,
 } from '../../../contract/limits.js';
-import {listUnsentNotes} from '../database/notes.js';
+import {listNoteFiles} from '../database/notes.js';
 import {newId} from '../database/rows.js';
 import {Failure} from '../failure.js';
 
@@ -38,15 +38,31 @@ export const keepMedia = async (runtime, media) => {
 export const filesOf = note =>
   [note?.mediaFile, note?.audioFile].filter(Boolean);
 
-export const removeFiles = (runtime, names) =>
-  Promise.all(names.map(name => runtime.files.removeFile(name)));
+/** Removes those of these files that no note needs. A note shares its files with its copies. */
+export const releaseFiles = async (runtime, names) => {
+  if (names.length > 0) {
+    const notes = await runtime.db.read(listNoteFiles);
+    const needed = notes.filter(note => note.isNeeded).flatMap(filesOf);
+    await Promise.all(
+      names
+        .filter(name => !needed.includes(name))
+        .map(name => runtime.files.removeFile(name)),
+    );
+  }
+};
 
-/** Clears up after a crash or a wipe. Not safe while a note is being composed. */
-export const removeUnusedFiles = async runtime => {
-  const needed = (await runtime.db.read(listUnsentNotes)).flatMap(filesOf);
+/** Removes the media of notes that were sent long enough ago. */
+export const removeOldFiles = async runtime => {
+  const known = new Set(
+    (await runtime.db.read(listNoteFiles)).flatMap(filesOf),
+  );
   const held = await runtime.files.listFiles();
-  await removeFiles(
+  await releaseFiles(
     runtime,
-    held.filter(name => !needed.includes(name)),
+    held.filter(name => known.has(name)),
   );
 };
+
+/** Clears up after a crash or a wipe. Not safe while a note is being composed. */
+export const removeUnusedFiles = async runtime =>
+  releaseFiles(runtime, await runtime.files.listFiles());

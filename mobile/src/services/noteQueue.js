@@ -1,52 +1,15 @@
-import {pickFields} from '../../../contract/fields.js';
-import {postMedia, postNote} from '../api/notes.js';
-import {listNotesIn, updateNote} from '../database/notes.js';
-import {Failure} from '../failure.js';
-import {filesOf, removeFiles} from './noteMedia.js';
+import {advanceNote, deliverNote} from './noteDelivery.js';
 import {runSessionTask} from './sessionTask.js';
+import {listNotesIn} from '../database/notes.js';
 
 // The pause after each used attempt. With no pause left, the note has failed.
 const PAUSES_MS = [10 * 1000, 60 * 1000];
 // The connection flag can be wrong either way, so the queue keeps trying whatever it says.
 const UNREACHABLE_PAUSE_MS = 30 * 1000;
+const ASKING_PAUSE_MS = {least: 5 * 1000, most: 10 * 60 * 1000};
 
 const COSTS_NO_ATTEMPT = ['offline', 'notRelay', 'unauthorised', 'cancelled'];
 const COSTS_AN_ATTEMPT = ['stalled', 'cutShort', 'relayDown', 'throttled'];
-
-const uploadOnce = async (runtime, task, note, fileColumn, idColumn) => {
-  if (!note[fileColumn] || note[idColumn]) {
-    return note[idColumn];
-  }
-  const file = await runtime.files.uploadPart(note[fileColumn]).catch(cause => {
-    throw new Failure('mediaMissing', {cause});
-  });
-  const mediaId = await postMedia(task.request, file);
-  await task.write(sql => updateNote(sql, note.id, {[idColumn]: mediaId}));
-  return mediaId;
-};
-
-const send = async (runtime, task, note) => {
-  await task.write(sql => updateNote(sql, note.id, {state: 'sending'}));
-  const mediaIds = [
-    await uploadOnce(runtime, task, note, 'mediaFile', 'mediaId'),
-    await uploadOnce(runtime, task, note, 'audioFile', 'audioId'),
-  ].filter(Boolean);
-  const {refused} = await postNote(task.request, {
-    noteId: note.id,
-    ...pickFields(note, [
-      'horseId',
-      'horseName',
-      'subject',
-      'body',
-      'recipients',
-    ]),
-    mediaIds,
-  });
-  const sentAt = new Date().toISOString();
-  await task.write(sql =>
-    updateNote(sql, note.id, {state: 'sent', sentAt, refused, failure: null}),
-  );
-};
 
 const isUnreachable = ({code, status}, wasOnline) =>
   code === 'stalled'
@@ -55,7 +18,7 @@ const isUnreachable = ({code, status}, wasOnline) =>
       COSTS_NO_ATTEMPT.includes(code) && status !== 413;
 
 const afterFailure = (note, failure, wasOnline) => {
-  const {code, reason, refusal} = failure;
+  const {code, reason} = failure;
   if (isUnreachable(failure, wasOnline)) {
     return {state: 'queued'};
   }
@@ -66,35 +29,52 @@ const afterFailure = (note, failure, wasOnline) => {
     state: willRetry ? 'queued' : 'failed',
     attempts,
     failure: {code, reason},
-    // The relay has lost the uploads, so Retry has to make them again.
-    ...(refusal?.error === 'unknown_media' && {mediaId: null, audioId: null}),
   };
 };
 
-const drain = async (runtime, task) => {
-  const {pausedUntil} = runtime.noteQueue;
-  const pauseLeft = ({id}) => (pausedUntil.get(id) ?? 0) - Date.now();
+const isAtRelay = note => note.waiting.length > 0;
 
-  // Runs take turns, so a note that is still "sending" was left by a crash.
-  for (const {id} of await task.read(sql => listNotesIn(sql, 'sending'))) {
-    await task.write(sql => updateNote(sql, id, {state: 'queued'}));
+const pauseLeft = ({noteQueue}, {id}) =>
+  (noteQueue.pausedUntil.get(id) ?? 0) - Date.now();
+
+const pause = ({noteQueue}, {id}, ms) =>
+  noteQueue.pausedUntil.set(id, Date.now() + ms);
+
+const soonest = pauses =>
+  pauses.length > 0 ? Math.max(1, Math.min(...pauses)) : null;
+
+const drain = async (runtime, task) => {
+  // Runs take turns, so a note that is still on its way to the relay was left by a crash.
+  for (const note of await task.read(sql => listNotesIn(sql, 'sending'))) {
+    if (!isAtRelay(note)) {
+      await advanceNote(task, note.id, 'sending', () => ({state: 'queued'}));
+    }
   }
 
   for (;;) {
-    const waiting = await task.read(sql => listNotesIn(sql, 'queued'));
-    const note = waiting.find(candidate => pauseLeft(candidate) <= 0);
+    const queued = await task.read(sql => listNotesIn(sql, 'queued'));
+    // A note that was edited or retried has used no attempt, and owes no pause.
+    const pauses = queued.map(note =>
+      note.attempts > 0 ? pauseLeft(runtime, note) : 0,
+    );
+    const due = queued[pauses.findIndex(ms => ms <= 0)];
+    if (!due) {
+      return soonest(pauses);
+    }
+    const note = await advanceNote(task, due.id, 'queued', () => ({
+      state: 'sending',
+    }));
     if (!note) {
-      return waiting.length > 0
-        ? Math.max(1, Math.min(...waiting.map(pauseLeft)))
-        : null;
+      continue;
     }
 
     const wasOnline = runtime.isOnline();
     try {
-      await send(runtime, task, note);
+      await deliverNote(runtime, task, note);
+      pause(runtime, note, ASKING_PAUSE_MS.least);
     } catch (failure) {
       const outcome = afterFailure(note, failure, wasOnline);
-      await task.write(sql => updateNote(sql, note.id, outcome));
+      await advanceNote(task, note.id, 'sending', () => outcome);
       if (failure.code === 'unauthorised') {
         throw failure;
       }
@@ -104,16 +84,48 @@ const drain = async (runtime, task) => {
         return !wasOnline && runtime.isOnline() ? 1 : UNREACHABLE_PAUSE_MS;
       }
       if (outcome.state === 'queued') {
-        pausedUntil.set(note.id, Date.now() + PAUSES_MS[note.attempts]);
+        pause(runtime, note, PAUSES_MS[note.attempts]);
       }
-      continue;
     }
-    await removeFiles(runtime, filesOf(note));
   }
 };
 
-/** Sends what is due. Resolves to the milliseconds until it should run again, if it should. */
-export const sendQueuedNotes = runtime =>
-  runtime.noteQueue.enqueue(() =>
-    runSessionTask(runtime, task => drain(runtime, task)),
+/** The longer a note has waited, the less often it is asked about. */
+const askingPause = ({sentAt}) =>
+  Math.min(
+    Math.max((Date.now() - Date.parse(sentAt)) / 2, ASKING_PAUSE_MS.least),
+    ASKING_PAUSE_MS.most,
   );
+
+// The relay goes on mailing whatever happens here, so no failure to ask counts against a note.
+const askAboutWaiting = async (runtime, task) => {
+  const listWaiting = async () =>
+    (await task.read(sql => listNotesIn(sql, 'sending'))).filter(isAtRelay);
+  const ask = async note => {
+    pause(runtime, note, askingPause(note));
+    await deliverNote(runtime, task, note).catch(failure => {
+      if (failure.code === 'unauthorised') {
+        throw failure;
+      }
+      runtime.logFailure('note', failure);
+    });
+  };
+  await Promise.all(
+    (await listWaiting())
+      .filter(note => pauseLeft(runtime, note) <= 0)
+      .map(ask),
+  );
+  return soonest((await listWaiting()).map(note => pauseLeft(runtime, note)));
+};
+
+/** Sends what is due. Resolves to the milliseconds until it should run again, if it should. */
+export const sendQueuedNotes = async runtime => {
+  const pauses = [
+    await runtime.noteQueue.enqueue(() =>
+      runSessionTask(runtime, task => drain(runtime, task)),
+    ),
+    // Outside the queue's turn, since an answer can take ten seconds.
+    await runSessionTask(runtime, task => askAboutWaiting(runtime, task)),
+  ];
+  return soonest(pauses.filter(Boolean));
+};

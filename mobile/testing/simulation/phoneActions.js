@@ -5,6 +5,7 @@ import {listChargesById, selectCharges} from '../../src/database/charges.js';
 import {findEditable} from '../../src/database/editables.js';
 import {listHorses} from '../../src/database/horses.js';
 import {listPending} from '../../src/database/pending.js';
+import {NOBODY} from '../../src/rules/recipients.js';
 import {
   isReversible,
   removeCharges,
@@ -208,8 +209,16 @@ export const phoneActions = {
   }),
   sendNote: async ({ledger}, device, {pick}) => {
     const id = `note ${ledger.nextNumber()}`;
-    await device.queueNote(id, {horseId: (await chooseHorse(device, pick)).id});
-    ledger.notes.push(id);
+    const horseId = (await chooseHorse(device, pick)).id;
+    // A horse without owners has nobody to write to.
+    if (
+      await succeeds(
+        device.queueNote(id, {horseId, unticked: NOBODY}),
+        'invalid',
+      )
+    ) {
+      ledger.notes.push(id);
+    }
     await sendQueuedNotes(device.runtime);
   },
 

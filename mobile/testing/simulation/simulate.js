@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import {takeOver} from '../../../backend/services/desk/handOver.js';
 import {smallStable} from '../../../backend/testing/smallStable.js';
+import {listNotesIn} from '../../src/database/notes.js';
 import {sendQueuedNotes} from '../../src/services/noteQueue.js';
 import {readCopy} from '../copies.js';
 import {importedPhone} from '../testPhone.js';
@@ -55,6 +56,11 @@ const exportEverything = async world => {
   for (const device of world.devices) {
     device.isOnline = true;
     await sendQueuedNotes(device.runtime);
+    // A note's horse can lose its owners while the note is queued.
+    for (const {id, failure} of await device.read(listNotesIn, 'failed')) {
+      assert.equal(failure.code, 'noRecipients', 'A note failed');
+      world.ledger.notes = world.ledger.notes.filter(held => held !== id);
+    }
     await device.export();
     assert.equal(await device.pending(), 0, 'Changes are still pending');
   }
