@@ -5,6 +5,8 @@ import {execFileSync} from 'node:child_process';
 import {existsSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {DEMO_LOGIN} from '../backend/demo/demo.js';
+import {call, jpegBytes, mp4Bytes, uploadOf} from '../backend/testing/http.js';
 import {makeTempFolder} from '../backend/testing/tempFolder.js';
 import {launchChromium} from '../browser-tests/testing/chromium.js';
 import {startDemo} from '../browser-tests/testing/demo.js';
@@ -35,6 +37,19 @@ const pack = () => {
   return join(folder, readdirSync(folder)[0]);
 };
 
+// Only an upload loads the media libraries, and sharp's binary.
+const uploadMedia = async url => {
+  const login = {...DEMO_LOGIN, username: 'staff'};
+  const {token} = (await call(url, 'POST /auth/login', {body: login})).json;
+  for (const bytes of [jpegBytes(), mp4Bytes()]) {
+    const {status, text} = await call(url, 'POST /media', {
+      token,
+      body: uploadOf(bytes),
+    });
+    assert.equal(status, 200, text);
+  }
+};
+
 try {
   const source = process.argv[2] ?? pack();
   writeFileSync(join(folder, 'package.json'), '{}');
@@ -48,6 +63,7 @@ try {
   const demo = await startDemo({bin: installed('.bin/horse-trainer')});
   const browser = await launchChromium();
   try {
+    await uploadMedia(demo.url);
     await makeRoundTrip(demo, () => openApp(browser, demo.url), SAMPLE_STABLE);
   } finally {
     await browser.close();
