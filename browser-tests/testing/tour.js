@@ -62,6 +62,8 @@ export const tourApp = async (user, role, look) => {
   await stop('no-horses', 'No horses yet');
   await user.runImport();
   await stop('imported', 'Import complete');
+  await user.visit('Menu', 'Failure log');
+  await stop('no-failures', 'Nothing has failed');
 
   await user.open('Horses', 'Amber Meridian');
   await stop('horse', 'Recent charges');
@@ -118,7 +120,7 @@ export const tourApp = async (user, role, look) => {
   await user.tap('Menu');
   await stop('menu', 'Version 1.');
   await user.tap('Failure log');
-  await stop('no-failures', 'Nothing has failed');
+  await stop('note-failures', 'Sending a note');
 
   await user.visit('Import', 'Import now');
   await stop('import-warning', 'Export first');

@@ -4,8 +4,11 @@ import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {hasAddress} from '../../src/rules/recipients';
 
-/** Who was refused, who is waiting and who has a note; before the relay says, whom it is for. */
-export const Deliveries = ({note, onMend}) => {
+/**
+ * Who was refused, who is waiting and who has a note; before the relay says,
+ * whom it is for. `children` come before the lists that can be long.
+ */
+export const Deliveries = ({note, onMend, children}) => {
   const {t} = useTranslation();
   const {addressees, recipients, delivered, waiting, refused} = note;
   const ownerOf = address =>
@@ -28,13 +31,17 @@ export const Deliveries = ({note, onMend}) => {
     );
   };
 
-  return delivered.length + waiting.length + refused.length === 0 ? (
-    <Section label={t('field.recipients')}>{recipients.map(rowOf)}</Section>
-  ) : (
+  const isAnswered = delivered.length + waiting.length + refused.length > 0;
+
+  return (
     <>
       <Section label={t('note.refusedBy')}>{refused.map(refusalRowOf)}</Section>
+      {children}
       <Section label={t('note.waitingFor')}>{waiting.map(rowOf)}</Section>
       <Section label={t('note.deliveredTo')}>{delivered.map(rowOf)}</Section>
+      {!isAnswered && (
+        <Section label={t('field.recipients')}>{recipients.map(rowOf)}</Section>
+      )}
     </>
   );
 };

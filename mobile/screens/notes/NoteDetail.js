@@ -89,10 +89,11 @@ export const NoteDetail = ({route, navigation}) => {
                   text={describeChange(t, note.recipientChange)}
                 />
               )}
-              <Deliveries note={note} onMend={id => open('OwnerEdit', {id})} />
-              {(note.mediaFile || note.audioFile) && (
-                <NoteMedia note={note} player={player} />
-              )}
+              <Deliveries note={note} onMend={id => open('OwnerEdit', {id})}>
+                {(note.mediaFile || note.audioFile) && (
+                  <NoteMedia note={note} player={player} />
+                )}
+              </Deliveries>
             </Page>
             <Actions
               note={note}
