@@ -55,12 +55,10 @@ const CHECKS = {
       changedHorse: {
         horseId: changes[0].charge.horseId,
         horse: changes[0].charge.horse,
-        changes: changes
-          .slice(0, CHANGES_SHOWN)
-          .map(change => ({
-            ...chargeView(change.charge),
-            parts: partsView(change),
-          })),
+        changes: changes.slice(0, CHANGES_SHOWN).map(change => ({
+          ...chargeView(change.charge),
+          parts: partsView(change),
+        })),
         further:
           changes.length > CHANGES_SHOWN &&
           showCounted(changes.length - CHANGES_SHOWN, 'more charge'),
