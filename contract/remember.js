@@ -7,3 +7,6 @@ export const remember = (compute, known = new Map()) => {
     return known.get(key);
   };
 };
+
+/** The same for an object that never changes, for as long as it lives. */
+export const keptWith = compute => remember(compute, new WeakMap());

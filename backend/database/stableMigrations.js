@@ -97,6 +97,7 @@ const DESK_STEP = `
 
   -- What the desk has still to bill. A charge that is neither here nor in postings
   -- was billed by a program. isRebill marks a billed one that is to be billed afresh.
+  -- A month's charges lie all over records, so each waits with a copy of itself.
   CREATE TABLE waiting (
     chargeId TEXT PRIMARY KEY,
     date TEXT NOT NULL,
@@ -104,11 +105,6 @@ const DESK_STEP = `
     isRebill INTEGER NOT NULL DEFAULT 0,
     charge TEXT NOT NULL
   );
-  -- A month's charges lie all over records, so each waits with a copy of itself.
-  CREATE TRIGGER followCharge AFTER UPDATE ON records WHEN new.list = 'charges' AND new.open IS NOT NULL
-  BEGIN
-    UPDATE waiting SET charge = concat('{', new.open, new.prices, '}') WHERE chargeId = new.key;
-  END;
 
   CREATE TABLE runs (
     number INTEGER PRIMARY KEY,

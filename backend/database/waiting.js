@@ -8,6 +8,14 @@ export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
     chargeId,
   );
 
+/** For a charge whose record has changed. */
+export const refreshWaiting = (db, chargeId) =>
+  db.run(
+    `UPDATE waiting SET charge = concat('{', open, prices, '}')
+     FROM records WHERE chargeId = ? AND list = 'charges' AND key = chargeId`,
+    chargeId,
+  );
+
 export const deleteWaiting = (db, chargeId) =>
   db.run('DELETE FROM waiting WHERE chargeId = ?', chargeId);
 

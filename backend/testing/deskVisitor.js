@@ -34,10 +34,17 @@ export const visitDesk = (url, commonHeaders) => {
     if (response.status === 303) {
       return send(response.headers.get('location'), {});
     }
-    const html = bytes.toString();
     const {status} = response;
-    const words = wordsOf(html);
-    return {status, headers: response.headers, path, bytes, html, words};
+    const isDownload = response.headers.has('content-disposition');
+    const html = bytes.toString();
+    return {
+      status,
+      headers: response.headers,
+      path,
+      bytes,
+      html,
+      words: isDownload ? '' : wordsOf(html),
+    };
   };
 
   return {

@@ -9,7 +9,7 @@ import {
   rememberRate,
   replacePublish,
 } from '../../database/records.js';
-import {listWaiting} from '../../database/waiting.js';
+import {listWaiting, refreshWaiting} from '../../database/waiting.js';
 import {claimOffice} from '../office.js';
 import {storeDifferences} from '../recordDifferences.js';
 
@@ -72,4 +72,5 @@ export const changeRecords = (
         appliedThrough: held?.appliedThrough ?? 0,
       });
     }
+    records.charges.forEach(({id}) => refreshWaiting(db, id));
   });

@@ -1,6 +1,7 @@
 import {chargeAmount} from '../../../contract/money.js';
 import {comparableName} from '../../../contract/nameKeys.js';
 import {createScales, divideByWeight} from '../../../contract/ownerParts.js';
+import {keptWith} from '../../../contract/remember.js';
 import {findEntry} from '../../database/exports.js';
 import {findRow} from '../../database/records.js';
 import {findBilledParts, listLostRuns} from '../../database/runs.js';
@@ -28,7 +29,7 @@ const asCredits = parts =>
   parts.map(part => ({...part, amount: 0 - part.amount, isCredit: true}));
 
 /** Gives a function that says why an owner cannot be invoiced, if so. Programs match them by name. */
-const createOwnerCheck = owners => {
+const ownerCheckOf = keptWith(owners => {
   const firstCalled = new Map();
   const causes = new Map();
   for (const {id, name} of owners.values()) {
@@ -42,18 +43,17 @@ const createOwnerCheck = owners => {
     }
   }
   return ownerId => (owners.has(ownerId) ? causes.get(ownerId) : 'ownerGone');
-};
+});
 
-const weighCharge = (horses, scales, charge) => {
+const scalesOf = keptWith(createScales);
+
+const weighCharge = (horses, charge) => {
   const horse = horses.get(charge.horseId);
   const amount = amountOf(charge);
   if (amount === null || !horse) {
     return {cause: horse ? 'noRate' : 'horseGone'};
   }
-  if (!scales.has(horse)) {
-    scales.set(horse, createScales(horse));
-  }
-  const weighed = scales.get(horse)(charge);
+  const weighed = scalesOf(horse)(charge);
   if (weighed) {
     return {amount, weighed};
   }
@@ -73,14 +73,13 @@ export const planPostings = (db, {horses, owners}, through) => {
   const wasInLostRun = ({date, receivedAt, isRebill}) =>
     !isRebill &&
     lostRuns.some(run => date <= run.through && receivedAt <= run.createdAt);
-  const checkOwner = createOwnerCheck(owners);
+  const checkOwner = ownerCheckOf(owners);
   const reversals = new Set(
     waiting
       .filter(({charge}) => charge.reverses)
       .map(({charge}) => String(charge.reverses)),
   );
   const outcomes = new Map();
-  const scales = new Map();
   const faultyOwners = new Map();
 
   const checked = outcome => {
@@ -91,7 +90,7 @@ export const planPostings = (db, {horses, owners}, through) => {
     const ownerId = faultyOwners.get(ownerIds);
     return ownerId ? {cause: checkOwner(ownerId), ownerId} : outcome;
   };
-  const weigh = charge => checked(weighCharge(horses, scales, charge));
+  const weigh = charge => checked(weighCharge(horses, charge));
 
   const postCharge = ({charge, waited}) => {
     const paid = waited.isRebill ? findBilledParts(db, charge.id) : [];

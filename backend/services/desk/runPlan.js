@@ -7,6 +7,7 @@ import {readSettings} from './settings.js';
 import {splitEqually} from '../../../contract/apportion.js';
 import {addDays} from '../../../contract/days.js';
 import {sortKeyOf} from '../../../contract/nameKeys.js';
+import {keptWith} from '../../../contract/remember.js';
 import {untilChanged} from '../../database/untilChanged.js';
 
 const toCents = amount => Math.round(amount * 100);
@@ -33,13 +34,15 @@ const describeCharge = (charge, {horses, items}, settings) => {
   };
 };
 
+const sortKeyOfOwner = keptWith(({name}) => sortKeyOf(textOf(name)));
+
 /** The ids of the owners who get an invoice, in the order of their names. */
 const listInvoicedOwners = (postings, owners) => {
   const ids = new Set();
   for (const ownerIds of new Set(postings.map(ownerIdsOf))) {
     ownerIds.forEach(id => ids.add(id));
   }
-  return Array.from(ids, id => [sortKeyOf(textOf(owners.get(id).name)), id])
+  return Array.from(ids, id => [sortKeyOfOwner(owners.get(id)), id])
     .sort((a, b) => (a[0] < b[0] ? -1 : Number(a[0] > b[0])))
     .map(([, id]) => id);
 };

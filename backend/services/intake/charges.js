@@ -6,7 +6,7 @@ import {chargeAmount} from '../../../contract/money.js';
 import {markDaysCharged} from '../../database/chargedDays.js';
 import {findEntry, recordEntry} from '../../database/exports.js';
 import {findLastRate} from '../../database/records.js';
-import {addWaiting} from '../../database/waiting.js';
+import {addWaiting, refreshWaiting} from '../../database/waiting.js';
 import {billingDateOf} from '../desk/books.js';
 
 // A blank rate asks for the default. One from Staff has been signed, so comparing
@@ -50,6 +50,7 @@ export const takeCharge = (intake, sent) => {
   if (recorded) {
     if (intake.isResent) {
       records.fillKeptFields(sent);
+      refreshWaiting(db, sent.id);
     }
     warnIf(!sent.reverses && differs(sent, recorded), 'chargeDiffers');
     return undefined;

@@ -2,13 +2,13 @@ import {csvBytes, csvPiece} from './csvPieces.js';
 import {
   billedRateOf,
   centDigits,
-  oncePerCharge,
   oncePerShare,
   remarkOf,
   roundShare,
 } from './lineText.js';
 import {writeWorkbook} from './workbook.js';
 import {daysText} from '../../../../contract/dayText.js';
+import {keptWith} from '../../../../contract/remember.js';
 import {toCsv} from '../csv.js';
 
 const COLUMNS = [
@@ -26,7 +26,7 @@ const COLUMNS = [
 ];
 
 // The Date column has only a charge's last day.
-const descriptionOf = oncePerCharge(charge =>
+const descriptionOf = keptWith(charge =>
   [remarkOf(charge), charge.fromDate && daysText(charge)]
     .filter(Boolean)
     .join(', '),
@@ -46,7 +46,7 @@ const chargeCells = oncePerShare(({charge, sharePercent, isCredit}) => [
 ]);
 
 const chargePiece = oncePerShare(line => csvPiece(chargeCells(line)));
-const idPiece = oncePerCharge(({id}) => csvPiece([id]));
+const idPiece = keptWith(({id}) => csvPiece([id]));
 
 const csvRowsOf = ({number, owner, lines}) => {
   const start = csvPiece([number, owner.name]);

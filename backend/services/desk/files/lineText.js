@@ -1,14 +1,11 @@
 import {asOneLine} from '../../../../contract/characters.js';
 import {daysText, ownWordsOf} from '../../../../contract/dayText.js';
 import {rateDigits} from '../../../../contract/money.js';
-import {remember} from '../../../../contract/remember.js';
+import {keptWith} from '../../../../contract/remember.js';
 
-/** Works something out once for a charge, however many owners have a line of it. */
-export const oncePerCharge = work => remember(work, new WeakMap());
-
-/** The same for a line without its owner and amount, which equal shares have in common. */
+/** Works something out once for a line without its owner and amount, which equal shares have in common. */
 export const oncePerShare = work => {
-  const resultsOf = oncePerCharge(() => new Map());
+  const resultsOf = keptWith(() => new Map());
   return line => {
     const results = resultsOf(line.charge);
     const key = line.isCredit ? -line.sharePercent : line.sharePercent;
@@ -22,7 +19,7 @@ export const oncePerShare = work => {
 /** A mean share, after a sale within a charge's days, has no end of decimals. */
 export const roundShare = percent => Math.round(percent * 1e4) / 1e4;
 
-export const remarkOf = oncePerCharge(charge =>
+export const remarkOf = keptWith(charge =>
   asOneLine(ownWordsOf(charge, charge.item)).trim(),
 );
 
@@ -34,7 +31,7 @@ export const billedRateOf = ({rate, reverses}) => {
   return reverses ? 0 - rate : rate;
 };
 
-const chargeText = oncePerCharge(charge => {
+const chargeText = keptWith(charge => {
   const rate = billedRateOf(charge);
   const remark = remarkOf(charge);
   return asOneLine(

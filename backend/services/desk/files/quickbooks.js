@@ -1,15 +1,10 @@
 import {writeBatches} from './batches.js';
 import {csvPiece} from './csvPieces.js';
-import {
-  centDigits,
-  lineText,
-  oncePerCharge,
-  oncePerShare,
-  orderedDate,
-} from './lineText.js';
+import {centDigits, lineText, oncePerShare, orderedDate} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
 import {totalAmount} from '../../../../contract/money.js';
+import {keptWith} from '../../../../contract/remember.js';
 
 const HEADINGS =
   '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,ItemTaxCode,Service Date';
@@ -72,7 +67,7 @@ export const writeQuickBooks = (stem, run) => {
   const textPiece = oncePerShare(line =>
     csvPiece([line.charge.item, line.text ?? lineText(line), 1]),
   );
-  const lastPiece = oncePerCharge(({taxType, date}) =>
+  const lastPiece = keptWith(({taxType, date}) =>
     csvPiece([taxType, date && dateOf(date)]),
   );
   const rowsOf = ({number, owner, lines}) => {

@@ -1,5 +1,6 @@
 import {zipFiles} from './zip.js';
 import {countDays} from '../../../../contract/days.js';
+import {remember} from '../../../../contract/remember.js';
 
 // write-excel-file needs several seconds for a large stable's month, so the one sheet is written here.
 
@@ -101,24 +102,17 @@ const escapeText = text =>
     .replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
     .replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`);
 
-const remembered = (results, work) => key => {
-  if (!results.has(key)) {
-    results.set(key, work(key));
-  }
-  return results.get(key);
-};
-
 /** One sheet of up to 26 `columns`, each `{heading, width, format}`. Text is never a formula. */
 export const writeWorkbook = (sheetName, columns, rows) => {
   const texts = new Map();
-  const textCell = remembered(texts, () => `" t="s"><v>${texts.size}</v></c>`);
+  const textCell = remember(() => `" t="s"><v>${texts.size}</v></c>`, texts);
   const cellWriters = columns.map(({format}) => {
     const opening = format
       ? `" s="${FORMAT_NAMES.indexOf(format) + 1}"><v>`
       : '"><v>';
     const numberCell = number => `${opening}${number}</v></c>`;
     return format === 'date'
-      ? remembered(new Map(), day => {
+      ? remember(day => {
           const serial = countDays(FIRST_DAY, day);
           return Number.isInteger(serial)
             ? numberCell(serial)

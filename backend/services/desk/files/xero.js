@@ -1,14 +1,9 @@
 import {writeBatches} from './batches.js';
 import {csvPiece} from './csvPieces.js';
-import {
-  centDigits,
-  lineText,
-  oncePerCharge,
-  oncePerShare,
-  orderedDate,
-} from './lineText.js';
+import {centDigits, lineText, oncePerShare, orderedDate} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
+import {keptWith} from '../../../../contract/remember.js';
 
 const HEADINGS =
   '*ContactName,EmailAddress,POAddressLine1,POAddressLine2,POAddressLine3,POAddressLine4,POCity,PORegion,POPostalCode,POCountry,*InvoiceNumber,Reference,*InvoiceDate,*DueDate,InventoryItemCode,*Description,*Quantity,*UnitAmount,Discount,*AccountCode,*TaxType,TrackingName1,TrackingOption1,TrackingName2,TrackingOption2,Currency,BrandingTheme';
@@ -16,7 +11,7 @@ const HEADINGS =
 const blanks = count => Array(count).fill(null);
 
 const textPiece = oncePerShare(line => csvPiece([lineText(line), 1]));
-const codesPiece = oncePerCharge(({accountCode, taxType}) =>
+const codesPiece = keptWith(({accountCode, taxType}) =>
   csvPiece([null, accountCode, taxType, ...blanks(6)]),
 );
 
