@@ -12,7 +12,7 @@ import * as served from '../database/servedLists.js';
 import {findOfficeKind} from '../database/settings.js';
 
 // Speed counts for more than the last bytes, since most of them are random ids.
-const GZIP_LEVEL = 3;
+const GZIP_LEVEL = 1;
 const MOST_RECORDS_IN_SMALL_LIST = 2500;
 
 const LISTS = Object.entries(SNAPSHOT_LISTS);
