@@ -304,3 +304,18 @@ test('an imported name over the limit stays whole until it is changed', async ()
   await tap('Save');
   await sees('Use at most 60 characters. This has 89.');
 });
+
+test('the fields for charging several horses keep their limits', async () => {
+  const lengthAfter = async (label, text) => {
+    await fill({[label]: text});
+    return (await field(label)).props.value.length;
+  };
+  await app.start('admin');
+  await visit('Charges', 'Add charge', 'Several horses', 'Select all');
+  expect(await lengthAfter('Search by name', 'a'.repeat(50))).toBe(40);
+  await tap('Done');
+  await tap('Split a total', 'radio');
+  expect(await lengthAfter('Total', '1'.repeat(30))).toBe(0);
+  await tap('By the day', 'radio');
+  expect(await lengthAfter('Description', 'a'.repeat(100))).toBe(73);
+});
