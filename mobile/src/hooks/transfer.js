@@ -1,9 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   useMutation,
   useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {useWakeChore} from './background';
@@ -22,6 +23,25 @@ const failureOf = transfer =>
 /** How the last import or export failed, until its screen has shown that. */
 export const useUnseenFailure = kind => failureOf(useLastTransfer(kind));
 
+// A failure that was on show is old news once its screen has closed. One that
+// comes while the screen is sliding away has not been seen.
+const useForgetSeenFailure = (kind, last) => {
+  const cache = useQueryClient().getMutationCache();
+  const seenId = useRef(0);
+  const shownId = useIsFocused() && last?.error ? last.mutationId : 0;
+  useEffect(() => {
+    seenId.current = Math.max(seenId.current, shownId);
+  }, [shownId]);
+  useEffect(
+    () => () =>
+      cache
+        .findAll({mutationKey: [kind], status: 'error'})
+        .filter(({mutationId}) => mutationId <= seenId.current)
+        .forEach(seen => cache.remove(seen)),
+    [cache, kind],
+  );
+};
+
 /**
  * An import or export that carries on when its screen is left. On return the
  * screen shows it still running, or the failure that it met meanwhile.
@@ -36,14 +56,6 @@ export const useTransfer = (kind, run) => {
       .findAll({mutationKey, status: 'success'})
       .map(({mutationId}) => mutationId),
   );
-  // A failure that was on show when the screen closed is old news next time.
-  useEffect(
-    () => () =>
-      cache
-        .findAll({mutationKey: [kind], status: 'error'})
-        .forEach(seen => cache.remove(seen)),
-    [cache, kind],
-  );
   const {mutate} = useMutation({
     mutationKey,
     // What was exported on the way, even before a failure, has been billed.
@@ -52,6 +64,7 @@ export const useTransfer = (kind, run) => {
   });
   const last = useLastTransfer(kind);
   const shown = finishedEarlier.includes(last?.mutationId) ? undefined : last;
+  useForgetSeenFailure(kind, last);
 
   return {
     start: mutate,
