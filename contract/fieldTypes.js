@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {asNumber} from './decimals.js';
 import * as entry from './entrySchemas.js';
 import {ENTERED_FIELDS, mapValues} from './fields.js';
 import {shareHistory} from './historySchema.js';
@@ -7,7 +8,6 @@ import {RECORDS} from './records.js';
 
 const asIs = value => value ?? null;
 const asText = value => String(value ?? '');
-const asNumber = value => (typeof value === 'number' ? value : null);
 const asYear = value => (/^\s*\d{4}\s*$/.test(value) ? Number(value) : null);
 
 const asChoice = (value, {choices}) => {

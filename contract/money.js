@@ -1,12 +1,16 @@
 import Big from 'big.js';
 
-import {decimalPlaces} from './decimals.js';
+import {asNumber, decimalPlaces} from './decimals.js';
 
 /** Quantity × rate in cents, half away from zero. Null when either is unknown. */
 export const chargeAmount = (quantity, rate) =>
   quantity === null || rate === null
     ? null
     : new Big(quantity).times(rate).round(2, Big.roundHalfUp).toNumber();
+
+/** A stored charge's amount, or what it comes to where an office left that blank. */
+export const amountOf = ({amount, quantity, rate}) =>
+  asNumber(amount) ?? chargeAmount(asNumber(quantity), asNumber(rate));
 
 export const addMoney = (first, second) =>
   new Big(first).plus(second).toNumber();

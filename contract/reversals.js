@@ -1,4 +1,5 @@
-import {chargeAmount} from './money.js';
+import {asNumber} from './decimals.js';
+import {amountOf} from './money.js';
 
 export const COPIED_FIELDS = [
   'horseId',
@@ -8,19 +9,13 @@ export const COPIED_FIELDS = [
   'quantity',
 ];
 
-const asNumber = value => (typeof value === 'number' ? value : null);
 const opposite = value => (value === null ? null : 0 - value);
 
 /** What cancels a charge: its horse, item, days and quantity, at the opposite price. */
-export const reversalOf = charge => {
-  const rate = asNumber(charge.rate);
-  return {
-    ...Object.fromEntries(
-      COPIED_FIELDS.map(field => [field, charge[field] ?? null]),
-    ),
-    rate: opposite(rate),
-    amount: opposite(
-      asNumber(charge.amount) ?? chargeAmount(asNumber(charge.quantity), rate),
-    ),
-  };
-};
+export const reversalOf = charge => ({
+  ...Object.fromEntries(
+    COPIED_FIELDS.map(field => [field, charge[field] ?? null]),
+  ),
+  rate: opposite(asNumber(charge.rate)),
+  amount: opposite(amountOf(charge)),
+});

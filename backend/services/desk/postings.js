@@ -1,4 +1,4 @@
-import {chargeAmount} from '../../../contract/money.js';
+import {amountOf} from '../../../contract/money.js';
 import {comparableName} from '../../../contract/nameKeys.js';
 import {createScales, divideByWeight} from '../../../contract/ownerParts.js';
 import {keptWith} from '../../../contract/remember.js';
@@ -12,12 +12,6 @@ import {listWaiting} from '../../database/waiting.js';
 // Most have only an `amount` and its owners `weighed`, since a page needs few of their lines.
 
 const NOTHING = {lines: [], parts: []};
-
-const numberOrNull = value => (typeof value === 'number' ? value : null);
-
-export const amountOf = ({amount, quantity, rate}) =>
-  numberOrNull(amount) ??
-  chargeAmount(numberOrNull(quantity), numberOrNull(rate));
 
 export const linesOf = ({lines, amount, weighed}) =>
   lines ?? divideByWeight(amount, weighed);

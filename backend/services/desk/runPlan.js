@@ -2,10 +2,11 @@ import {createHash} from 'node:crypto';
 
 import {readBooks} from './books.js';
 import {requireDay} from './days.js';
-import {amountOf, linesOf, ownerIdsOf, planPostings} from './postings.js';
+import {linesOf, ownerIdsOf, planPostings} from './postings.js';
 import {readSettings} from './settings.js';
 import {splitEqually} from '../../../contract/apportion.js';
 import {addDays} from '../../../contract/days.js';
+import {amountOf} from '../../../contract/money.js';
 import {sortKeyOf} from '../../../contract/nameKeys.js';
 import {keptWith} from '../../../contract/remember.js';
 import {untilChanged} from '../../database/untilChanged.js';
