@@ -148,9 +148,22 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
   return device;
 };
 
+const migratedImage = async () => {
+  const device = createTestPhone();
+  await device.pending();
+  return device.sqlite.serialize();
+};
+
+// Migrating each new phone would be a quarter of a simulation's time.
+let emptyCopy;
+
 /** A phone of `stable`, signed in and with its first import done. */
 export const importedPhone = async (relay, stable, role = 'admin', options) => {
-  const device = createTestPhone(relay.url, options);
+  emptyCopy ??= migratedImage();
+  const device = createTestPhone(relay.url, {
+    ...options,
+    file: options?.file ?? (await emptyCopy),
+  });
   device.become(stable.session(role));
   await device.import();
   return device;
