@@ -1,11 +1,11 @@
 import Big from 'big.js';
 
-const toHundredths = amount => {
-  const size = Math.abs(amount);
-  const nearest = Math.round(size * 100);
-  return nearest / 100 === size
+/** Half away from zero, by the amount's decimal digits. */
+export const toCents = amount => {
+  const nearest = Math.round(amount * 100);
+  return nearest / 100 === amount
     ? nearest
-    : Number(new Big(size).times(100).toFixed(0, Big.roundHalfUp));
+    : Number(new Big(amount).times(100).toFixed(0, Big.roundHalfUp));
 };
 
 /**
@@ -13,7 +13,7 @@ const toHundredths = amount => {
  * the largest remainders, and then to the first, so the parts add up to the amount.
  */
 export const apportion = (amount, weights) => {
-  const hundredths = toHundredths(amount);
+  const hundredths = Math.abs(toCents(amount));
   const total = weights.reduce((sum, weight) => sum + weight, 0);
   // BigInt is slow, and needed only where a product would lose digits.
   const exactly = Number.isSafeInteger(hundredths * total) ? Number : BigInt;
@@ -28,13 +28,11 @@ export const apportion = (amount, weights) => {
     rests.push(Number(rest));
     left -= whole;
   }
-  for (let turn = Math.min(left, rests.length); turn > 0; turn -= 1) {
-    let largest = 0;
-    for (let index = 1; index < rests.length; index += 1) {
-      largest = rests[index] > rests[largest] ? index : largest;
-    }
-    wholes[largest] += 1;
-    rests[largest] = -1;
+  if (left > 0) {
+    const byRest = [...rests.keys()].sort(
+      (a, b) => rests[b] - rests[a] || a - b,
+    );
+    byRest.slice(0, left).forEach(index => (wholes[index] += 1));
   }
   return wholes.map(whole => (amount < 0 ? 0 - whole : whole) / 100);
 };

@@ -57,3 +57,6 @@ export const DEEPEST_NESTING = 8;
 export const LARGEST_NUMBER = 1e15;
 
 export const inMegabytes = bytes => bytes / MEGABYTE;
+
+/** For each stable. */
+export const DEFAULT_DAILY_MAIL_CAP = 2000;

@@ -1,7 +1,6 @@
 import {canonicalSerial} from '../../contract/accounts.js';
 import {requireStableId} from '../services/accounts.js';
-import {hasRelayData} from '../services/dataFolder.js';
-import {openRelay} from '../services/relay.js';
+import {hasRelayData, openData} from '../services/dataFolder.js';
 
 const RELAY_FOLDER = 'horse-trainer-data';
 export const DEMO_FOLDER = 'horse-trainer-demo';
@@ -19,7 +18,7 @@ export const dataCommand = (
     .option('--data <dir>', 'the folder that holds the relay’s data', folder);
 
 export const withRelay = async (dataDir, work) => {
-  const relay = openRelay({dataDir});
+  const relay = openData(dataDir);
   try {
     return await work(relay);
   } finally {

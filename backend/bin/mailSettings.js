@@ -1,4 +1,4 @@
-import {DEFAULT_DAILY_MAIL_CAP} from '../services/relay.js';
+import {DEFAULT_DAILY_MAIL_CAP} from '../../contract/limits.js';
 
 export const MAIL_HELP = `
 Environment:

@@ -13,16 +13,17 @@ export const changeIn = lists => db =>
   );
 
 /**
- * Keeps the latest result of `work(db, key)` for a connection, until it or any other
- * changes the database. Call it in a transaction, and leave the result as it is.
+ * Keeps the latest result of `work(db, key, data)` for a connection, until it or any other
+ * changes the database. The `key` must stand for the `data`. Call it in a transaction,
+ * and leave the result as it is.
  */
 export const untilChanged = (work, readState = anyChange) => {
   const kept = new WeakMap();
-  return (db, key) => {
+  return (db, key, data) => {
     const state = JSON.stringify([readState(db), key]);
     if (kept.get(db)?.state !== state) {
       kept.delete(db);
-      kept.set(db, {state, result: work(db, key)});
+      kept.set(db, {state, result: work(db, key, data)});
     }
     return kept.get(db).result;
   };

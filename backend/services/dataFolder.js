@@ -3,6 +3,7 @@ import {resolve} from 'node:path';
 
 import {openDatabase} from '../database/connection.js';
 import {relayMigrations} from '../database/migrations.js';
+import {openStableFiles} from '../database/stableFiles.js';
 
 const layoutOf = dataDir => ({
   accountsFile: resolve(dataDir, 'relay.sqlite'),
@@ -26,3 +27,19 @@ export const openAccounts = ({accountsFile, stablesDir}, {inMemory} = {}) =>
     inMemory ? ':memory:' : accountsFile,
     relayMigrations(stablesDir),
   );
+
+/** The stored data, without what a running relay adds to it. `db` has the accounts. */
+export const openData = (dataDir, {inMemory = false} = {}) => {
+  const folders = makeDataFolder(dataDir);
+  const db = openAccounts(folders, {inMemory});
+  const stables = openStableFiles({folder: !inMemory && folders.stablesDir});
+  return {
+    ...folders,
+    db,
+    stableDb: stables.get,
+    close: () => {
+      db.close();
+      stables.close();
+    },
+  };
+};

@@ -6,7 +6,7 @@ import {Option} from 'commander';
 import {amountDigits} from '../../../contract/money.js';
 import {findRun} from '../../database/runs.js';
 import {FORMATS, writeRunFiles} from '../../services/desk/files/runFiles.js';
-import {previewRun} from '../../services/desk/preview.js';
+import {listHeld} from '../../services/desk/preview.js';
 import {
   createRun,
   resumeInvoicing,
@@ -15,9 +15,12 @@ import {
 import {dataCommand, withStableDb} from '../dataFolder.js';
 
 const create = (db, through) => {
-  const number = createRun(db, {through});
+  const [held, number] = db.write(() => [
+    listHeld(db, through),
+    createRun(db, {through}),
+  ]);
   const {firstInvoice, lastInvoice, total} = findRun(db, number);
-  for (const {charge, problem, remedy} of previewRun(db, {through}).held) {
+  for (const {charge, problem, remedy} of held) {
     console.log(
       `Held back: ${charge.horse}, ${charge.item}, ${charge.date}. ${problem} ${remedy}`,
     );

@@ -3,7 +3,6 @@ import {fileURLToPath} from 'node:url';
 
 import {takeRestoreNotice} from '../../services/backup.js';
 import {checkSnapshot} from '../../services/publish.js';
-import {openRelay} from '../../services/relay.js';
 import {DEMO_FOLDER, dataCommand} from '../dataFolder.js';
 import {closeOnSignal, findFreePort, parsePort} from '../listening.js';
 import {MAIL_HELP, readMailSettings} from '../mailSettings.js';
@@ -22,6 +21,7 @@ const serve = async ({data, port, host, trustProxy}) => {
   const mediaQuota = readMediaQuota();
   const freePort = await findFreePort(port, host);
   const {buildServer} = await import('../../routes/server.js');
+  const {openRelay} = await import('../../services/relay.js');
   const {startThreads} = await import('../../threads/pools.js');
 
   const relay = openRelay({dataDir: data, mail, mediaQuota, startThreads});

@@ -5,6 +5,7 @@ import {
   showDay,
   showRate,
 } from './format.js';
+import {endOfMonthBefore, utcToday} from '../../../contract/days.js';
 import {daysText} from '../../../contract/dayText.js';
 import {
   billedRateOf,
@@ -15,6 +16,9 @@ import {
 export const INVOICES = '/desk/invoices';
 export const INVOICES_A_PAGE = 100;
 const HORSES_NAMED = 2;
+
+/** The day through which Invoices opens. */
+export const usualLastDay = () => endOfMonthBefore(utcToday());
 
 export const linkTo = (path, query) =>
   `${INVOICES}${path}?${new URLSearchParams(query)}`;

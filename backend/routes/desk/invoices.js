@@ -12,10 +12,11 @@ import {
   showCharges,
   showNumbers,
   totalsView,
+  usualLastDay,
 } from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
 import {catchRefusal} from './pages.js';
-import {endOfMonthBefore, utcToday} from '../../../contract/days.js';
+import {utcToday} from '../../../contract/days.js';
 import {Refusal} from '../../services/refusal.js';
 
 const TITLE = 'Invoice the owners';
@@ -60,7 +61,7 @@ const previewRoutes = (app, run) => {
     if (restoredFrom) {
       return reply.goTo(`${INVOICES}/resume`);
     }
-    const through = request.query.through || endOfMonthBefore(utcToday());
+    const through = request.query.through || usualLastDay();
     const range = pageRange(request, INVOICES_A_PAGE);
     let preview;
     const refusal = await catchRefusal(async () => {

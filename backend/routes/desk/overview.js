@@ -1,5 +1,6 @@
 import {exportView} from './exportWords.js';
 import {showDay} from './format.js';
+import {jobRunner, usualLastDay} from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
 import {waitingTiles} from './waitingTiles.js';
 
@@ -66,6 +67,12 @@ export const overviewRoutes = async (app, {relay}) => {
       !isProgram &&
       range.offset === 0 &&
       (await relay.run(user.serial, 'readProgress', {}));
+    if (progress?.waiting?.count > 0) {
+      // Invoices is most often the next page, and a large stable's takes a moment.
+      jobRunner(relay)(request, 'preparePreview', {
+        through: usualLastDay(),
+      }).catch(error => request.log.warn(error));
+    }
     return reply.page('overview', {
       title: 'Overview',
       isProgram,

@@ -31,13 +31,20 @@ export const readOwners = db => byKey(listRecords(db, 'owners'), 'id');
 
 export const readItems = db => byKey(listRecords(db, 'chargeItems'), 'code');
 
+export const listsState = changeIn([
+  'horses',
+  'ownerships',
+  'owners',
+  'chargeItems',
+]);
+
 export const readBooks = untilChanged(
   db => ({
     horses: readHorses(db),
     owners: readOwners(db),
     items: readItems(db),
   }),
-  changeIn(['horses', 'ownerships', 'owners', 'chargeItems']),
+  listsState,
 );
 
 /** A program's date in another form comes up in every run, where it is held back. */

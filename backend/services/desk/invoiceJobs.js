@@ -1,5 +1,5 @@
 import {writeRunDownload} from './files/runFiles.js';
-import {previewInvoice, previewRun} from './preview.js';
+import {preparePreview, previewInvoice, previewRun} from './preview.js';
 import {settleChangedParts} from './rebills.js';
 import {reverseCharge} from './reverse.js';
 import {
@@ -63,6 +63,7 @@ const readRunLines = (db, {number, range: {offset, limit}}) =>
 
 export const INVOICE_JOBS = {
   readPreviewPage: {run: readPreviewPage},
+  preparePreview: {run: preparePreview},
   previewInvoice: {run: previewInvoice},
   listRuns: {run: listRuns},
   readRunHead: {run: (db, {number}) => requireRun(db, number)},

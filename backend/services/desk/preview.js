@@ -6,24 +6,31 @@ import {findRow} from '../../database/records.js';
 import {untilChanged} from '../../database/untilChanged.js';
 import {listLikelyDoubles} from '../../database/waiting.js';
 
+const ownerName = ({owners}, id) => String(owners.get(id)?.name ?? '');
+
+/** The charges that a run through this day holds back, each with its `problem` and `remedy`. */
+export const listHeld = (db, through) => {
+  const {books, describe, held} = planRun(db, through);
+  return held.map(({charge, cause, ownerId}) => {
+    const described = describe(charge);
+    return {
+      charge: described,
+      cause,
+      ...explainHold(cause, {...described, owner: ownerName(books, ownerId)}),
+    };
+  });
+};
+
 const readPreview = untilChanged((db, through) => {
-  const {books, describe, held, head, fingerprint} = planRun(db, through);
-  const ownerName = id => String(books.owners.get(id)?.name ?? '');
+  const {books, describe, head, fingerprint} = planRun(db, through);
   const named = parts =>
-    parts.map(part => ({...part, owner: ownerName(part.ownerId)}));
+    parts.map(part => ({...part, owner: ownerName(books, part.ownerId)}));
   const describeById = id =>
     fromRow(findRow(db, 'charges', id)).map(describe)[0];
   return {
     ...head,
     fingerprint,
-    held: held.map(({charge, cause, ownerId}) => {
-      const described = describe(charge);
-      return {
-        charge: described,
-        cause,
-        ...explainHold(cause, {...described, owner: ownerName(ownerId)}),
-      };
-    }),
+    held: listHeld(db, through),
     doubles: listLikelyDoubles(db, through)
       .map(({id, otherId}) => ({
         charge: describeById(id),
@@ -39,6 +46,11 @@ const readPreview = untilChanged((db, through) => {
     ),
   };
 });
+
+/** Works a preview out before it is asked for. */
+export const preparePreview = (db, {through}) => {
+  db.read(() => readPreview(db, through));
+};
 
 /**
  * What a run through this day would be: its head, a `range` of its `invoices` without

@@ -4,14 +4,13 @@ import {readBooks} from './books.js';
 import {requireDay} from './days.js';
 import {linesOf, ownerIdsOf, planPostings} from './postings.js';
 import {readSettings} from './settings.js';
-import {splitEqually} from '../../../contract/apportion.js';
+import {toCents} from '../../../contract/apportion.js';
 import {addDays} from '../../../contract/days.js';
 import {amountOf} from '../../../contract/money.js';
 import {sortKeyOf} from '../../../contract/nameKeys.js';
 import {keptWith} from '../../../contract/remember.js';
 import {untilChanged} from '../../database/untilChanged.js';
 
-const toCents = amount => Math.round(amount * 100);
 const textOf = value => String(value ?? '');
 
 /** A charge with the names and codes that its invoice lines need, as they are now. */
@@ -53,7 +52,7 @@ const invoiceNumber = ({invoicePrefix, nextNumber}, place) =>
 
 const centsOf = posting =>
   posting.lines?.reduce((cents, {amount}) => cents + toCents(amount), 0) ??
-  toCents(splitEqually(posting.amount, 1)[0]);
+  toCents(posting.amount);
 
 const fingerprintOf = (head, postings) => {
   const seen = new Map();

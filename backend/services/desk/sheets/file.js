@@ -5,6 +5,7 @@ import Papa from 'papaparse';
 import {fileRefusal, sheetRefusal} from './refusals.js';
 import {isBlank} from '../../../../contract/characters.js';
 import {BYTE_LIMITS, SHEET_LIMITS} from '../../../../contract/limits.js';
+import {remember} from '../../../../contract/remember.js';
 
 // Tab comes first, so that a single column keeps its commas.
 const SEPARATORS = ['\t', ',', ';', '|'];
@@ -77,7 +78,7 @@ const csvGrids = bytes => {
   const lines = text.replace(/\r+\n|\r/g, '\n');
   return SEPARATORS.map(separator => ({
     separator,
-    firstRows: most => parseCsv(lines, separator, most),
+    firstRows: remember(most => parseCsv(lines, separator, most)),
   }));
 };
 

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 
 import {readRows} from './cells.js';
+import {readGrids} from './file.js';
 import {findSharesFromFault, planHorses, withSale} from './horsePlan.js';
 import {planItems} from './itemPlan.js';
 import {SHEETS} from './lists.js';
@@ -8,8 +9,9 @@ import {planOwners} from './ownerPlan.js';
 import {reviewRows} from './review.js';
 import {readTable} from './table.js';
 import {RECORDS} from '../../../../contract/records.js';
+import {untilChanged} from '../../../database/untilChanged.js';
 import {refuseOtherOffice} from '../../office.js';
-import {readHorses, readItems, readOwners} from '../books.js';
+import {listsState, readHorses, readItems, readOwners} from '../books.js';
 import {changeRecords} from '../changeRecords.js';
 import {readSettings} from '../settings.js';
 
@@ -24,7 +26,7 @@ const PLANNERS = {
   items: [planItems, db => ({items: readItems(db)})],
 };
 
-const fingerprintOf = ({table, books}, {dates}) =>
+const fingerprintOf = (table, books, dates) =>
   createHash('sha256')
     .update(JSON.stringify([table.sheet, table.columns, dates]))
     .update(
@@ -34,7 +36,7 @@ const fingerprintOf = ({table, books}, {dates}) =>
     )
     .digest('hex');
 
-const makePlan = (db, list, table, settings) => {
+const makePlan = (db, {list, dates, table}, tableRows) => {
   const [planEntries, readBooks] = PLANNERS[list];
   const books = readBooks(db);
   const problems = [...table.problems];
@@ -50,13 +52,14 @@ const makePlan = (db, list, table, settings) => {
   // Until the columns are right, every row would repeat their problem.
   const rows = problems.some(({row}) => !row)
     ? []
-    : readRows(list, table, settings);
+    : readRows(list, {...table, rows: tableRows}, {dates});
   const fields = table.columns.map(({field}) => field);
   const {entries, newOwners = []} = planEntries(rows, books, {report, fields});
   const changed = entries.filter(entry => entry.changed?.length > 0);
   return {
     table,
     books,
+    fingerprint: fingerprintOf(table, books, dates),
     entries,
     newOwners,
     changed,
@@ -64,6 +67,20 @@ const makePlan = (db, list, table, settings) => {
     sold: changed.filter(({replacesShares}) => replacesShares),
     problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
+};
+
+// An upload is checked, paged through and loaded in separate requests, and read once for all.
+const lastFiles = new WeakMap();
+
+const openFile = async (db, bytes) => {
+  if (!lastFiles.get(db)?.bytes.equals(bytes)) {
+    lastFiles.set(db, {
+      bytes: Buffer.from(bytes),
+      grids: await readGrids(bytes),
+      makePlan: untilChanged(makePlan, listsState),
+    });
+  }
+  return lastFiles.get(db);
 };
 
 const store = (db, list, {added, changed, newOwners}, sharesFrom) =>
@@ -107,13 +124,14 @@ export const loadSheet = async (
   {list, bytes, sheet, columns, sharesFrom, isDryRun, fingerprint, page},
 ) => {
   refuseOtherOffice(db, 'desk');
-  const table = await readTable(list, bytes, {sheet, columns});
+  const file = await openFile(db, bytes);
+  const {rows, ...table} = readTable(list, file.grids, {sheet, columns});
   return db[isDryRun ? 'read' : 'write'](() => {
-    const settings = readSettings(db);
-    const plan = makePlan(db, list, table, settings);
+    const {dates} = readSettings(db);
+    const plan = file.makePlan(db, {list, dates, table}, rows);
     const outcome = {
       ...describe(plan, page),
-      fingerprint: fingerprintOf(plan, settings),
+      fingerprint: plan.fingerprint,
       sharesFromFault: findSharesFromFault(plan.sold, sharesFrom),
     };
     const isStale =

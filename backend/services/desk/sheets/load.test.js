@@ -287,3 +287,14 @@ test.each(LIST_NAMES)('the download of no %s loads back', async list => {
     added: 0,
   });
 });
+
+test('a file that is checked again meets the lists as they are then', async () => {
+  const check = async () =>
+    (await desk.attempt('horses', 'Name,Box\nAmber,2', {isDryRun: true}))
+      .counts;
+  expect(await check()).toMatchObject({added: 1, changed: 0});
+  changeRecords(desk.db, {
+    horses: [{id: 'amber', name: 'Amber', status: 'active'}],
+  });
+  expect(await check()).toMatchObject({added: 0, changed: 1});
+});

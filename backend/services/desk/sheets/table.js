@@ -1,5 +1,5 @@
 import {cellText} from './cells.js';
-import {checkRows, isFilled, readGrids} from './file.js';
+import {checkRows, isFilled} from './file.js';
 import {
   columnLetter,
   countMatches,
@@ -158,15 +158,10 @@ const isTotal = ({cells}) => {
 };
 
 /**
- * Finds the list in a file: its `columns`, each with the `field` that it fills, and its
+ * Finds the list in a file's `grids`: its `columns`, each with the `field` that it fills, and its
  * `rows`. `options.columns` are the user's matches, as `{heading or index, field}`.
  */
-export const readTable = async (
-  list,
-  bytes,
-  {sheet, columns: choices = []},
-) => {
-  const grids = await readGrids(bytes);
+export const readTable = (list, grids, {sheet, columns: choices = []}) => {
   const found = chooseGrid(list, grids, {sheet, columns: choices});
   if (!found) {
     throw fileRefusal('empty');
