@@ -20,6 +20,13 @@ const wrap = sqlite => {
     exec: script => sqlite.exec(script),
     read: transaction.deferred,
     write: transaction.immediate,
+    /** A real write that changes nothing. */
+    rewriteVersion: () =>
+      transaction.immediate(() =>
+        sqlite.pragma(
+          `user_version = ${sqlite.pragma('user_version', {simple: true})}`,
+        ),
+      ),
     copyTo: destination => sqlite.prepare('VACUUM INTO ?').run(destination),
     close: () => sqlite.close(),
   };

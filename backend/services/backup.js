@@ -1,7 +1,7 @@
-import {copyFileSync, existsSync, readdirSync} from 'node:fs';
-import {join} from 'node:path';
+import fs from 'node:fs';
+import {dirname, join, resolve} from 'node:path';
 
-import {makeDataFolder, openAccounts} from './dataFolder.js';
+import {UNFINISHED_MARK, makeDataFolder, openAccounts} from './dataFolder.js';
 import {listSerials} from '../database/accounts.js';
 import {stampBackup, takeBackupStamp} from '../database/backups.js';
 import {forgetUntakenFile, listMediaFileNames} from '../database/media.js';
@@ -12,12 +12,35 @@ import {openStableFiles, stableFile} from '../database/stableFiles.js';
 export const holdInvoicing = (db, takenAt) =>
   findOfficeKind(db) === 'desk' && storeSettings(db, {restoredFrom: takenAt});
 
-/** Writes a folder that `--data` can use as it is. */
-export const backUpRelay = (relay, targetDir) => {
-  if (existsSync(targetDir) && readdirSync(targetDir).length > 0) {
-    throw new Error(`${targetDir} is not empty. Name a new folder.`);
+const flush = path => {
+  const file = fs.openSync(path, 'r+');
+  fs.fsyncSync(file);
+  fs.closeSync(file);
+};
+
+/** Gives the paths of the files that are missing. */
+const copyMedia = (relay, copy, mediaDir) => {
+  const missing = [];
+  // A file is in place, and clean, before its row says so.
+  for (const name of listMediaFileNames(copy)) {
+    const [from, to] = [relay.mediaDir, mediaDir].map(dir => join(dir, name));
+    try {
+      fs.copyFileSync(from, to, fs.constants.COPYFILE_FICLONE);
+      flush(to);
+    } catch (error) {
+      if (fs.existsSync(from)) {
+        throw error;
+      }
+      // The sweep may have removed it since.
+      if (!forgetUntakenFile(copy, name)) {
+        missing.push(from);
+      }
+    }
   }
-  const target = makeDataFolder(targetDir);
+  return missing;
+};
+
+const copyRelay = (relay, target) => {
   relay.db.copyTo(target.accountsFile);
   const copy = openAccounts(target);
   const copies = openStableFiles({folder: target.stablesDir, mostOpen: 1});
@@ -25,24 +48,55 @@ export const backUpRelay = (relay, targetDir) => {
     const takenAt = new Date().toISOString();
     stampBackup(copy, takenAt);
     for (const serial of listSerials(copy)) {
-      relay.stableDb(serial).copyTo(stableFile(target.stablesDir, serial));
+      const file = stableFile(target.stablesDir, serial);
+      relay.stableDb(serial).copyTo(file);
       holdInvoicing(copies.get(serial), takenAt);
     }
-    // A file is in place, and clean, before its row says so.
-    for (const name of listMediaFileNames(copy)) {
-      try {
-        copyFileSync(join(relay.mediaDir, name), join(target.mediaDir, name));
-      } catch (error) {
-        // The sweep may have removed it since.
-        if (error.code !== 'ENOENT' || !forgetUntakenFile(copy, name)) {
-          throw error;
-        }
-      }
-    }
+    return {missing: copyMedia(relay, copy, target.mediaDir)};
   } finally {
     copy.close();
     copies.close();
   }
+};
+
+/**
+ * Writes a folder that `--data` can use as it is, and gives the media files that are
+ * `missing` from it. Until it is whole, its name and a file in it say that it is not.
+ */
+export const backUpRelay = (relay, typedDir) => {
+  const targetDir = resolve(typedDir);
+  // One that exists may be a disk's mount point, which cannot be renamed.
+  const isInPlace = fs.existsSync(targetDir);
+  if (isInPlace && fs.readdirSync(targetDir).length > 0) {
+    throw new Error(`${typedDir} is not empty. Name a new folder.`);
+  }
+  fs.mkdirSync(dirname(targetDir), {recursive: true});
+  const workDir = isInPlace
+    ? targetDir
+    : fs.mkdtempSync(`${targetDir}.unfinished-`);
+  const mark = join(workDir, UNFINISHED_MARK);
+  const remove = path => fs.rmSync(path, {recursive: true, force: true});
+
+  let outcome;
+  try {
+    const target = makeDataFolder(workDir);
+    fs.writeFileSync(mark, 'This backup is not whole. Do not restore it.\n', {
+      flush: true,
+    });
+    outcome = copyRelay(relay, target);
+  } catch (error) {
+    // It may be what filled the disk. The mark goes last.
+    fs.readdirSync(workDir)
+      .filter(name => name !== UNFINISHED_MARK)
+      .forEach(name => remove(join(workDir, name)));
+    remove(isInPlace ? mark : workDir);
+    throw new Error(`No backup was made: ${error.message}`);
+  }
+  remove(mark);
+  if (!isInPlace) {
+    fs.renameSync(workDir, targetDir);
+  }
+  return outcome;
 };
 
 /** What to tell the operator, if this is the first start on a backup. */

@@ -1,9 +1,24 @@
 import {existsSync, mkdirSync} from 'node:fs';
+import {rm, writeFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
 
 import {openDatabase} from '../database/connection.js';
 import {relayMigrations} from '../database/migrations.js';
 import {openStableFiles} from '../database/stableFiles.js';
+
+/** A backup holds this file until it is whole. */
+export const UNFINISHED_MARK = 'UNFINISHED-BACKUP.txt';
+
+// About what a small export writes.
+const TRIAL_BYTES = 64 * 1024;
+
+const refuseUnfinished = dataDir => {
+  if (existsSync(resolve(dataDir, UNFINISHED_MARK))) {
+    throw new Error(
+      `${dataDir} is a backup that was never finished. Use another, and delete this one.`,
+    );
+  }
+};
 
 const layoutOf = dataDir => ({
   accountsFile: resolve(dataDir, 'relay.sqlite'),
@@ -11,10 +26,13 @@ const layoutOf = dataDir => ({
   mediaDir: resolve(dataDir, 'media'),
 });
 
-export const hasRelayData = dataDir =>
-  existsSync(layoutOf(dataDir).accountsFile);
+export const hasRelayData = dataDir => {
+  refuseUnfinished(dataDir);
+  return existsSync(layoutOf(dataDir).accountsFile);
+};
 
 export const makeDataFolder = dataDir => {
+  refuseUnfinished(dataDir);
   const layout = layoutOf(dataDir);
   for (const folder of [layout.stablesDir, layout.mediaDir]) {
     mkdirSync(folder, {recursive: true, mode: 0o700});
@@ -42,4 +60,17 @@ export const openData = (dataDir, {inMemory = false} = {}) => {
       stables.close();
     },
   };
+};
+
+/** Rejects unless the accounts and each folder, which may be a disk of its own, take a write. */
+export const tryWriting = async ({db, stablesDir, mediaDir}) => {
+  for (const folder of [stablesDir, mediaDir]) {
+    const file = resolve(folder, '.trial');
+    try {
+      await writeFile(file, Buffer.alloc(TRIAL_BYTES), {flush: true});
+    } finally {
+      await rm(file, {force: true});
+    }
+  }
+  db.rewriteVersion();
 };

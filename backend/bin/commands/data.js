@@ -31,8 +31,12 @@ export const defineDataCommands = program => {
     'copy the data and media into a new folder, while the relay runs',
   ).action((targetDir, {data}) =>
     withExistingRelay(data, relay => {
-      backUpRelay(relay, targetDir);
-      console.log(`Backed up to ${targetDir}. To restore, use it as --data.`);
+      const {missing} = backUpRelay(relay, targetDir);
+      missing.forEach(path => console.warn(`warning: ${path} is missing.`));
+      const gap = missing.length > 0 ? ', without the missing media' : '';
+      console.log(
+        `Backed up to ${targetDir}${gap}. To restore, use it as --data.`,
+      );
     }),
   );
 };
