@@ -7,6 +7,14 @@ export const insertStable = (db, stable) =>
 export const listSerials = db =>
   db.all('SELECT serial FROM stables').map(({serial}) => serial);
 
+export const listStables = db =>
+  db.all(
+    `SELECT serial,
+       (SELECT count(*) FROM users WHERE stableId = stables.id) AS users,
+       (SELECT total(bytes) FROM media WHERE stableId = stables.id) AS mediaBytes
+     FROM stables ORDER BY serial`,
+  );
+
 export const findRateKey = (db, stableId) =>
   db.get('SELECT rateKey FROM stables WHERE id = ?', stableId).rateKey;
 
@@ -51,17 +59,22 @@ export const countSessions = (db, userId, kind, now) =>
     now,
   ).count;
 
-export const deleteTokensOf = (db, userId) =>
-  db.run('DELETE FROM tokens WHERE userId = ?', userId);
+export const deleteTokensOf = (db, userId, keptHash = null) =>
+  db.run(
+    'DELETE FROM tokens WHERE userId = ? AND hash IS NOT ?',
+    userId,
+    keptHash,
+  );
 
-export const updatePasswordHash = (db, userId, passwordHash) =>
+/** Ends the user's sessions, but for the one whose token has `keptHash`. */
+export const updatePasswordHash = (db, userId, passwordHash, keptHash) =>
   db.write(() => {
     db.run(
       'UPDATE users SET passwordHash = ? WHERE id = ?',
       passwordHash,
       userId,
     );
-    deleteTokensOf(db, userId);
+    deleteTokensOf(db, userId, keptHash);
   });
 
 export const deleteUser = (db, userId) =>

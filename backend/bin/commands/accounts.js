@@ -4,6 +4,9 @@ import {Option} from 'commander';
 
 import {defineSettingsCommand} from './settings.js';
 import {ROLES} from '../../../contract/accounts.js';
+import {inMegabytes} from '../../../contract/limits.js';
+import {listStables} from '../../database/accounts.js';
+import {findOfficeKind, readStoredSettings} from '../../database/settings.js';
 import * as accounts from '../../services/accounts.js';
 import {dataCommand, withExistingRelay, withRelay} from '../dataFolder.js';
 
@@ -19,8 +22,34 @@ const readPassword = async () =>
 const printOfficeKey = (heading, officeKey) =>
   console.log(`${heading} Its office key, shown only now:\n${officeKey}`);
 
+const printTable = (headings, rows) => {
+  const lines = [headings, ...rows].map(cells => cells.map(String));
+  const widths = headings.map((_, column) =>
+    Math.max(...lines.map(cells => cells[column].length)),
+  );
+  for (const cells of lines) {
+    const padded = cells.map((cell, column) => cell.padEnd(widths[column]));
+    console.log(padded.join('  ').trimEnd());
+  }
+};
+
 const defineStableCommands = stable => {
   defineSettingsCommand(stable);
+
+  dataCommand(stable, 'list', 'list the stables').action(({data}) =>
+    withExistingRelay(data, ({db, stableDb}) =>
+      printTable(
+        ['SERIAL', 'OFFICE', 'USERS', 'MEDIA_MB', 'NAME'],
+        listStables(db).map(({serial, users, mediaBytes}) => [
+          serial,
+          findOfficeKind(stableDb(serial)) ?? 'none',
+          users,
+          Math.ceil(inMegabytes(mediaBytes)),
+          readStoredSettings(stableDb(serial)).name ?? '',
+        ]),
+      ),
+    ),
+  );
 
   dataCommand(
     stable,
@@ -49,6 +78,21 @@ const defineStableCommands = stable => {
 };
 
 const defineUserCommands = user => {
+  dataCommand(
+    user,
+    'list <serial>',
+    'list a stable’s users, and how many phones each is signed in on',
+  ).action((serial, {data}) =>
+    withExistingRelay(data, ({db}) =>
+      printTable(
+        ['USERNAME', 'ROLE', 'PHONES'],
+        accounts
+          .listPeople(db, accounts.requireStableId(db, serial))
+          .map(({username, role, phones}) => [username, role, phones]),
+      ),
+    ),
+  );
+
   dataCommand(
     user,
     'add <serial> <name>',
