@@ -27,6 +27,10 @@ export const loginAnswer = v.object({
   rateKey: v.optional(text),
 });
 
+export const passwordRequest = v.object({password: text, newPassword: text});
+
+export const passwordAnswer = v.object({userId: text});
+
 /** What a phone holds: the version of its copy, and the mark of what it has sent. */
 export const heldQuery = v.object({
   since: v.optional(text),

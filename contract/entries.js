@@ -8,6 +8,7 @@ import {TEXT_LIMITS} from './limits.js';
 import {RECORDS} from './records.js';
 
 const {login} = TEXT_LIMITS;
+const password = anyText;
 
 /** The rules for every value that a user enters, for the forms and the relay. */
 export const ENTRY_SCHEMAS = {
@@ -17,8 +18,9 @@ export const ENTRY_SCHEMAS = {
       v.check(serial => asSerial(serial) === serial, problem('notSerial')),
     ),
     username: text({limit: login.username, isRequired: true}),
-    password: anyText,
+    password,
   },
+  passwordChange: {password, newPassword: password},
   ...mapValues(RECORDS, (record, kind) => entrySchemasOf(kind)),
 };
 

@@ -3,6 +3,8 @@ import rateLimit from '@fastify/rate-limit';
 import {canonicalSerial, canonicalUsername} from '../../contract/accounts.js';
 import {Refusal} from '../services/refusal.js';
 import {hashSecret} from '../services/secrets.js';
+import {WrongGuess} from '../services/sessions.js';
+import {createTurns} from '../services/turns.js';
 
 const WINDOW_MS = 15 * 60 * 1000;
 const FAILURES_PER_ACCOUNT = 10;
@@ -12,31 +14,50 @@ const FAILURES_PER_ADDRESS = 100;
 const accountKey = ({ip, credentials: {serial, username}}) =>
   hashSecret([ip, canonicalSerial(serial), canonicalUsername(username)].join());
 
-/** `reply.tryLogin(credentials, logIn)` counts the app's and the desk's wrong tries together. */
+const PEEK = {increment: false};
+
+/**
+ * `reply.tryLogin({serial, username}, check)` counts wrong passwords, in the app and
+ * at the desk together.
+ */
 export const throttleLogins = async app => {
   await app.register(rateLimit, {global: false, timeWindow: WINDOW_MS});
+  const byAddress = app.createRateLimit({max: FAILURES_PER_ADDRESS});
   const throttles = [
     app.createRateLimit({max: FAILURES_PER_ACCOUNT, keyGenerator: accountKey}),
-    app.createRateLimit({max: FAILURES_PER_ADDRESS}),
+    byAddress,
   ];
+  const inTurn = createTurns();
 
-  app.decorateRequest('credentials', null);
-  app.decorateReply('tryLogin', async function (credentials, logIn) {
-    const request = Object.assign(this.request, {credentials});
-    // A try counts first and is refunded on success, so parallel guesses count too.
+  const tryOnce = async (reply, check) => {
+    const {request} = reply;
     for (const throttle of throttles) {
-      const {isExceeded, ttlInSeconds} = await throttle(request);
+      const {isExceeded, ttlInSeconds} = await throttle(request, PEEK);
       if (isExceeded) {
-        this.header('Retry-After', ttlInSeconds);
+        reply.header('Retry-After', ttlInSeconds);
         const minutes = Math.ceil(ttlInSeconds / 60);
         const message = `Too many wrong tries. Try again in ${minutes} min.`;
         throw new Refusal(429, 'throttled', message);
       }
     }
-    const session = await logIn();
-    await Promise.all(
-      throttles.map(throttle => throttle(request, {refund: true})),
+    try {
+      return await check();
+    } catch (error) {
+      if (error instanceof WrongGuess) {
+        await Promise.all(throttles.map(throttle => throttle(request)));
+      }
+      throw error;
+    }
+  };
+
+  app.decorateRequest('credentials', null);
+  app.decorateReply('tryLogin', async function (credentials, check) {
+    const request = Object.assign(this.request, {credentials});
+    const {key: address} = await byAddress(request, PEEK);
+    // An address's tries run one at a time, so that each is counted before the next.
+    // The stables that share an address take turns for it.
+    return inTurn(`${address} ${canonicalSerial(credentials.serial)}`, () =>
+      inTurn(address, () => tryOnce(this, check)),
     );
-    return session;
   });
 };

@@ -11,9 +11,9 @@ import {findEntryProblems} from '../../contract/entries.js';
 import {problemMessage} from '../../contract/problems.js';
 import * as accounts from '../database/accounts.js';
 
-export const checkLoginFields = values =>
+export const checkLoginFields = (values, form = 'login') =>
   refuseProblems(
-    findEntryProblems('login', values, Object.keys(values)).map(problem => ({
+    findEntryProblems(form, values, Object.keys(values)).map(problem => ({
       ...problem,
       fault: problemMessage(problem),
       message: `${problem.field}: ${problemMessage(problem)}`,
@@ -71,7 +71,7 @@ export const addUser = async (db, {serial, username, role, password}) => {
     stableId: requireStableId(db, serial),
     username: canonicalUsername(username),
     role,
-    passwordHash: await hashPassword(password),
+    passwordHash: await hashPassword(password, canonicalSerial(serial)),
   };
   db.write(() => {
     if (accounts.findUser(db, user.stableId, user.username)) {
@@ -97,7 +97,8 @@ export const listPeople = (db, stableId) => {
 export const changePassword = async (db, {serial, username, password}) => {
   checkLoginFields({password});
   const {id} = requireUser(db, serial, username);
-  accounts.updatePasswordHash(db, id, await hashPassword(password));
+  const passwordHash = await hashPassword(password, canonicalSerial(serial));
+  accounts.updatePasswordHash(db, id, passwordHash);
 };
 
 /** On every phone, and at the desk. */

@@ -14,6 +14,9 @@ const SESSION_MS = {phone: SESSION_DAYS * DAY_MS, desk: DAY_MS / 2};
 
 const unauthorised = message => new Refusal(401, 'unauthorised', message);
 
+/** The one kind of refusal that the login throttle counts. */
+export class WrongGuess extends Refusal {}
+
 const issueToken = (db, user, kind) => {
   const token = newSecret();
   const expiresAt = Date.now() + SESSION_MS[kind];
@@ -40,20 +43,22 @@ export const startSession = (db, user) => {
 
 const checkCredentials = async (db, {serial, username, password}) => {
   checkLoginFields({serial: serial.trim(), username: username.trim()});
+  const stable = canonicalSerial(serial);
   const lookUp = () =>
     accounts.findUser(
       db,
-      accounts.findStableId(db, canonicalSerial(serial)) ?? null,
+      accounts.findStableId(db, stable) ?? null,
       canonicalUsername(username),
     );
   const user = lookUp();
   // An unknown user costs a hash too, so that timing does not reveal who exists.
   const matches = user
-    ? await matchesPassword(password, user.passwordHash)
-    : await hashPassword(password).then(() => false);
+    ? await matchesPassword(password, user.passwordHash, stable)
+    : await hashPassword(password, stable).then(() => false);
   // The password may have been revoked while it was being hashed.
   if (!matches || lookUp()?.passwordHash !== user.passwordHash) {
-    throw unauthorised('Serial, username or password incorrect');
+    const message = 'Serial, username or password incorrect';
+    throw new WrongGuess(401, 'unauthorised', message);
   }
   return user;
 };
@@ -82,6 +87,24 @@ export const authenticateUser = (db, token) => {
     throw unauthorised('The session has ended. Sign in again.');
   }
   return user;
+};
+
+/** The session of `token` goes on, and the user's others end. */
+export const changeOwnPassword = async (db, token, {password, newPassword}) => {
+  checkLoginFields({password, newPassword}, 'passwordChange');
+  const {id, stableId, serial, username} = authenticateUser(db, token);
+  const {passwordHash} = accounts.findUser(db, stableId, username);
+  if (!(await matchesPassword(password, passwordHash, serial))) {
+    // Not 401, which would end the session.
+    const message = 'The present password is wrong.';
+    throw new WrongGuess(403, 'wrong_password', message);
+  }
+  const newHash = await hashPassword(newPassword, serial);
+  db.write(() => {
+    // An Admin may have set another password meanwhile, and that one stands.
+    authenticateUser(db, token);
+    accounts.updatePasswordHash(db, id, newHash, hashSecret(token));
+  });
 };
 
 /** Gives the serial of the office's stable. */

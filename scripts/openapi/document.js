@@ -17,6 +17,8 @@ const UPLOAD = {
 
 const refused = description => ({description, content: json('Error')});
 
+const THROTTLED = {429: refused('`throttled`: too many wrong passwords')};
+
 const operation = (summary, {auth, body, answer, parameters, responses}) => ({
   summary,
   security: auth ? [{[auth]: []}] : [],
@@ -55,7 +57,22 @@ export const OPENAPI = {
       }),
     },
     '/auth/login': {
-      post: operation('Sign in', {body: json('Login'), answer: 'Session'}),
+      post: operation('Sign in', {
+        body: json('Login'),
+        answer: 'Session',
+        responses: THROTTLED,
+      }),
+    },
+    '/auth/password': {
+      post: operation('Change your own password, and end your other sessions', {
+        auth: 'token',
+        body: json('PasswordChange'),
+        answer: 'PasswordChanged',
+        responses: {
+          403: refused('`wrong_password`: the session goes on'),
+          ...THROTTLED,
+        },
+      }),
     },
     '/status': {
       get: operation(
@@ -139,7 +156,9 @@ export const OPENAPI = {
       }),
     },
     '/health': {
-      get: operation('Check that the relay and its database answer', {}),
+      get: operation('Check that the relay can store data', {
+        responses: {503: refused('`cannot_store`')},
+      }),
     },
   },
   components: {

@@ -112,6 +112,8 @@ export const SCHEMAS = mapValues(
   {
     Login: v.object(ENTRY_SCHEMAS.login),
     Session: api.loginAnswer,
+    PasswordChange: v.object(ENTRY_SCHEMAS.passwordChange),
+    PasswordChanged: api.passwordAnswer,
     Status: api.statusAnswer,
     Snapshot: servedSnapshot,
     Missing: api.missingRequest,
