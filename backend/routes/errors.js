@@ -1,14 +1,24 @@
-import {inMegabytes} from '../../contract/limits.js';
 import {Refusal} from '../services/refusal.js';
+
+const STORAGE_CODES =
+  /^(ENOSPC|EDQUOT|EFBIG|EROFS|EIO|SQLITE_(FULL|IOERR|READONLY|CANTOPEN))/;
+
+export const cannotStore = cause =>
+  Object.assign(
+    new Refusal(
+      503,
+      'cannot_store',
+      'The relay cannot write to its disk, which may be full. Tell whoever runs it, and try again later.',
+    ),
+    {cause},
+  );
 
 const asRefusal = (error, request) => {
   if (error instanceof Refusal) {
     return error;
   }
-  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
-    const megabytes = inMegabytes(request.routeOptions.bodyLimit);
-    const message = `The body is over this call’s limit of ${megabytes} MB.`;
-    return new Refusal(413, 'too_large', message);
+  if (STORAGE_CODES.test(error.code)) {
+    return cannotStore(error);
   }
   if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
     const message = request.url.startsWith('/desk')

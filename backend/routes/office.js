@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 
 import {bearerOf} from './bearer.js';
-import {UNPARSED} from './jsonBodies.js';
+import {UNPARSED} from './bodies/json.js';
 import {BYTE_LIMITS} from '../../contract/limits.js';
 import {parseSequence} from '../services/collect.js';
 import {authenticateOffice} from '../services/sessions.js';

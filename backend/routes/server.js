@@ -1,8 +1,10 @@
 import Fastify, {LogController} from 'fastify';
 
+import {boundBodies} from './bodies/bounds.js';
+import {acceptJsonBodies} from './bodies/json.js';
 import {deskRoutes} from './desk/index.js';
 import {answerErrors} from './errors.js';
-import {acceptJsonBodies} from './jsonBodies.js';
+import {healthRoutes} from './health.js';
 import {loginRoutes} from './login.js';
 import {throttleLogins} from './loginThrottle.js';
 import {mediaLinkRoutes} from './mediaLinks.js';
@@ -24,13 +26,17 @@ class OneLineLog extends LogController {
 
   requestCompleted(err, req, res) {
     const line = {req, res, responseTime: res.elapsedTime};
+    const level = req.routeOptions.config.isPolled ? 'debug' : 'info';
     return err
       ? res.log.error({...line, err}, 'request failed')
-      : res.log.info(line, 'request completed');
+      : res.log[level](line, 'request completed');
   }
 }
 
-export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
+export const buildServer = (
+  relay,
+  {logLevel = 'error', trustProxy, bodyBounds} = {},
+) => {
   const app = Fastify({
     logger: {level: logLevel, serializers: {req: describeRequest}},
     logController: new OneLineLog(),
@@ -38,6 +44,7 @@ export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
     connectionTimeout: IDLE_CONNECTION_MS,
   });
 
+  boundBodies(app, relay, bodyBounds);
   acceptJsonBodies(app);
   // Roles share a phone, so nothing may stay in its HTTP cache.
   app.addHook('onRequest', async (request, reply) => {
@@ -48,10 +55,7 @@ export const buildServer = (relay, {logLevel = 'error', trustProxy} = {}) => {
   });
   answerErrors(app);
 
-  app.get('/health', {logLevel: 'warn'}, async () => {
-    relay.db.get('SELECT 1 FROM stables LIMIT 1');
-    return {status: 'ok'};
-  });
+  app.register(healthRoutes, {relay});
   app.register(async withLogins => {
     await throttleLogins(withLogins);
     withLogins.register(loginRoutes, {relay});

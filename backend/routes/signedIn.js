@@ -1,18 +1,14 @@
-import {bearerOf} from './bearer.js';
-import {UNPARSED} from './jsonBodies.js';
+import {requireToken} from './bearer.js';
+import {UNPARSED} from './bodies/json.js';
 import {noteRoutes} from './notes.js';
 import {snapshotRoutes} from './snapshot.js';
 import {heldQuery, missingRequest} from '../../contract/api.js';
 import {BYTE_LIMITS} from '../../contract/limits.js';
 import {parseRequest} from '../services/refusal.js';
-import {authenticateUser} from '../services/sessions.js';
 
-/** The calls that need a user's token, which is checked before a body is read. */
+/** The calls that need a user's token. */
 export const signedInRoutes = async (app, {relay}) => {
-  app.decorateRequest('user', null);
-  app.addHook('onRequest', async request => {
-    request.user = authenticateUser(relay.db, bearerOf(request));
-  });
+  requireToken(app, relay.db);
 
   app.get('/status', async ({user: {serial, role}, query}) =>
     relay.run(serial, 'readStatus', {

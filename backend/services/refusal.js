@@ -41,12 +41,16 @@ export const parseRequest = (schema, body, details) => {
   return output;
 };
 
+const isGzip = ([first, second]) => first === 0x1f && second === 0x8b;
+
 /** Strict UTF-8, since a guess at another encoding would garble names. */
 export const parseJson = (bytes, subject) => {
   try {
     return JSON.parse(new TextDecoder('utf-8', {fatal: true}).decode(bytes));
   } catch (error) {
-    const cause = error.message.replace(/\s+/g, ' ');
+    const cause = isGzip(bytes)
+      ? 'it is compressed with gzip.'
+      : error.message.replace(/\s+/g, ' ');
     const message = `${subject} is not JSON in UTF-8: ${cause}`;
     throw new Refusal(400, 'malformed', message);
   }

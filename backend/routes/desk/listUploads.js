@@ -1,5 +1,3 @@
-import multipart from '@fastify/multipart';
-
 import {checkView} from './listCheckView.js';
 import {catchRefusal} from './pages.js';
 import {BYTE_LIMITS} from '../../../contract/limits.js';
@@ -8,20 +6,22 @@ import {
   sheetRefusal,
 } from '../../services/desk/sheets/refusals.js';
 import {describeCounts} from '../../services/desk/sheets/wording.js';
+import {acceptUploads} from '../bodies/multipart.js';
 
 const GONE =
   'That file is no longer waiting: it was loaded, cancelled or replaced, or it waited for over an hour. Upload it again if you need to.';
 
+const tooLarge = () => fileRefusal('tooLarge');
+
+// A browser shows no answer before it has sent everything, so a file over the limit is read on.
+const UPLOAD = {bodyLimit: 20 * BYTE_LIMITS.sheet, config: {tooLarge}};
+
 const receiveFile = async request => {
-  const part = request.isMultipart() && (await request.file());
-  const bytes = part && (await part.toBuffer());
-  if (!part?.filename) {
+  const upload = await request.upload();
+  if (!upload?.filename) {
     throw sheetRefusal('Choose a file first.');
   }
-  if (part.file.truncated) {
-    throw fileRefusal('tooLarge');
-  }
-  return {name: part.filename, bytes};
+  return {name: upload.filename, bytes: await request.loadBody(upload.chunks)};
 };
 
 const readChoices = body => ({
@@ -41,10 +41,7 @@ const readChoices = body => ({
 
 /** A file is uploaded, checked as often as its matches are changed, and then loaded. */
 export const uploadRoutes = async (app, {relay, list, uploads, showList}) => {
-  await app.register(multipart, {
-    throwFileSizeLimit: false,
-    limits: {fileSize: BYTE_LIMITS.sheet, parts: 5},
-  });
+  await acceptUploads(app, {fileSize: BYTE_LIMITS.sheet, tooLarge});
   const listPath = `/desk/lists/${list}`;
 
   // A copy, since a large body is handed over to its thread.
@@ -56,7 +53,7 @@ export const uploadRoutes = async (app, {relay, list, uploads, showList}) => {
       {isHeavy: true},
     );
 
-  app.post(`/lists/${list}/upload`, async (request, reply) => {
+  app.post(`/lists/${list}/upload`, UPLOAD, async (request, reply) => {
     const refusal = await catchRefusal(async () => {
       const file = await receiveFile(request);
       const outcome = await run(request, file, {isDryRun: true});

@@ -3,11 +3,10 @@ import {stat} from 'node:fs/promises';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
 
-import pLimit from 'p-limit';
-
 import FOLDER from './folder.cjs';
 import {PHOTO_LIMITS} from '../../../contract/limits.js';
 import {Refusal} from '../refusal.js';
+import {sharePlaces} from '../turns.js';
 
 const MOST_PROCESSES = 3;
 const LONGEST_CLEANING_MS = 60 * 1000;
@@ -57,23 +56,18 @@ const runProcess = async (source, target, signal) => {
  * file can stall or crash the relay. A stable's files take turns, so it cannot fill them.
  */
 export const startCleaner = () => {
-  const processes = pLimit(MOST_PROCESSES);
-  const queues = new Map();
+  const inTurn = sharePlaces(MOST_PROCESSES);
   const stopping = new AbortController();
 
   return {
     /** Gives the copy's `{mimeType, bytes}`, or throws a Refusal. */
     clean: async (stableId, source, target) => {
-      if (!queues.has(stableId)) {
-        queues.set(stableId, pLimit(1));
-      }
-      const {mimeType, fault} = await queues.get(stableId)(
-        processes,
-        runProcess,
-        source,
-        target,
-        stopping.signal,
+      const {mimeType, fault, storageError} = await inTurn(stableId, () =>
+        runProcess(source, target, stopping.signal),
       );
+      if (storageError) {
+        throw Object.assign(new Error(), storageError);
+      }
       if (fault) {
         throw new Refusal(415, 'unsupported_media', FAULTS[fault]);
       }

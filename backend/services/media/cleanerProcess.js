@@ -1,4 +1,4 @@
-// Cleans one file, and prints `{mimeType}` or `{fault}`. It fails only if the machine is to blame.
+// Cleans one file, and prints `{mimeType}`, `{fault}` or, if the machine is to blame, `{storageError}`.
 import {open} from 'node:fs/promises';
 
 import {fileTypeFromFile} from 'file-type';
@@ -26,7 +26,9 @@ const clean = async (source, target) => {
     return {mimeType};
   } catch (error) {
     if (isStorageError(error)) {
-      throw error;
+      // The photo library gives no code.
+      const {code = 'EIO', message} = error;
+      return {storageError: {code, message}};
     }
     return {fault: /pixel limit/.test(error.message) ? 'pixels' : 'unreadable'};
   }

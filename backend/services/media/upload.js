@@ -31,19 +31,13 @@ const openClaim = ({db, media}, stableId) => {
   const release = () => claim(-claimed);
 
   async function* admit(chunks) {
-    let fits = true;
-    // What does not fit is still read, or the phone would not hear the refusal.
     for await (const chunk of chunks) {
       claim(chunk.length);
-      fits &&= stored + arriving.get(stableId) <= media.quotaBytes;
-      if (fits) {
-        yield chunk;
-      } else {
+      if (stored + arriving.get(stableId) > media.quotaBytes) {
         release();
+        throw quotaReached(media);
       }
-    }
-    if (!fits) {
-      throw quotaReached(media);
+      yield chunk;
     }
   }
   return {admit, release};

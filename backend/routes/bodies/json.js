@@ -1,4 +1,4 @@
-import {parseJson} from '../services/refusal.js';
+import {parseJson} from '../../services/refusal.js';
 
 /** A route with this config gets its JSON body as bytes, to parse in another thread. */
 export const UNPARSED = {isUnparsed: true};
