@@ -11,6 +11,8 @@ export const PROBLEM_MESSAGES = {
   tooLong: 'Use at most {{limit}} characters. This has {{count}}.',
   tooMany: 'At most {{limit}} are allowed.',
   notSerial: 'Use letters and digits only.',
+  wrongPassword: 'This is not your present password.',
+  passwordsDiffer: 'The two passwords differ.',
   notEmail: 'Enter an address such as name@example.com.',
   notDate: 'Enter a real date, as YYYY-MM-DD.',
   notYear: 'Enter four digits, such as 2024.',

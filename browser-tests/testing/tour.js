@@ -64,6 +64,11 @@ export const tourApp = async (user, role, look) => {
   await stop('imported', 'Import complete');
   await user.visit('Menu', 'Failure log');
   await stop('no-failures', 'Nothing has failed');
+  await user.visit('Menu', 'Change password');
+  await user.fill('New password', 'stirrup');
+  await user.tap('Save');
+  await stop('password', 'The two passwords differ.');
+  await user.fill('New password', '');
 
   await user.open('Horses', 'Amber Meridian');
   await stop('horse', 'Recent charges');

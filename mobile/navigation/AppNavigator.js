@@ -5,6 +5,7 @@ import {useEffect} from 'react';
 import {Platform} from 'react-native';
 
 import {Login} from '../screens/account/Login';
+import {OwnPassword} from '../screens/account/OwnPassword';
 import {ChargeBatch} from '../screens/charges/ChargeBatch';
 import {ChargeEdit} from '../screens/charges/ChargeEdit';
 import {ChargeList} from '../screens/charges/ChargeList';
@@ -48,6 +49,7 @@ export const SIGNED_IN_SCREENS = {
   NoteCompose,
   NoteDetail,
   FailureLog,
+  OwnPassword,
 };
 
 // Without the flex, a browser lets a screen grow instead of scroll.

@@ -2,6 +2,7 @@ import {formView} from './fields.js';
 import {showCounted} from './format.js';
 import {catchRefusal} from './pages.js';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
+import {PROBLEM_MESSAGES} from '../../../contract/problems.js';
 import * as accounts from '../../services/accounts.js';
 import {Refusal, refuseProblems} from '../../services/refusal.js';
 
@@ -39,7 +40,9 @@ const NEW_USER_FIELDS = [
 
 const readPassword = ({password = '', repeated = ''}) => {
   if (password !== repeated) {
-    refuseProblems([{field: 'repeated', message: 'The two passwords differ.'}]);
+    refuseProblems([
+      {field: 'repeated', message: PROBLEM_MESSAGES.passwordsDiffer},
+    ]);
   }
   return password;
 };

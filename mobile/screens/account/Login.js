@@ -1,12 +1,11 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {asSerial} from '../../../contract/characters.js';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
-import {IconOnlyButton} from '../../components/ActionButton';
 import {Notice} from '../../components/feedback/Notice';
 import {Outcome} from '../../components/feedback/Outcome';
+import {MaskedField} from '../../components/fields/MaskedField';
 import {TextField} from '../../components/fields/TextField';
 import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
@@ -18,7 +17,6 @@ const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false};
 export const Login = () => {
   const {t} = useTranslation();
   const entry = useLoginEntry();
-  const [showsPassword, setShowsPassword] = useState(false);
 
   return (
     <ScreenFrame isRoot title={t('common.appName')}>
@@ -46,23 +44,12 @@ export const Login = () => {
           {...AS_TYPED}
           {...entry.bind('username')}
         />
-        <TextField
+        <MaskedField
           label={t('field.password')}
-          secureTextEntry={!showsPassword}
           autoComplete="current-password"
-          {...AS_TYPED}
           {...entry.bind('password')}
           enterKeyHint="go"
           onNext={entry.submit}
-          after={
-            <IconOnlyButton
-              icon={showsPassword ? 'eye-off-outline' : 'eye-outline'}
-              label={t(
-                showsPassword ? 'login.hidePassword' : 'login.showPassword',
-              )}
-              onPress={() => setShowsPassword(!showsPassword)}
-            />
-          }
         />
       </FormPage>
     </ScreenFrame>

@@ -16,9 +16,9 @@ export const AccountMenu = () => {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
-  const openLog = () => {
+  const open = screen => {
     close();
-    navigation.navigate('FailureLog');
+    navigation.navigate(screen);
   };
 
   return (
@@ -37,8 +37,13 @@ export const AccountMenu = () => {
             <>
               <ActionButton
                 look="outline"
+                label={t('password.title')}
+                onPress={() => open('OwnPassword')}
+              />
+              <ActionButton
+                look="outline"
                 label={t('log.title')}
-                onPress={openLog}
+                onPress={() => open('FailureLog')}
               />
               <ActionButton
                 look="outline"

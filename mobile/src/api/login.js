@@ -1,5 +1,5 @@
 import {readAnswer} from './client.js';
-import {loginAnswer} from '../../../contract/api.js';
+import {loginAnswer, passwordAnswer} from '../../../contract/api.js';
 
 export const postLogin = async (request, credentials, patienceMs) =>
   readAnswer(
@@ -10,4 +10,10 @@ export const postLogin = async (request, credentials, patienceMs) =>
       data: credentials,
       patienceMs,
     }),
+  );
+
+export const postPassword = async (request, passwords) =>
+  readAnswer(
+    passwordAnswer,
+    await request({method: 'POST', url: '/auth/password', data: passwords}),
   );

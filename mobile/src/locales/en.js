@@ -138,8 +138,6 @@ export const en = {
     welcome: 'Welcome to the yard',
     intro: 'Sign in with the serial number of your accounting program.',
     submit: 'Login',
-    showPassword: 'Show password',
-    hidePassword: 'Hide password',
     notSavedTitle: 'Login not saved',
     notSaved:
       'This phone could not save its logins, so the next sign-in will need a signal. Your data and changes are safe.',
@@ -152,6 +150,17 @@ export const en = {
     wipeNotes_one: '1 unsent note will be lost.',
     wipeNotes_other: '{{count}} unsent notes will be lost.',
     wipe: 'Erase and sign in',
+  },
+  password: {
+    title: 'Change password',
+    intro:
+      'This needs a signal. It signs {{username}} out everywhere but on this phone.',
+    present: 'Present password',
+    new: 'New password',
+    repeated: 'New password again',
+    show: 'Show {{label}}',
+    hide: 'Hide {{label}}',
+    changed: 'Password changed',
   },
   home: {
     hello: 'Hello, {{name}}',

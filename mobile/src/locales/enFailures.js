@@ -29,6 +29,8 @@ export const enFailures = {
 
   wrongCredentials: 'Serial, username or password incorrect',
   noConnection: 'No connection',
+  passwordInDoubt:
+    'No answer came, so the password may have changed already. Tap Save again to make sure.',
   locked: 'Too many wrong tries. Try again in {{seconds}} s.',
 
   invalid: 'Some fields need correcting.',

@@ -19,6 +19,7 @@ export const enLog = {
     render: 'Showing a screen',
     uncaught: 'Unexpected error',
     signIn: 'Signing in',
+    password: 'Changing a password',
     keychain: 'Keeping a login',
     save: 'Saving',
     read: 'Reading',
