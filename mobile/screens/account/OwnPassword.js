@@ -6,19 +6,17 @@ import {MaskedField} from '../../components/fields/MaskedField';
 import {FormPage} from '../../components/layout/FormPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {usePasswordEntry} from '../../src/hooks/passwordEntry';
-import {useSession} from '../../src/hooks/runtime';
 import {space} from '../../src/theme';
 
 export const OwnPassword = ({navigation}) => {
   const {t} = useTranslation();
-  const {username} = useSession();
   const entry = usePasswordEntry(() => navigation.goBack());
 
   return (
     <ScreenFrame title={t('password.title')}>
       <FormPage entry={entry}>
         <AppText color="secondary" style={styles.intro}>
-          {t('password.intro', {username})}
+          {t('password.intro')}
         </AppText>
         <MaskedField
           label={t('password.present')}

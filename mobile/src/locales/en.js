@@ -154,7 +154,7 @@ export const en = {
   password: {
     title: 'Change password',
     intro:
-      'This needs a signal. It signs {{username}} out everywhere but on this phone.',
+      'This needs a signal. You stay signed in here, and are signed out everywhere else.',
     present: 'Present password',
     new: 'New password',
     repeated: 'New password again',
