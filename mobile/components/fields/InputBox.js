@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Platform, TextInput} from 'react-native';
 
 import {FieldBox} from './FieldFrame';
@@ -43,6 +43,14 @@ export const InputBox = ({
     extract: inputMode === 'email' ? plainAddress : undefined,
   });
 
+  const field = useRef(null);
+  // selectTextOnFocus misses a tap on iOS. On Android and in a browser it can
+  // select late, so that the next key replaces the first.
+  const selectAll = () =>
+    IS_WEB
+      ? field.current.select()
+      : field.current.setSelection(0, value.length);
+
   const handleFocus = hasFocus => {
     setIsFocused(hasFocus);
     onFocusChange?.(hasFocus);
@@ -52,13 +60,14 @@ export const InputBox = ({
     <FieldBox isFocused={isFocused} hasProblem={hasProblem} style={boxStyle}>
       {before}
       <TextInput
-        ref={inputRef}
+        ref={view => {
+          field.current = view;
+          inputRef?.(view);
+        }}
         {...limited}
-        // In a browser this prop selects late, which could swallow the first digit typed.
-        selectTextOnFocus={selectsOnFocus && !IS_WEB}
-        onFocus={event => {
-          if (selectsOnFocus && IS_WEB) {
-            event.target.select();
+        onFocus={() => {
+          if (selectsOnFocus) {
+            selectAll();
           }
           handleFocus(true);
         }}

@@ -82,7 +82,7 @@ export const SearchChoiceField = ({
               label={searchLabel}
               value={typed || (value && (current.name || current.label))}
               onChange={search}
-              selectTextOnFocus
+              selectsOnFocus
               limit={TEXT_LIMITS.horse.name}
             />
             {isSearching && (

@@ -2,6 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 
 import {NumberField} from './NumberField';
+import {SearchChoiceField} from './SearchChoiceField';
 import {SearchField} from './SearchField';
 import {EMAIL_INPUT, TextField} from './TextField';
 import {NativeTextInput} from '../../testing/hardware/textInput';
@@ -156,6 +157,36 @@ describe.each([
     input.backspace();
     input.backspace();
     expectShown(input, 'Bold Marath|');
+  });
+
+  test('a tap selects a number, so typing replaces it', () => {
+    const input = open('1', NumberField, {name: 'quantity'});
+    input.tap();
+    input.type('32');
+    expectShown(input, '32|');
+  });
+
+  test('a tap selects the chosen name in a search box', () => {
+    const options = Array.from({length: 20}, (_, index) => {
+      const name = `Horse ${index}`;
+      return {
+        value: `h${index}`,
+        label: name,
+        name,
+        searchKey: `horse ${index}`,
+      };
+    });
+    const input = open('h3', SearchChoiceField, {options});
+    input.tap();
+    input.type('Horse 17');
+    expect([input.text, held]).toEqual(['Horse 17', 'h17']);
+  });
+
+  test('a tap leaves other text unselected', () => {
+    const input = open('Bold');
+    input.tap();
+    input.type('er');
+    expectShown(input, 'Bolder|');
   });
 
   test('a year stops at four digits', () => {

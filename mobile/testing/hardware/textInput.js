@@ -34,7 +34,7 @@ export class NativeTextInput extends Component {
       return;
     }
     let {selection} = this;
-    if (text !== this.text) {
+    if (text !== null && text !== this.text) {
       // iOS keeps the cursor's distance from the end. Android keeps no place.
       const fromEnd = this.isIos ? this.text.length - selection.end : 0;
       const at = Math.max(0, text.length - fromEnd);
@@ -94,6 +94,17 @@ export class NativeTextInput extends Component {
     this.moveTo(selection);
     this.deliver();
   }
+
+  /** A tap gives focus and places the cursor. iOS applies selectTextOnFocus only to `focus()`. */
+  tap() {
+    const end = this.text.length;
+    const selectsAll = this.props.selectTextOnFocus && !this.isIos;
+    this.events.push(['onFocus', {}]);
+    this.moveTo({start: selectsAll ? 0 : end, end});
+    this.deliver();
+  }
+
+  blur() {}
 
   select(start, end = start) {
     this.composing = null;
