@@ -61,6 +61,10 @@ const failureOf = response => {
   return new Failure(codeOf(status, refusal), {status, refusal, reason});
 };
 
+// Android counts no bytes of a text answer, but the text so far is there to measure.
+const bytesOf = ({loaded, event}) =>
+  loaded || (event?.target?.responseText?.length ?? 0);
+
 /**
  * Gives the function that makes every call to the relay. It resolves to a 2xx
  * response with its body as text, and otherwise throws a Failure.
@@ -87,16 +91,14 @@ export const createRelayClient = ({url, stallMs = STALL_MS}) => {
     let timer = setTimeout(abort, patienceMs);
     let isOver = false;
     let hasReceived = false;
-    const noteProgress = ({loaded, progress, download}) => {
+    const noteProgress = report => {
       if (!isOver) {
         clearTimeout(timer);
         timer = setTimeout(abort, patienceMs);
-        hasReceived ||= Boolean(download) && loaded > 0;
-        onProgress?.({
-          bytes: loaded,
-          fraction: progress,
-          isDownload: Boolean(download),
-        });
+        const bytes = bytesOf(report);
+        const isDownload = Boolean(report.download);
+        hasReceived ||= isDownload && bytes > 0;
+        onProgress?.({bytes, fraction: report.progress, isDownload});
       }
     };
     signal?.addEventListener('abort', abort);
@@ -117,7 +119,8 @@ export const createRelayClient = ({url, stallMs = STALL_MS}) => {
       if (controller.signal.aborted) {
         throw new Failure(signal?.aborted ? 'cancelled' : 'stalled');
       }
-      const wasCut = hasReceived || cause.response;
+      // A phone keeps the status of an answer that broke off. A browser does not.
+      const wasCut = hasReceived || cause.response || cause.request?.status > 0;
       throw new Failure(wasCut ? 'cutShort' : 'offline', {cause});
     } finally {
       isOver = true;
