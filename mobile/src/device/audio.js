@@ -5,6 +5,18 @@ import {queued} from './audioQueue';
 import {discardSource} from './mediaFiles';
 import {TICK_SECONDS, createRecordingClock} from './recordingClock';
 
+// In an iOS release build a number that is left out can be read from stray
+// memory. So each is given, and equals the preset that replaces a misread one.
+const SAMPLE_RATE = 22050;
+const SPEECH = {
+  AudioQuality: 'low',
+  AudioSamplingRate: SAMPLE_RATE,
+  AVSampleRateKeyIOS: SAMPLE_RATE,
+  AudioChannels: 1,
+  AVNumberOfChannelsKeyIOS: 1,
+  AudioEncodingBitRate: 64000,
+};
+
 let recording = null;
 let recordingsMade = 0;
 
@@ -31,10 +43,7 @@ export const startRecording = queued(async listeners => {
   // Both recorders want a bare path, not a file:// address.
   const path = `${CachesDirectoryPath}/recording-${Date.now()}-${recordingsMade}.m4a`;
   Sound.setSubscriptionDuration(TICK_SECONDS);
-  await discardingOnFailure(
-    path,
-    Sound.startRecorder(path, {AudioQuality: 'low'}),
-  );
+  await discardingOnFailure(path, Sound.startRecorder(path, SPEECH));
   const clock = createRecordingClock(listeners);
   Sound.addRecordBackListener(tick => clock.tick(tick.currentPosition));
   recording = {path, clock};

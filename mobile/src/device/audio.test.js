@@ -17,6 +17,7 @@ import {
   finishPlayback,
   isRecording,
   nowPlaying,
+  recordingFormat,
 } from '../../testing/hardware/nitroSound';
 
 const listen = () => ({onProgress: jest.fn(), onLimit: jest.fn()});
@@ -44,6 +45,15 @@ test('a recording reports each second and ends as an M4A file', async () => {
   expect(listeners.onLimit).not.toHaveBeenCalled();
   expect(details).toEqual({extension: 'm4a', seconds: 3});
   expect(fs.readFileSync(source).toString('latin1', 4, 11)).toBe('ftypM4A');
+});
+
+test('an iOS release build is left no setting to misread', async () => {
+  await startRecording(listen());
+  expect(recordingFormat()).toEqual({
+    sampleRate: 22050,
+    channels: 1,
+    bitRate: 64000,
+  });
 });
 
 test('the limit is announced once, at five minutes', async () => {

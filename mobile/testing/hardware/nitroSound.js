@@ -11,6 +11,23 @@ let playingUri = null;
 let onRecordTick = null;
 let onPlaybackEnd = null;
 
+// In an iOS release build, a number that was left out may be read from stray
+// memory. The library drops it only if it is out of range, and these are not.
+const STRAY = {
+  AVSampleRateKeyIOS: 8000,
+  AVNumberOfChannelsKeyIOS: 2,
+  AudioEncodingBitRate: 1500000,
+};
+
+const readFormat = settings => {
+  const read = {...STRAY, ...settings};
+  return {
+    sampleRate: read.AVSampleRateKeyIOS,
+    channels: read.AVNumberOfChannelsKeyIOS,
+    bitRate: read.AudioEncodingBitRate,
+  };
+};
+
 export const Sound = {
   setSubscriptionDuration: seconds => {
     tickMilliseconds = seconds * 1000;
@@ -27,13 +44,13 @@ export const Sound = {
   removePlaybackEndListener: () => {
     onPlaybackEnd = null;
   },
-  startRecorder: async file => {
+  startRecorder: async (file, settings) => {
     if (!path.isAbsolute(file)) {
       throw new Error("Recording setup failed: Directory doesn't exist");
     }
     // Like a real recording, the file is unusable until it is stopped.
     fs.writeFileSync(file, '');
-    recorder = {file, elapsed: 0, ticked: 0};
+    recorder = {file, format: readFormat(settings), elapsed: 0, ticked: 0};
     return `file://${encodeURI(file)}`;
   },
   stopRecorder: async () => {
@@ -77,4 +94,5 @@ export const finishPlayback = () => {
 };
 
 export const nowPlaying = () => playingUri;
+export const recordingFormat = () => recorder.format;
 export const isRecording = () => recorder !== null;
