@@ -28,6 +28,7 @@ export const enLog = {
     export: 'Export',
     note: 'Sending a note',
     media: 'Photo, video or audio',
+    backups: 'Keeping data out of iCloud',
     prices: 'Fetching prices',
     share: 'Sharing this log',
   },

@@ -12,15 +12,21 @@ const createFolder = name => {
 };
 
 export const DocumentDirectoryPath = createFolder('Documents');
-export const CachesDirectoryPath = createFolder('Caches');
+export const LibraryDirectoryPath = createFolder('Library');
+export const CachesDirectoryPath = createFolder('Library/Caches');
+
+const foldersOutOfBackups = new Set([CachesDirectoryPath]);
 
 // Like the library, this leaves percent-encoding alone.
 const bare = file => file.replace(/^file:\/\//, '');
 
 export const exists = async file => fs.existsSync(bare(file));
 
-export const mkdir = async folder => {
+export const mkdir = async (folder, {NSURLIsExcludedFromBackupKey} = {}) => {
   fs.mkdirSync(bare(folder), {recursive: true});
+  if (NSURLIsExcludedFromBackupKey) {
+    foldersOutOfBackups.add(bare(folder));
+  }
 };
 
 export const moveFile = async (from, into) => {
@@ -51,6 +57,18 @@ export const stat = async file => {
 };
 
 export const unlink = async file => fs.rmSync(bare(file), {recursive: true});
+
+/** Test control: the names of the files that iOS would copy to iCloud. */
+export const backedUpFiles = () =>
+  fs
+    .readdirSync(container, {recursive: true})
+    .map(name => path.join(container, name))
+    .filter(file => fs.statSync(file).isFile())
+    .filter(
+      file =>
+        ![...foldersOutOfBackups].some(folder => file.startsWith(`${folder}/`)),
+    )
+    .map(file => path.basename(file));
 
 /** Test control: deletes the whole folder, for an `afterAll`. */
 export const removePhoneStorage = () =>
