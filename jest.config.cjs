@@ -33,6 +33,8 @@ const PHONE_HARDWARE = {
   '^@op-engineering/op-sqlite$': hardware('sqlite'),
   '^@react-native-community/netinfo$': hardware('netInfo'),
   '^@react-native-documents/viewer$': hardware('documentViewer'),
+  '^@sayem314/react-native-keep-awake$': hardware('keepAwake'),
+  '^react-native-compressor$': hardware('compressor'),
   '^react-native-device-info$': hardware('deviceInfo'),
   '^react-native-image-picker$': hardware('imagePicker'),
   '^react-native-nitro-sound$': hardware('nitroSound'),

@@ -1,3 +1,4 @@
+import {createTestForeground} from './foreground.js';
 import {openNodeSqlite} from './nodeSqlite.js';
 import {overSignal} from './signal.js';
 import {findEditable} from '../src/database/editables.js';
@@ -64,6 +65,7 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
     relayUrl,
     stallMs,
     files: memoryFiles(),
+    foreground: createTestForeground(),
   };
 
   const launch = () => {

@@ -1,7 +1,7 @@
 import {readAnswer} from './client.js';
 import {mediaAnswer, noteAnswer} from '../../../contract/api.js';
 
-export const postMedia = async (request, file) => {
+export const postMedia = async (request, file, onProgress) => {
   const form = new FormData();
   form.append('file', file);
   const response = await request({
@@ -9,6 +9,7 @@ export const postMedia = async (request, file) => {
     url: '/media',
     headers: {'Content-Type': 'multipart/form-data'},
     data: form,
+    onProgress,
   });
   return readAnswer(mediaAnswer, response).mediaId;
 };

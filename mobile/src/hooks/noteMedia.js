@@ -1,10 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useRef, useState} from 'react';
-import {AppState} from 'react-native';
 
 import {logFailure} from './failureLog';
 import {useRuntime} from './runtime';
 import * as audio from '../device/audio';
+import {stayAwake, watchLeaving} from '../device/foreground';
 import {fileUri, listFiles} from '../device/mediaFiles';
 import {pickMedia} from '../device/mediaPicker';
 import {requestPermission} from '../device/permissions';
@@ -78,13 +78,9 @@ export const useMediaPicker = attach => {
 // The app can neither play nor record in the background.
 const useStopOnLeaving = stop =>
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'background') {
-        stop();
-      }
-    });
+    const stopWatching = watchLeaving(stop);
     return () => {
-      subscription.remove();
+      stopWatching();
       stop();
     };
   }, [stop]);
@@ -149,6 +145,9 @@ export const useRecorder = (attach, player) => {
     [screen],
   );
   useStopOnLeaving(stop);
+  // A screen that locks sends the app to the background.
+  const isRecording = seconds !== null;
+  useEffect(() => (isRecording ? stayAwake() : undefined), [isRecording]);
 
   const startRecording = async () => {
     await player.stop();

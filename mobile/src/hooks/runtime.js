@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 
 import {logFailure} from './failureLog';
 import {RELAY_URL} from '../config';
+import * as foreground from '../device/foreground';
 import * as keychain from '../device/keychain';
 import * as files from '../device/mediaFiles';
 import {watchConnection} from '../device/network';
@@ -29,6 +30,7 @@ export const startRuntime = () => {
     connect,
     keychain,
     files,
+    foreground,
     logFailure,
     isOnline: () => onlineManager.isOnline(),
   });

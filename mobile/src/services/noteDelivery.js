@@ -22,6 +22,19 @@ export const advanceNote = (task, id, state, changesOf) =>
     return {...note, ...changes};
   });
 
+// Awake only once bytes move: each hold restarts the phone's idle timer, so
+// trying every half minute with no signal would never let it lock.
+const uploadAwake = async ({foreground}, task, file) => {
+  let allowSleep;
+  try {
+    return await postMedia(task.request, file, () => {
+      allowSleep ??= foreground.stayAwake();
+    });
+  } finally {
+    allowSleep?.();
+  }
+};
+
 const uploadOnce = async (runtime, task, note, fileColumn, idColumn) => {
   if (!note?.[fileColumn] || note[idColumn]) {
     return note;
@@ -29,7 +42,7 @@ const uploadOnce = async (runtime, task, note, fileColumn, idColumn) => {
   const file = await runtime.files.uploadPart(note[fileColumn]).catch(cause => {
     throw new Failure('mediaMissing', {cause});
   });
-  const mediaId = await postMedia(task.request, file);
+  const mediaId = await uploadAwake(runtime, task, file);
   return advanceNote(task, note.id, 'sending', () => ({[idColumn]: mediaId}));
 };
 

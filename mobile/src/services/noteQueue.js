@@ -11,15 +11,29 @@ const ASKING_PAUSE_MS = {least: 5 * 1000, most: 10 * 60 * 1000};
 const COSTS_NO_ATTEMPT = ['offline', 'notRelay', 'unauthorised', 'cancelled'];
 const COSTS_AN_ATTEMPT = ['stalled', 'cutShort', 'relayDown', 'throttled'];
 
-const isUnreachable = ({code, status}, wasOnline) =>
-  code === 'stalled'
-    ? !wasOnline
-    : // A proxy's size limit will not pass, and each try uploads the file again.
-      COSTS_NO_ATTEMPT.includes(code) && status !== 413;
+/** Watches, for the length of one try, what could spoil it on the phone's side. */
+const watchPhone = ({foreground, isOnline}) => {
+  const phone = {
+    wasOnline: isOnline(),
+    wasAway: foreground.isInBackground(),
+    stopWatching: foreground.watchLeaving(() => (phone.wasAway = true)),
+    hasRecovered: () =>
+      (!phone.wasOnline && isOnline()) ||
+      (phone.wasAway && !foreground.isInBackground()),
+  };
+  return phone;
+};
 
-const afterFailure = (note, failure, wasOnline) => {
+const isExcused = ({code, status}, {wasOnline, wasAway}) =>
+  (code === 'stalled' && !wasOnline) ||
+  // The system suspends an app in the background, and its calls break or time out.
+  (wasAway && COSTS_AN_ATTEMPT.includes(code)) ||
+  // A proxy's size limit will not pass, and each try uploads the file again.
+  (COSTS_NO_ATTEMPT.includes(code) && status !== 413);
+
+const afterFailure = (note, failure, phone) => {
   const {code, reason} = failure;
-  if (isUnreachable(failure, wasOnline)) {
+  if (isExcused(failure, phone)) {
     return {state: 'queued'};
   }
   const attempts = note.attempts + 1;
@@ -68,24 +82,26 @@ const drain = async (runtime, task) => {
       continue;
     }
 
-    const wasOnline = runtime.isOnline();
+    const phone = watchPhone(runtime);
     try {
       await deliverNote(runtime, task, note);
       pause(runtime, note, ASKING_PAUSE_MS.least);
     } catch (failure) {
-      const outcome = afterFailure(note, failure, wasOnline);
+      const outcome = afterFailure(note, failure, phone);
       await advanceNote(task, note.id, 'sending', () => outcome);
       if (failure.code === 'unauthorised') {
         throw failure;
       }
       runtime.logFailure('note', failure);
       if (!outcome.attempts) {
-        // A reconnection during this run starts no other.
-        return !wasOnline && runtime.isOnline() ? 1 : UNREACHABLE_PAUSE_MS;
+        // A reconnection or a return during this run starts no other.
+        return phone.hasRecovered() ? 1 : UNREACHABLE_PAUSE_MS;
       }
       if (outcome.state === 'queued') {
         pause(runtime, note, PAUSES_MS[note.attempts]);
       }
+    } finally {
+      phone.stopWatching();
     }
   }
 };

@@ -67,6 +67,54 @@ test('a lost answer uploads and mails nothing twice, and the files stay for a we
   expect(await files()).toEqual([beingAttached]);
 });
 
+describe('in the background', () => {
+  const UPLOAD = 'POST /media';
+  const queuePhoto = async () =>
+    device.queueNote('n', {mediaType: 'photo', mediaFile: await keepPhoto()});
+  const beforeEachCall = step => {
+    const {request} = device.runtime;
+    device.runtime.request = call => {
+      step(device.runtime.foreground);
+      return request(call);
+    };
+  };
+
+  test.each(['stall', 408, 502])(
+    'an upload that meets %s costs no attempt, and goes again on return',
+    async fault => {
+      await queuePhoto();
+      beforeEachCall(({leave, comeBack}) => {
+        leave();
+        comeBack();
+      });
+      relay.failNext(UPLOAD, fault);
+      expect(await runQueue()).toMatchObject({
+        state: 'queued',
+        attempts: 0,
+        nextRunMs: 1,
+      });
+      expect(device.runtime.foreground.holds).toBe(0);
+      expect(await runQueue()).toMatchObject({state: 'sent'});
+    },
+  );
+
+  test('a try that starts there is free too, but not one after the return', async () => {
+    await queuePhoto();
+    relay.failNext(UPLOAD, 502, 502);
+    device.runtime.foreground.leave();
+    expect(await runQueue()).toMatchObject({attempts: 0, nextRunMs: 30000});
+    device.runtime.foreground.comeBack();
+    expect(await runQueue()).toMatchObject({attempts: 1});
+  });
+
+  test('a refusal still fails the note', async () => {
+    await queuePhoto();
+    beforeEachCall(({leave}) => leave());
+    relay.failNext(UPLOAD, 400);
+    expect(await runQueue()).toMatchObject({state: 'failed'});
+  });
+});
+
 test('being offline and a 401 use up no attempt', async () => {
   await device.queueNote('n');
   device.isOnline = false;

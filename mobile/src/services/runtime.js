@@ -14,6 +14,7 @@ export const createRuntime = ({
   connect,
   keychain,
   files,
+  foreground,
   isOnline,
   stallMs,
   logFailure = () => {},
@@ -31,6 +32,7 @@ export const createRuntime = ({
       account.setState({hasLostLogins: true});
     }),
     files,
+    foreground,
     logFailure,
     isOnline,
     account,

@@ -12,11 +12,15 @@ export const runTransfer = (runtime, kind, work) => {
 
   const controller = new AbortController();
   const report = progress => runtime.transfer.setState({progress});
+  const allowSleep = runtime.foreground.stayAwake();
   const outcome = runSessionTask(
     runtime,
     task => work({...task, report}),
     controller,
-  ).finally(() => runtime.transfer.setState({running: null, progress: null}));
+  ).finally(() => {
+    allowSleep();
+    runtime.transfer.setState({running: null, progress: null});
+  });
   runtime.transfer.setState({running: {kind, outcome, controller}});
   return outcome;
 };
