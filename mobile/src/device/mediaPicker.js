@@ -1,8 +1,10 @@
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 
 import {PHOTO_FORMAT, extensionOf, wholeSeconds} from './mediaFormat';
 import {requestPermission} from './permissions';
-import {SECONDS_LIMITS} from '../../../contract/limits.js';
+import {shrinkVideo} from './videoShrinking';
+import {BYTE_LIMITS, SECONDS_LIMITS} from '../../../contract/limits.js';
 
 const PHOTO_OPTIONS = {
   quality: PHOTO_FORMAT.quality,
@@ -10,12 +12,13 @@ const PHOTO_OPTIONS = {
   maxHeight: PHOTO_FORMAT.longestSide,
 };
 
-const CAMERA_OPTIONS = {
+const cameraOptions = mediaType => ({
   ...PHOTO_OPTIONS,
+  mediaType,
   durationLimit: SECONDS_LIMITS.video,
-  // At "high" a minute of video is well over the size limit.
-  videoQuality: 'medium',
-};
+  // Android takes anything but "high" to mean a picture fit for MMS.
+  videoQuality: Platform.OS === 'android' ? 'high' : 'medium',
+});
 
 const LIBRARY_OPTIONS = {
   ...PHOTO_OPTIONS,
@@ -38,6 +41,12 @@ const describeAsset = ({uri, fileSize, duration}) => {
   };
 };
 
+// One that is too long will be refused whatever its size.
+const needsShrinking = ({type, bytes, seconds}) =>
+  type === 'video' &&
+  bytes > BYTE_LIMITS.mediaFile &&
+  seconds <= SECONDS_LIMITS.video;
+
 const readResponse = ({didCancel, errorCode, errorMessage, assets}, from) => {
   if (didCancel) {
     return null;
@@ -49,7 +58,8 @@ const readResponse = ({didCancel, errorCode, errorMessage, assets}, from) => {
   if (!assets?.[0]?.fileSize) {
     throw new Error(errorMessage ?? errorCode ?? 'The picker gave no file');
   }
-  return describeAsset(assets[0]);
+  const picked = describeAsset(assets[0]);
+  return needsShrinking(picked) ? shrinkVideo(picked) : picked;
 };
 
 /** Resolves to null when cancelled, to `{denied}`, or to the picked file. */
@@ -62,6 +72,5 @@ export const pickMedia = async ({from, type}) => {
       return {denied: permission};
     }
   }
-  const response = await launchCamera({...CAMERA_OPTIONS, mediaType: type});
-  return readResponse(response, from);
+  return readResponse(await launchCamera(cameraOptions(type)), from);
 };

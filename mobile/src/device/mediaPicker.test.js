@@ -1,7 +1,11 @@
 import fs from 'node:fs';
 
+import {Platform} from 'react-native';
+
 import {keepFile} from './mediaFiles';
 import {pickMedia} from './mediaPicker';
+import {BYTE_LIMITS} from '../../../contract/limits';
+import {Video} from '../../testing/hardware/compressor';
 import {
   DocumentDirectoryPath,
   removePhoneStorage,
@@ -11,11 +15,13 @@ import {
   launchImageLibrary,
   setNextPick,
 } from '../../testing/hardware/imagePicker';
+import {isKeptAwake} from '../../testing/hardware/keepAwake';
 import {
   request,
   resetPermissions,
   setPermission,
 } from '../../testing/hardware/permissions';
+import {videoAt} from '../../testing/hardware/videoFiles';
 
 const userPicks = (name, details) => {
   const original = `${DocumentDirectoryPath}/${name}`;
@@ -57,6 +63,56 @@ test('a video that the camera stopped at the limit is within it', async () => {
   expect(launchCamera).toHaveBeenCalledWith(
     expect.objectContaining({mediaType: 'video', durationLimit: 60}),
   );
+});
+
+describe('filming', () => {
+  const {OS} = Platform;
+  afterEach(() => {
+    Platform.OS = OS;
+  });
+  const film = (os, filmSeconds) => {
+    Platform.OS = os;
+    setNextPick({filmSeconds});
+    return pickMedia({from: 'camera', type: 'video'});
+  };
+  const originalExists = () =>
+    fs.existsSync(new URL(Video.compress.mock.calls[0][0]).pathname);
+
+  test.each([
+    ['android', 60, 1280, 1],
+    ['android', 10, 1920, 0],
+    ['ios', 60, 480, 0],
+  ])(
+    'on %s, %d seconds fit the limit at %d pixels',
+    async (os, seconds, longestSide, encodings) => {
+      const video = await film(os, seconds);
+      expect(videoAt(video.source)).toMatchObject({seconds, longestSide});
+      expect(Video.compress).toHaveBeenCalledTimes(encodings);
+      expect(video.bytes).toBeLessThan(BYTE_LIMITS.mediaFile);
+      expect(await keepFile(video.source, 'a.mp4')).toMatchObject({
+        bytes: video.bytes,
+      });
+    },
+  );
+
+  test('the large original goes once it has been shrunk', async () => {
+    await film('android', 60);
+    expect(originalExists()).toBe(false);
+  });
+
+  test('shrinking keeps the screen on, and leaves nothing if it fails', async () => {
+    Video.compress.mockImplementationOnce(async () => {
+      throw new Error(`No encoder; awake: ${isKeptAwake()}`);
+    });
+    await expect(film('android', 60)).rejects.toThrow('awake: true');
+    expect([originalExists(), isKeptAwake()]).toEqual([false, false]);
+  });
+});
+
+test('a video that is too long is not shrunk in vain', async () => {
+  userPicks('race.mov', {duration: 61, fileSize: BYTE_LIMITS.mediaFile + 1});
+  expect(await pickMedia({from: 'library'})).toMatchObject({seconds: 61});
+  expect(Video.compress).not.toHaveBeenCalled();
 });
 
 test('cancelling gives null', async () => {
