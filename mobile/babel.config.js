@@ -1,3 +1,6 @@
+const {inlineRelayUrl} = require('./relaySetting');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [inlineRelayUrl],
 };

@@ -1,13 +1,16 @@
 import path from 'node:path';
 
+import {buildBundle} from './metro.js';
 import {
   MOBILE,
   fromRoot,
   packageFile,
   readJson,
   run,
-  runReactNativeScript,
+  unmet,
 } from './workspace.js';
+
+const RELAY_URL = 'https://relay.example.org';
 
 const HERMESC = {
   darwin: 'osx-bin/hermesc',
@@ -23,23 +26,6 @@ const NOT_FOR_PHONES = [
   /^(backend|mobile\/testing)\//,
   /\.test\.js$/,
 ];
-
-const buildBundle = (platform, bundle, scratch) =>
-  runReactNativeScript(
-    'cli.js',
-    [
-      'bundle',
-      ['--platform', platform],
-      ['--entry-file', 'index.js'],
-      ['--dev', 'false'],
-      // As in a native release build, which leaves minifying to Hermes.
-      ['--minify', 'false'],
-      ['--bundle-output', bundle],
-      ['--sourcemap-output', `${bundle}.map`],
-      ['--assets-dest', `${bundle}.assets`],
-    ].flat(),
-    scratch,
-  );
 
 const compileToBytecode = (bundle, scratch) =>
   run(
@@ -66,8 +52,14 @@ const sourceMapProblems = map => {
 };
 
 export const checkBundle = async (platform, scratch) => {
-  const bundle = path.join(scratch, `${platform}.bundle.js`);
-  await buildBundle(platform, bundle, scratch);
-  await compileToBytecode(bundle, scratch);
-  return sourceMapProblems(readJson(`${bundle}.map`));
+  const file = path.join(scratch, `${platform}.bundle.js`);
+  const code = await buildBundle(
+    {file, platform, relayUrl: RELAY_URL},
+    scratch,
+  );
+  await compileToBytecode(file, scratch);
+  return [
+    ...unmet([[code.includes(RELAY_URL), 'The bundle lacks RELAY_URL']]),
+    ...sourceMapProblems(readJson(`${file}.map`)),
+  ];
 };

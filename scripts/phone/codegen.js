@@ -1,7 +1,13 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-import {MOBILE, ROOT, readJson, runReactNativeScript} from './workspace.js';
+import {
+  MOBILE,
+  libraryNames,
+  packageFile,
+  readJson,
+  runReactNativeScript,
+} from './workspace.js';
 
 const GENERATED = {
   android: name => `android/app/build/generated/source/codegen/jni/${name}.h`,
@@ -9,9 +15,8 @@ const GENERATED = {
 };
 
 const librarySpecs = () =>
-  Object.keys(readJson(path.join(MOBILE, 'package.json')).dependencies)
-    .map(name => path.join(ROOT, 'node_modules', name, 'package.json'))
-    .map(file => readJson(file).codegenConfig)
+  libraryNames()
+    .map(name => readJson(packageFile(name, 'package.json')).codegenConfig)
     .filter(config => config?.name && config.type !== 'components');
 
 export const checkCodegen = async scratch => {

@@ -1,9 +1,14 @@
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 
-import {MOBILE, ROOT, captures, readText} from './workspace.js';
+import {
+  IOS,
+  ROOT,
+  captures,
+  readInfoPlist,
+  readXcodeProject,
+} from './workspace.js';
 
-const IOS = path.join(MOBILE, 'ios');
 const ICON_FONTS = path.join(
   ROOT,
   'node_modules/@react-native-vector-icons/material-design-icons/fonts',
@@ -30,9 +35,6 @@ const missingFonts = (project, infoPlist) =>
     .map(font => `Info.plist names ${font}, which is not copied into the app`);
 
 export const checkXcodePaths = () => {
-  const project = readText(
-    path.join(IOS, 'HorseTrainer.xcodeproj/project.pbxproj'),
-  );
-  const infoPlist = readText(path.join(IOS, 'HorseTrainer/Info.plist'));
-  return [...missingFiles(project), ...missingFonts(project, infoPlist)];
+  const project = readXcodeProject();
+  return [...missingFiles(project), ...missingFonts(project, readInfoPlist())];
 };
