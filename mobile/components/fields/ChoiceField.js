@@ -1,16 +1,17 @@
 import {Picker} from '@react-native-picker/picker';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform} from 'react-native';
 
 import {FIELD_HEIGHT, radius, themed, type, useColors} from '../../src/theme';
-import {ActionButton} from '../ActionButton';
+import {ActionButton, IconOnlyButton} from '../ActionButton';
 import {FieldButton} from './FieldButton';
 import {FieldBox, FieldFrame} from './FieldFrame';
+import {Icon} from '../Icon';
 import {Dialog} from '../layout/Dialog';
 
 // On iOS the picker is a tall wheel, so it opens in a dialog.
-const WheelButton = ({label, text, children}) => {
+const WheelButton = ({label, text, isArrowOnly, children}) => {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const open = () => {
@@ -20,7 +21,16 @@ const WheelButton = ({label, text, children}) => {
   const close = () => setIsOpen(false);
   return (
     <>
-      <FieldButton label={label} text={text} icon="menu-down" onPress={open} />
+      {isArrowOnly ? (
+        <IconOnlyButton icon="menu-down" label={label} onPress={open} />
+      ) : (
+        <FieldButton
+          label={label}
+          text={text}
+          icon="menu-down"
+          onPress={open}
+        />
+      )}
       {isOpen && (
         <Dialog
           title={label}
@@ -35,12 +45,32 @@ const WheelButton = ({label, text, children}) => {
 
 /**
  * One of `options`, each `{value, label}`. They must include the present value,
- * or iOS would show the first instead.
+ * or iOS would show the first instead. `isArrowOnly` is for a box whose
+ * neighbour shows the choice.
  */
-export const ChoiceBox = ({label, value, options, onChange, problem}) => {
+export const ChoiceBox = ({
+  label,
+  value,
+  options,
+  onChange,
+  problem,
+  isArrowOnly,
+}) => {
   const styles = useStyles();
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   const isWheel = Platform.OS === 'ios';
+  const items = useMemo(
+    () =>
+      options.map(option => (
+        <Picker.Item
+          key={option.value}
+          value={option.value}
+          label={option.label}
+        />
+      )),
+    [options],
+  );
   const picker = (
     <Picker
       accessibilityLabel={label}
@@ -50,43 +80,58 @@ export const ChoiceBox = ({label, value, options, onChange, problem}) => {
       onValueChange={chosen =>
         chosen !== null && chosen !== value && onChange(chosen)
       }
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       dropdownIconColor={colors.secondary}
       itemStyle={{color: colors.text}}
       style={
-        !isWheel && [styles.dropdown, Platform.OS === 'web' && styles.inBrowser]
+        !isWheel && [
+          styles.dropdown,
+          Platform.OS === 'web' && styles.inBrowser,
+          isArrowOnly && styles.overArrow,
+        ]
       }>
-      {options.map(option => (
-        <Picker.Item key={option.value} {...option} />
-      ))}
+      {items}
     </Picker>
   );
 
   return (
-    <FieldBox hasProblem={Boolean(problem)}>
+    <FieldBox
+      isFocused={isFocused}
+      hasProblem={Boolean(problem)}
+      style={isArrowOnly && styles.square}>
       {isWheel ? (
         <WheelButton
           label={label}
-          text={options.find(option => option.value === value)?.label}>
+          text={options.find(option => option.value === value)?.label}
+          isArrowOnly={isArrowOnly}>
           {picker}
         </WheelButton>
       ) : (
-        picker
+        <>
+          {isArrowOnly && <Icon name="menu-down" />}
+          {picker}
+        </>
       )}
     </FieldBox>
   );
 };
 
-/** The same under its label. `above` goes between label and box. */
-export const ChoiceField = ({anchorRef, above, ...box}) => (
+/** The same under its label. */
+export const ChoiceField = ({anchorRef, ...box}) => (
   <FieldFrame label={box.label} problem={box.problem} anchorRef={anchorRef}>
-    {above}
     <ChoiceBox {...box} />
   </FieldFrame>
 );
 
 const useStyles = themed(colors => ({
   dropdown: {flex: 1, minHeight: FIELD_HEIGHT - 2, color: colors.text},
+  square: {width: FIELD_HEIGHT, justifyContent: 'center'},
+  // Unseen, the picker still takes the tap.
+  overArrow: {position: 'absolute', width: '100%', opacity: 0},
   inBrowser: {
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     minWidth: 0,
     marginRight: 10,
     paddingLeft: 10,

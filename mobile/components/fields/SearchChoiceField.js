@@ -1,8 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {ChoiceField} from './ChoiceField';
+import {ChoiceBox} from './ChoiceField';
+import {FieldFrame} from './FieldFrame';
 import {SearchField} from './SearchField';
 import {Suggestions} from './Suggestions';
 import {TEXT_LIMITS} from '../../../contract/limits.js';
@@ -14,8 +15,9 @@ const SEARCH_FROM = 15;
 const MOST_SUGGESTIONS = 4;
 
 /**
- * A ChoiceField for a list that may be long, narrowed by a search box. Options
- * also have `name` and `searchKey`. `missingLabel` names a value that is not listed.
+ * A ChoiceField that becomes a search box, with the list behind an arrow, once the
+ * list is long. Options also have `name` and `searchKey`. `missingLabel` names a
+ * value that is not listed.
  * Box and choice always agree: typing takes the only match or clears the choice,
  * and otherwise the box holds the chosen name.
  */
@@ -25,7 +27,9 @@ export const SearchChoiceField = ({
   missingLabel,
   value,
   onChange,
-  ...field
+  label,
+  problem,
+  anchorRef,
 }) => {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
@@ -60,42 +64,63 @@ export const SearchChoiceField = ({
   const prompt = isSearching
     ? t('entry.chooseMatch', {count: matches.length})
     : t('entry.choose');
-  const current = options.find(option => option.value === value) ?? {
-    value,
-    label: value ? missingLabel : prompt,
-  };
-  const listed = matches.includes(current) ? matches : [current, ...matches];
+  const current = options.find(option => option.value === value);
+  const chosenLabel = current?.label ?? (value ? missingLabel : prompt);
+  const listed = useMemo(
+    () =>
+      matches.includes(current)
+        ? matches
+        : [{value, label: chosenLabel}, ...matches],
+    [matches, current, value, chosenLabel],
+  );
+  const isLong = options.length >= SEARCH_FROM;
+  const boxText = typed || (value && (current?.name || chosenLabel));
+  // The line below says what the box does not: the match taken, or which namesake.
+  const hint = value
+    ? boxText !== chosenLabel && t('entry.chosen', {label: chosenLabel})
+    : isSearching && prompt;
 
   return (
-    <ChoiceField
-      {...field}
-      value={value}
-      onChange={choose}
-      options={listed.map(option => ({
-        value: option.value,
-        label: option.label,
-      }))}
-      above={
-        options.length >= SEARCH_FROM && (
+    <FieldFrame
+      label={label}
+      problem={problem}
+      hint={isLong && hint}
+      anchorRef={anchorRef}>
+      <View style={isLong && styles.line}>
+        {isLong && (
           <View style={styles.search}>
             <SearchField
               label={searchLabel}
-              value={typed || (value && (current.name || current.label))}
+              value={boxText}
               onChange={search}
+              hasProblem={Boolean(problem)}
               selectsOnFocus
               limit={TEXT_LIMITS.horse.name}
             />
-            {isSearching && (
-              <Suggestions
-                options={matches.slice(0, MOST_SUGGESTIONS)}
-                onPick={choose}
-              />
-            )}
           </View>
-        )
-      }
-    />
+        )}
+        <ChoiceBox
+          label={label}
+          value={value}
+          options={listed}
+          onChange={choose}
+          problem={problem}
+          isArrowOnly={isLong}
+        />
+      </View>
+      {isSearching && (
+        <Suggestions
+          options={matches.slice(0, MOST_SUGGESTIONS)}
+          onPick={choose}
+          style={styles.suggestions}
+        />
+      )}
+    </FieldFrame>
   );
 };
 
-const styles = StyleSheet.create({search: {gap: 6, paddingBottom: space.xs}});
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  search: {flex: 1},
+  suggestions: {marginTop: 6, marginBottom: -space.xs},
+});

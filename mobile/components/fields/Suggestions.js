@@ -4,13 +4,13 @@ import {space} from '../../src/theme';
 import {Chip} from '../Chip';
 
 /** Options of `{value, label}` that one tap picks. */
-export const Suggestions = ({options, onPick}) =>
+export const Suggestions = ({options, onPick, style}) =>
   options.length > 0 && (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.line}
+      style={[styles.line, style]}
       contentContainerStyle={styles.chips}>
       {options.map(({value, label}) => (
         <Chip key={value} label={label} onPress={() => onPick(value)} />
@@ -20,8 +20,5 @@ export const Suggestions = ({options, onPick}) =>
 
 const styles = StyleSheet.create({
   line: {flexGrow: 0},
-  chips: {
-    gap: 6,
-    paddingBottom: space.sm,
-  },
+  chips: {gap: 6, paddingBottom: space.sm},
 });

@@ -17,6 +17,7 @@ export const enEntry = {
     yearFull: 'Limit of four digits reached',
     numberTooLong: 'That is too long for a number',
     choose: 'Choose',
+    chosen: 'Chosen: {{label}}',
     notSet: 'Not set',
     chooseMatch_zero: 'No match',
     chooseMatch_one: 'Choose the match',
