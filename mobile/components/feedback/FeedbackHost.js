@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {dismissToast, useFeedback} from '../../src/hooks/feedback';
-import {radius, space} from '../../src/theme';
+import {TOUCH_SIZE, radius, space} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {AppText} from '../AppText';
 import {Dialog} from '../layout/Dialog';
@@ -12,16 +13,12 @@ const TOAST_MS = 2500;
 
 const Question = ({title, message, choices, cancelLabel, answer}) => {
   const {t} = useTranslation();
-  const cancel = {
-    key: undefined,
-    label: cancelLabel ?? t('common.cancel'),
-    look: 'link',
-  };
   return (
     <Dialog
       title={title}
       onClose={() => answer()}
-      buttons={[...choices, cancel].map(({key, label, look}) => (
+      closeLabel={cancelLabel ?? t('common.cancel')}
+      buttons={choices.map(({key, label, look}) => (
         <ActionButton
           key={label}
           label={label}
@@ -37,6 +34,7 @@ const Question = ({title, message, choices, cancelLabel, answer}) => {
 /** Shows the app's one dialog and one toast. */
 export const FeedbackHost = () => {
   const {question, toast} = useFeedback();
+  const {top} = useSafeAreaInsets();
   return (
     <>
       {question && <Question {...question} />}
@@ -46,7 +44,7 @@ export const FeedbackHost = () => {
           visible
           duration={TOAST_MS}
           onDismiss={dismissToast}
-          wrapperStyle={styles.aboveFooter}
+          wrapperStyle={[styles.overTitle, {top}]}
           pointerEvents="none"
           style={styles.toast}>
           {toast.text}
@@ -57,6 +55,11 @@ export const FeedbackHost = () => {
 };
 
 const styles = StyleSheet.create({
-  aboveFooter: {bottom: 76},
-  toast: {borderRadius: radius.field, marginHorizontal: space.lg},
+  // There it hides no control, and no keyboard hides it.
+  overTitle: {bottom: 'auto'},
+  toast: {
+    borderRadius: radius.field,
+    marginVertical: space.xxs,
+    marginHorizontal: TOUCH_SIZE + space.sm,
+  },
 });

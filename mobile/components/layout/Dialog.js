@@ -2,10 +2,14 @@ import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {radius, space, themed} from '../../src/theme';
+import {ActionButton} from '../ActionButton';
 import {AppText} from '../AppText';
 
-/** A card over the screen. Its content scrolls, and its buttons stay in view. */
-export const Dialog = ({title, onClose, buttons, children}) => {
+/**
+ * A card over the screen. Its content scrolls, and its buttons stay in view.
+ * `closeLabel` adds a last one that closes it.
+ */
+export const Dialog = ({title, onClose, closeLabel, buttons, children}) => {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (
@@ -27,6 +31,9 @@ export const Dialog = ({title, onClose, buttons, children}) => {
             {children}
           </ScrollView>
           {buttons}
+          {closeLabel && (
+            <ActionButton look="link" label={closeLabel} onPress={onClose} />
+          )}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,11 +1,15 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {showFailure} from '../../src/locales/phrases';
 import {space, useColors} from '../../src/theme';
 import {ActionButton} from '../ActionButton';
 import {Footer, Page} from './ScreenFrame';
 import {Notice} from '../feedback/Notice';
+
+// Less than this is left above an open keyboard.
+const ROOMY_HEIGHT = 440;
 
 // Paper's own has no accessible name.
 const Spinner = ({size, color}) => (
@@ -18,7 +22,10 @@ const Spinner = ({size, color}) => (
   />
 );
 
-/** The fields of a `useEntry` form over its submit button. A failure shows beside the button. */
+/**
+ * The fields of a `useEntry` form over its submit button. A failure shows beside
+ * the button. So does `secondary`, unless the fields need the room.
+ */
 export const FormPage = ({
   entry,
   submitLabel,
@@ -33,19 +40,26 @@ export const FormPage = ({
   const atWork = {
     colors: {surfaceDisabled: primary, onSurfaceDisabled: onPrimary},
   };
+  const [isShort, setIsShort] = useState(false);
+  const otherButton = secondary && (
+    <ActionButton look="link" disabled={entry.isSaving} {...secondary} />
+  );
   return (
-    <>
+    <View
+      style={styles.form}
+      onLayout={({nativeEvent: {layout}}) =>
+        setIsShort(layout.height < ROOMY_HEIGHT)
+      }>
       <Page ref={entry.scroller} style={styles.fields}>
         {children}
+        {isShort && otherButton}
       </Page>
       <Footer>
         {entry.failure && (
           <Notice tone="error" text={showFailure(entry.failure)} />
         )}
         {summary}
-        {secondary && (
-          <ActionButton look="link" disabled={entry.isSaving} {...secondary} />
-        )}
+        {!isShort && otherButton}
         <ActionButton
           label={submitLabel ?? t('common.save')}
           onPress={entry.submit}
@@ -54,8 +68,8 @@ export const FormPage = ({
           disabled={entry.isSaving || isBlocked}
         />
       </Footer>
-    </>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({fields: {gap: space.xs}});
+const styles = StyleSheet.create({form: {flex: 1}, fields: {gap: space.xs}});

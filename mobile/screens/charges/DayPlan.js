@@ -30,19 +30,13 @@ const DatesDialog = ({plan, onChoose, onClose}) => {
     <Dialog
       title={showName(plan.horse.name)}
       onClose={onClose}
+      closeLabel={t('common.cancel')}
       buttons={
-        <>
-          <ActionButton
-            label={t('days.useDates')}
-            disabled={faults.length > 0}
-            onPress={() => onChoose(span)}
-          />
-          <ActionButton
-            look="link"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-        </>
+        <ActionButton
+          label={t('days.useDates')}
+          disabled={faults.length > 0}
+          onPress={() => onChoose(span)}
+        />
       }>
       {field('fromDate', 'field.fromDate', 'firstDay')}
       {field('date', 'chargeForm.to', 'lastDay')}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
@@ -7,6 +8,7 @@ import {DateField} from '../../components/fields/DateField';
 import {Dialog} from '../../components/layout/Dialog';
 import {useOffice} from '../../src/hooks/office';
 import {today} from '../../src/rules/dates';
+import {space} from '../../src/theme';
 
 /** Asks from which day new shares hold. With `onCorrection` they may also have no day. */
 export const SaleDialog = ({
@@ -29,6 +31,7 @@ export const SaleDialog = ({
     <Dialog
       title={title}
       onClose={onClose}
+      closeLabel={t('common.cancel')}
       buttons={
         <>
           <ActionButton label={t('sale.save')} onPress={save} />
@@ -39,14 +42,13 @@ export const SaleDialog = ({
               onPress={onCorrection}
             />
           )}
-          <ActionButton
-            look="link"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
         </>
       }>
-      {onCorrection && <AppText color="secondary">{t('sale.explain')}</AppText>}
+      {onCorrection && (
+        <AppText color="secondary" style={styles.explanation}>
+          {t('sale.explain')}
+        </AppText>
+      )}
       <DateField
         label={t('sale.day')}
         value={value}
@@ -61,3 +63,5 @@ export const SaleDialog = ({
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({explanation: {paddingBottom: space.sm}});
