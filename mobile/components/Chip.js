@@ -1,17 +1,22 @@
 import {AppText} from './AppText';
 import {Tappable} from './Tappable';
-import {TOUCH_SIZE, radius, space, themed} from '../src/theme';
+import {TOUCH_SIZE, radius, space, themed, useIsCramped} from '../src/theme';
 
 /** A suggestion to tap or, given `isSelected`, one choice of a filter. */
 export const Chip = ({label, isSelected, onPress}) => {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Tappable
       name={label}
       accessibilityRole={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}>
+      style={[
+        styles.chip,
+        isCramped && styles.narrow,
+        isSelected && styles.selected,
+      ]}>
       <AppText variant="action" color={isSelected ? 'primary' : 'secondary'}>
         {label}
       </AppText>
@@ -23,6 +28,7 @@ const useStyles = themed(colors => ({
   chip: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.md,
     borderRadius: radius.field,
@@ -30,5 +36,6 @@ const useStyles = themed(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrow: {paddingHorizontal: space.sm},
   selected: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
 }));

@@ -5,7 +5,7 @@ import {ActionButton} from './ActionButton';
 import {AppText} from './AppText';
 import {Notice} from './feedback/Notice';
 import {useRevert} from '../src/hooks/revert';
-import {showEdit} from '../src/locales/phrases';
+import {showEdits} from '../src/locales/editText';
 
 /** What of a horse or owner is unexported, and the way to take it back. */
 export const RecordChanges = ({kind, record}) => {
@@ -18,9 +18,7 @@ export const RecordChanges = ({kind, record}) => {
   }
   if (record.changeState === 'modified') {
     return (
-      <Notice
-        title={t('changes.unexported')}
-        text={record.edits.map(showEdit).join('\n')}>
+      <Notice title={t('changes.unexported')} text={showEdits(record.edits)}>
         <ActionButton
           look="compact"
           icon="undo"

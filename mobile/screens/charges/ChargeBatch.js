@@ -3,7 +3,7 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {batchRow, lineRow} from './chargeRows';
+import {batchRow, memberRow} from './chargeRows';
 import {ButtonRow} from '../../components/ButtonRow';
 import {Loaded} from '../../components/feedback/Loaded';
 import {ListPage} from '../../components/layout/ListPage';
@@ -87,7 +87,9 @@ export const ChargeBatch = ({route, navigation}) => {
               </>
             }
             records={batch.charges}
-            renderRow={charge => <CardRow {...lineRow(charge, navigation)} />}
+            renderRow={charge => (
+              <CardRow {...memberRow(charge, batch, navigation)} />
+            )}
             onEndReached={showMore}
           />
         )}

@@ -78,7 +78,7 @@ const NoCharges = ({filter: {month, itemCode, typed}}) => {
       title={
         month ? t('month.empty', {month: showMonth(month)}) : t('charge.empty')
       }
-      hint={month && t('month.emptyHint')}
+      hint={t(month ? 'month.emptyHint' : 'charge.emptyHint')}
     />
   );
 };

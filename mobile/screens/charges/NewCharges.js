@@ -129,12 +129,14 @@ export const NewCharges = ({seed, onSaved}) => {
         }}
       />
       {mode === 'each' && (
+        <FieldPair>
+          <QuantityField entry={entry} />
+          {rate || date}
+        </FieldPair>
+      )}
+      {mode === 'each' && seesPrices && (
         <>
-          <FieldPair>
-            <QuantityField entry={entry} />
-            {rate}
-          </FieldPair>
-          <View style={seesPrices && styles.amount}>
+          <View style={styles.amount}>
             <AmountRow entry={entry} />
           </View>
           {date}
@@ -171,5 +173,5 @@ export const NewCharges = ({seed, onSaved}) => {
 const styles = StyleSheet.create({
   several: {marginTop: -space.xs, marginBottom: space.md},
   amount: {paddingBottom: space.lg},
-  end: {gap: space.lg},
+  end: {gap: space.lg, paddingTop: space.xs},
 });

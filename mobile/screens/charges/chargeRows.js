@@ -90,3 +90,18 @@ export const lineRow = (line, navigation, place) =>
         ...chargeRow(line, place),
         onPress: () => navigation.push('ChargeEdit', {id: line.id}),
       };
+
+/** A charge under its batch, which has said what they all have in common. */
+export const memberRow = (charge, batch, navigation) => {
+  const row = lineRow(charge, navigation);
+  const name = showChargeName(charge);
+  const isMixed = batch.pending > 0 && batch.pending < batch.count;
+  return {
+    ...row,
+    state: isMixed || row.state !== stateOf(batch) ? row.state : undefined,
+    details: [
+      (batch.items > 1 || name !== showChargeName(batch)) && name,
+      joinDetails(showDays(charge), showQuantity(charge)),
+    ].filter(Boolean),
+  };
+};

@@ -10,7 +10,7 @@ import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useHome} from '../../src/hooks/home';
 import {useImportNews} from '../../src/hooks/importing';
 import {useSession} from '../../src/hooks/runtime';
-import {showCount, showTime} from '../../src/locales/format';
+import {showTime} from '../../src/locales/format';
 import {radius, space, themed} from '../../src/theme';
 
 const Banner = ({lastImportAt, pending}) => {
@@ -56,12 +56,12 @@ const describeTiles = (
   HorseList: {
     icon: 'horse-variant',
     title: t('list.horses'),
-    status: t('home.active', {number: showCount(activeHorses)}),
+    status: t('home.active', {number: activeHorses}),
   },
   OwnerList: {
     icon: 'account-group',
     title: t('list.owners'),
-    status: t('home.listed', {number: showCount(owners)}),
+    status: t('home.listed', {number: owners}),
   },
   ChargeList: {
     icon: 'receipt-text-outline',

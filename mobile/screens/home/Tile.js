@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Pill} from '../../components/StatePill';
 import {Tappable} from '../../components/Tappable';
-import {radius, space, themed} from '../../src/theme';
+import {radius, space, themed, useIsCramped} from '../../src/theme';
 
 export const Tile = ({
   icon,
@@ -16,10 +16,11 @@ export const Tile = ({
   onPress,
 }) => {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   return (
     <Card style={styles.tile}>
       <View aria-hidden style={styles.content}>
-        <View style={styles.top}>
+        <View style={[styles.top, isCramped && styles.closeTop]}>
           <View style={styles.icon}>
             <Icon name={icon} size={26} color="primary" />
           </View>
@@ -51,6 +52,7 @@ const useStyles = themed(colors => ({
     justifyContent: 'space-between',
     marginBottom: space.xl,
   },
+  closeTop: {marginBottom: space.xs},
   icon: {
     padding: 9,
     borderRadius: radius.field,

@@ -2,28 +2,15 @@ import {useTranslation} from 'react-i18next';
 
 import {HorseRow} from './HorseRow';
 import {ActionButton} from '../../components/ActionButton';
-import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
+import {NothingYet} from '../../components/feedback/NothingYet';
 import {Outcome} from '../../components/feedback/Outcome';
 import {HorseFinder} from '../../components/HorseFinder';
 import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
+import {ShownCount} from '../../components/ShownCount';
 import {useHorseList} from '../../src/hooks/horses';
 import {useHorseFinder} from '../../src/hooks/search';
-import {showCount} from '../../src/locales/format';
-
-const NoHorses = ({navigation}) => {
-  const {t} = useTranslation();
-  return (
-    <Outcome icon="horse-variant" title={t('horse.empty')}>
-      <ActionButton
-        look="compact"
-        label={t('import.title')}
-        onPress={() => navigation.navigate('Import')}
-      />
-    </Outcome>
-  );
-};
 
 const NoMatch = ({finder: {typed, found, barn, setScope}, navigation}) => {
   const {t} = useTranslation();
@@ -69,15 +56,16 @@ const Horses = ({index, navigation}) => {
         onPress: () => navigation.navigate('HorseEdit', {}),
       }}
       controls={
-        <>
-          <HorseFinder finder={finder} />
-          <AppText variant="caption" color="muted" aria-live="polite">
-            {t('common.shownOf', {
-              shown: showCount(finder.shown.length),
-              total: t('count.horses', {count: total}),
-            })}
-          </AppText>
-        </>
+        total > 0 && (
+          <>
+            <HorseFinder finder={finder} />
+            <ShownCount
+              list="horses"
+              shown={finder.shown.length}
+              total={total}
+            />
+          </>
+        )
       }
       records={finder.shown}
       filterKey={finder.filterKey}
@@ -90,7 +78,7 @@ const Horses = ({index, navigation}) => {
       )}
       empty={
         total === 0 ? (
-          <NoHorses navigation={navigation} />
+          <NothingYet icon="horse-variant" title={t('horse.empty')} />
         ) : (
           <NoMatch finder={finder} navigation={navigation} />
         )

@@ -49,9 +49,7 @@ test('changed shares ask for their day, which can be moved or taken back', async
   await tap('Save from this day');
   await sees('Until 1 Dec 2026');
   await visit('Export');
-  await sees(
-    /Earlier shares: blank → Larkfield Racing 62.5%, Hollow Oak Stud 37.5% until 1 Dec 2026/,
-  );
+  await sees(/^Larkfield Racing: 62.5% → .* New shares from 2 Dec 2026$/);
 
   await visit('Horses', /Amber Meridian/, 'Take back sale');
   await sees('Take back the sale of 2 Dec 2026?');

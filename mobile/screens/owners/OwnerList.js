@@ -2,16 +2,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TEXT_LIMITS} from '../../../contract/limits.js';
-import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
+import {NothingYet} from '../../components/feedback/NothingYet';
 import {Outcome} from '../../components/feedback/Outcome';
 import {SearchField} from '../../components/fields/SearchField';
 import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
+import {ShownCount} from '../../components/ShownCount';
 import {useOwnerList} from '../../src/hooks/owners';
 import {useNameSearch} from '../../src/hooks/search';
-import {showCount} from '../../src/locales/format';
 import {showName, showPriceOf} from '../../src/locales/phrases';
 
 export const OwnerList = ({navigation}) => {
@@ -45,19 +45,20 @@ export const OwnerList = ({navigation}) => {
               onPress: () => navigation.navigate('OwnerEdit', {}),
             }}
             controls={
-              <>
-                <SearchField
-                  value={typed}
-                  onChange={setTyped}
-                  limit={TEXT_LIMITS.owner.name}
-                />
-                <AppText variant="caption" color="muted" aria-live="polite">
-                  {t('common.shownOf', {
-                    shown: showCount(matches.length),
-                    total: t('count.owners', {count: owners.length}),
-                  })}
-                </AppText>
-              </>
+              owners.length > 0 && (
+                <>
+                  <SearchField
+                    value={typed}
+                    onChange={setTyped}
+                    limit={TEXT_LIMITS.owner.name}
+                  />
+                  <ShownCount
+                    list="owners"
+                    shown={matches.length}
+                    total={owners.length}
+                  />
+                </>
+              )
             }
             records={matches}
             filterKey={typed}
@@ -70,7 +71,7 @@ export const OwnerList = ({navigation}) => {
                   hint={t('common.noMatchHint')}
                 />
               ) : (
-                <Outcome icon="account-group" title={t('owner.empty')} />
+                <NothingYet icon="account-group" title={t('owner.empty')} />
               )
             }
           />

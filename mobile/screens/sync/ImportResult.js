@@ -6,7 +6,7 @@ import {CountStrip} from '../../components/CountStrip';
 import {Outcome} from '../../components/feedback/Outcome';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {joinDetails, showCount, showTime} from '../../src/locales/format';
+import {joinDetails, showTime} from '../../src/locales/format';
 import {showName} from '../../src/locales/phrases';
 
 const SHOWN_LISTS = ['horses', 'owners', 'chargeItems', 'charges'];
@@ -31,9 +31,7 @@ const NamedChanges = ({list, named, added, changed, removed}) => {
           }
         />
       ))}
-      {unnamed > 0 && (
-        <Row title={t('import.more', {number: showCount(unnamed)})} />
-      )}
+      {unnamed > 0 && <Row title={t('import.more', {number: unnamed})} />}
     </Section>
   );
 };
@@ -48,7 +46,7 @@ export const ImportResult = ({lists, snapshotAt, isFirst, children}) => {
       ...['added', 'changed', 'removed'].map(
         effect =>
           lists[list][effect] > 0 &&
-          t(`import.${effect}`, {number: showCount(lists[list][effect])}),
+          t(`import.${effect}`, {number: lists[list][effect]}),
       ),
     ),
   }));

@@ -7,14 +7,15 @@ import {ActionButton} from '../../components/ActionButton';
 import {CountStrip} from '../../components/CountStrip';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
+import {showEdits} from '../../src/locales/editText';
 import {joinDetails} from '../../src/locales/format';
-import {showEdit, showName, showWord} from '../../src/locales/phrases';
+import {showName, showWord} from '../../src/locales/phrases';
 import {lineRow} from '../charges/chargeRows';
 
 const editableRow = summarise => record => ({
   title: showName(record.name),
   state: record.changeState,
-  details: [record.edits.map(showEdit).join('\n') || summarise(record)],
+  details: [showEdits(record.edits) || summarise(record)],
 });
 
 const ROWS = {

@@ -3,25 +3,40 @@ import {useRead} from './localQuery';
 import {countDays} from '../../../contract/days.js';
 import {showCalendarDate, showDays} from '../locales/format';
 import {i18n} from '../locales/i18n';
-import {showHorseOf} from '../locales/phrases';
+import {showHorseOf, showSomeNames} from '../locales/phrases';
+import {gather} from '../rules/groups';
 import {USUAL_DELAY_DAYS, findSlips} from '../services/chargeSlips';
 
 const {t} = i18n;
-const MOST_NAMED = 5;
+const MOST_SENTENCES = 3;
 
-const describeDouble = ({other}) =>
-  t(other.enteredBy ? 'slip.doubleBy' : 'slip.double', {
-    horse: showHorseOf(other),
-    item: other.itemName || other.itemCode,
-    days: showDays(other),
-    user: other.enteredBy,
+const describeAlike = charges => {
+  const [{itemName, itemCode, enteredBy}] = charges;
+  return t('slip.double', {
+    count: charges.length,
+    horses: showSomeNames(charges.map(showHorseOf)),
+    item: itemName || itemCode,
+    days: showDays(charges[0]),
+    by: enteredBy ? t('slip.by', {user: enteredBy}) : '',
   });
+};
+
+// Horses that one user charged for the same days share a sentence.
+const describeDoubles = doubles => {
+  const groups = gather(
+    [...new Set(doubles.map(({other}) => other))],
+    ({fromDate, date, enteredBy}) => `${fromDate} ${date} ${enteredBy}`,
+  );
+  const count = groups.slice(MOST_SENTENCES).flat().length;
+  return [
+    ...groups.slice(0, MOST_SENTENCES).map(describeAlike),
+    count > 0 && t('slip.moreDoubles', {count}),
+  ];
+};
 
 const describe = ({doubles, future, old, tooMany}) =>
   [
-    ...doubles.slice(0, MOST_NAMED).map(describeDouble),
-    doubles.length > MOST_NAMED &&
-      t('slip.moreDoubles', {count: doubles.length - MOST_NAMED}),
+    ...describeDoubles(doubles),
     future && t('slip.future', {date: showCalendarDate(future.date)}),
     old &&
       t('slip.old', {date: showCalendarDate(old.date), days: USUAL_DELAY_DAYS}),

@@ -12,7 +12,7 @@ export const enChargeForm = {
     chosen: '{{horses}} chosen',
     mode: 'How to charge',
     each: 'Each horse',
-    once: 'One day',
+    once: 'One-off',
     split: 'Split a total',
     days: 'By the day',
     to: 'To',
@@ -52,9 +52,10 @@ export const enChargeForm = {
   slip: {
     title: 'Is this right?',
     doubleTitle: 'Charged already?',
-    double: '{{horse}} already has {{item}} for {{days}}.',
-    doubleBy:
-      '{{horse}} already has {{item}} for {{days}}, entered by {{user}}.',
+    double_one: '{{horses}} already has {{item}} for {{days}}{{by}}.',
+    double_other:
+      '{{count}} horses already have {{item}} for {{days}}{{by}}: {{horses}}.',
+    by: ', entered by {{user}}',
     moreDoubles_one: 'So does 1 more.',
     moreDoubles_other: 'So do {{count}} more.',
     future: '{{date}} is after today.',

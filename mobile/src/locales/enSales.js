@@ -11,6 +11,8 @@ export const enSales = {
     until: 'Until {{date}}',
     heldUntil: '{{shares}} until {{date}}',
     since: 'Owners since {{date}}',
+    added: 'New shares from {{date}}',
+    dropped: 'Sale of {{date}} taken back',
     redate: 'Change date',
     redateTitle: 'Change the day of the sale',
     redated: 'Date changed',

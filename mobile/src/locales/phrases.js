@@ -87,14 +87,6 @@ export const showProblem = problem =>
 export const showFailure = failure =>
   t([`failure.${failure.code}`, 'failure.unexpected'], {replace: {...failure}});
 
-/** "Stable location: Barn A → Barn B". */
-export const showEdit = ({field, before, after}) =>
-  t('export.change', {
-    field: t(`field.${field}`),
-    before: showFieldValue(field, before),
-    after: showFieldValue(field, after),
-  });
-
 /** Staff's view models have no price at all, and then nothing shows. */
 export const showPriceOf = (record, field) =>
   field in record ? showAmount(record[field]) : undefined;
@@ -114,5 +106,5 @@ export const showChargeName = charge => {
 /** "3 × 45.50", or the quantity alone without a price. */
 export const showQuantity = charge =>
   'rate' in charge
-    ? `${charge.quantity ?? DASH} × ${showRate(charge.rate)}`
+    ? `${charge.quantity ?? DASH}\u00a0×\u00a0${showRate(charge.rate)}`
     : t('charge.quantity', {quantity: charge.quantity ?? DASH});
