@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import * as fs from 'node:fs';
@@ -301,4 +302,15 @@ test.each([
   expect(sent).toBeLessThan(2 * BYTE_LIMITS.mediaFile);
   expect(answer).toMatch(/^HTTP\/1.1 413[^]*at most 50 MB/);
   expect(files()).toEqual([]);
+});
+
+test('a copy that the disk cuts short is not taken for a whole one', () => {
+  const [source, target] = ['video', 'copy'].map(name => join(dataDir, name));
+  fs.writeFileSync(source, mp4Bytes(4 * MEGABYTE));
+  const printed = execFileSync('sh', [
+    '-c',
+    'ulimit -f 1000; exec "$0" backend/services/media/cleanerProcess.js "$@"',
+    ...[process.execPath, source, target],
+  ]);
+  expect(JSON.parse(printed)).toMatchObject({storageError: {code: 'EFBIG'}});
 });

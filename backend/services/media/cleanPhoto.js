@@ -4,8 +4,8 @@ import {PHOTO_LIMITS} from '../../../contract/limits.js';
 
 const JPEG_QUALITY = 85;
 
-/** Writes the pixels alone, turned upright. Gives the new file's type. */
-export const cleanPhoto = async (source, target, mimeType) => {
+/** Gives the pixels alone, turned upright, as `{mimeType, data}`. */
+export const cleanPhoto = async (source, mimeType) => {
   const animated = mimeType === 'image/gif';
   const photo = sharp(source, {
     animated,
@@ -17,9 +17,9 @@ export const cleanPhoto = async (source, target, mimeType) => {
     fit: 'inside',
     withoutEnlargement: true,
   });
-  const {format} = await (animated
+  const {data, info} = await (animated
     ? photo.gif()
     : photo.flatten({background: 'white'}).jpeg({quality: JPEG_QUALITY})
-  ).toFile(target);
-  return `image/${format}`;
+  ).toBuffer({resolveWithObject: true});
+  return {mimeType: `image/${info.format}`, data};
 };

@@ -66,9 +66,9 @@ const chooseFormat = async (input, tracks) => {
 
 /**
  * Copies the main picture and sound into a new container, without encoding them again.
- * Tags, track names, other tracks and trailing data stay behind. Gives the new file's type.
+ * Tags, track names, other tracks and trailing data stay behind. Gives `{mimeType, data}`.
  */
-export const cleanTracks = async (source, target) => {
+export const cleanTracks = async source => {
   const input = new bunny.Input({
     source: new bunny.FilePathSource(source),
     formats: [bunny.MP4, bunny.QTFF, bunny.WEBM, bunny.MATROSKA],
@@ -76,10 +76,9 @@ export const cleanTracks = async (source, target) => {
   const video = await input.getPrimaryVideoTrack();
   const tracks = [video, await input.getPrimaryAudioTrack()].filter(Boolean);
   const format = await chooseFormat(input, tracks);
-  const output = new bunny.Output({
-    format,
-    target: new bunny.FilePathTarget(target),
-  });
+  // The library's file target takes a write that a full disk cut short for a whole one.
+  const target = new bunny.BufferTarget();
+  const output = new bunny.Output({format, target});
   const copies = [];
   for (const track of tracks) {
     copies.push(await addTrack(output, track));
@@ -88,5 +87,8 @@ export const cleanTracks = async (source, target) => {
   await copyPackets(copies, (await stat(source)).size);
   await output.finalize();
   input.dispose();
-  return `${video ? 'video' : 'audio'}/${format.fileExtension.slice(1)}`;
+  return {
+    mimeType: `${video ? 'video' : 'audio'}/${format.fileExtension.slice(1)}`,
+    data: new Uint8Array(target.buffer),
+  };
 };

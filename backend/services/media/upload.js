@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {createWriteStream, renameSync} from 'node:fs';
+import {createWriteStream, renameSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
 import {pipeline} from 'node:stream/promises';
 
@@ -50,14 +50,21 @@ const keepCleanCopy = (relay, stableId, original) =>
     const id = randomUUID();
     // The file's random name is also the secret in its link.
     const fileName = `${newSecret()}.${EXTENSIONS[cleaned.mimeType]}`;
-    db.write(() => {
-      const uploadedAt = Date.now();
-      insertMedia(db, {...cleaned, id, stableId, fileName, uploadedAt});
-      if (sumMediaBytes(db, stableId) > media.quotaBytes) {
-        throw quotaReached(media);
-      }
-      renameSync(copy, join(mediaDir, fileName));
-    });
+    const path = join(mediaDir, fileName);
+    try {
+      db.write(() => {
+        const uploadedAt = Date.now();
+        insertMedia(db, {...cleaned, id, stableId, fileName, uploadedAt});
+        if (sumMediaBytes(db, stableId) > media.quotaBytes) {
+          throw quotaReached(media);
+        }
+        renameSync(copy, path);
+      });
+    } catch (error) {
+      // On a full disk the commit fails after the file has its name.
+      rmSync(path, {force: true});
+      throw error;
+    }
     return {mediaId: id};
   });
 
