@@ -91,6 +91,7 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
         write: keychainCall('write'),
         clear: keychainCall('clear'),
       },
+      forgetsUsers: () => Boolean(device.forgetsUsers),
       isOnline: () => device.connectionFlag ?? device.isOnline,
     });
     const {request} = runtime;

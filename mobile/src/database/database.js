@@ -3,11 +3,13 @@ import pLimit from 'p-limit';
 import {Failure} from '../failure.js';
 import {MIGRATIONS} from './migrations.js';
 
+// Making and deleting the journal would cost every write further syncs.
+const JOURNAL_MODE = 'journal_mode = PERSIST';
+
 export const SQLITE_SETTINGS = [
   // Large pages load faster. With one connection, WAL would only write twice.
   'page_size = 16384',
-  // Making and deleting the journal would cost every write further syncs.
-  'journal_mode = PERSIST',
+  JOURNAL_MODE,
   'journal_size_limit = 16777216',
   // A saved charge has to survive a flat battery, not only a crash.
   'synchronous = FULL',
@@ -63,6 +65,16 @@ const prepare = async execute => {
   }
   await inTransaction(sql, migrate);
   return sql;
+};
+
+/** Deleted values linger in free space and in the journal. Not for use in a transaction. */
+export const eraseLeftovers = async sql => {
+  await sql.run('PRAGMA journal_mode = TRUNCATE');
+  try {
+    await sql.run('VACUUM');
+  } finally {
+    await sql.run(`PRAGMA ${JOURNAL_MODE}`);
+  }
 };
 
 /**

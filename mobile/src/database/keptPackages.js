@@ -57,6 +57,28 @@ export const readResend = async (sql, packageId) => {
   return {packageId, body: JSON.stringify({...JSON.parse(body), resent})};
 };
 
+/** Each as `{packageId, sent, lockedRates}`, with its body parsed. */
+export const listKeptPackages = async (sql, {areLocked}) => {
+  const rows = await sql.all(
+    'SELECT * FROM keptPackages WHERE (lockedRates IS NOT NULL) = ?',
+    Number(areLocked),
+  );
+  return rows.map(({packageId, body, lockedRates}) => ({
+    packageId,
+    sent: JSON.parse(body),
+    lockedRates: JSON.parse(lockedRates),
+  }));
+};
+
+export const rewriteKeptPackage = (sql, {packageId, sent, lockedRates}) =>
+  updateRows(
+    sql,
+    'keptPackages',
+    {body: sent, lockedRates},
+    'packageId = ?',
+    packageId,
+  );
+
 export const countRecordsIn = ({body}) => {
   const sent = JSON.parse(body);
   return Object.fromEntries(
@@ -67,7 +89,7 @@ export const countRecordsIn = ({body}) => {
 /** An import will take its records away, so what they were is noted with the reason. */
 export const setResendAside = async (sql, resend, reason) => {
   const held = await sql.get(
-    'SELECT refusal FROM keptPackages WHERE packageId = ?',
+    'SELECT refusal, lockedRates FROM keptPackages WHERE packageId = ?',
     resend.packageId,
   );
   if (held.refusal) {
@@ -81,7 +103,12 @@ export const setResendAside = async (sql, resend, reason) => {
        LEFT JOIN chargeItems ON code = value ->> 'itemCode'`,
     resend.body,
   );
-  const refusal = {reason, counts: countRecordsIn(resend), charges};
+  const refusal = {
+    // The relay's words for a locked rate would read as a typing mistake.
+    reason: held.lockedRates ? null : reason,
+    counts: countRecordsIn(resend),
+    charges,
+  };
   await updateRows(
     sql,
     'keptPackages',

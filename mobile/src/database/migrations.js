@@ -148,6 +148,11 @@ const SECOND_RELEASE = [
     acceptedAt INTEGER NOT NULL, refusal TEXT, awaitsAnswer INTEGER, body TEXT NOT NULL
   )`,
 
+  // For a browser that forgets its users. See priceRemoval.js and rateLocks.js.
+  "ALTER TABLE syncMeta ADD COLUMN heldFor TEXT DEFAULT 'anyone'",
+  'ALTER TABLE syncMeta ADD COLUMN rateLock TEXT',
+  'ALTER TABLE keptPackages ADD COLUMN lockedRates TEXT',
+
   // The horse in whose form a new owner was made.
   'ALTER TABLE owners ADD COLUMN createdForHorse TEXT',
 

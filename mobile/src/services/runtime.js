@@ -8,6 +8,7 @@ import {createDatabase} from '../database/database.js';
 /**
  * Everything that the services work on, built from the device's parts. A
  * restart of the app is a new one of these on the same parts.
+ * `forgetsUsers()` is true where storage is open to whoever holds the device.
  */
 export const createRuntime = ({
   relayUrl,
@@ -18,11 +19,13 @@ export const createRuntime = ({
   isOnline,
   stallMs,
   logFailure = () => {},
+  forgetsUsers = () => false,
 }) => {
   const account = createStore(() => ({
     session: null,
     hasExpired: false,
     hasLostLogins: false,
+    removal: null,
   }));
   return {
     db: createDatabase(connect),
@@ -35,6 +38,8 @@ export const createRuntime = ({
     foreground,
     logFailure,
     isOnline,
+    forgetsUsers,
+    enqueueRemoval: pLimit(1),
     account,
     transfer: createStore(() => ({running: null, progress: null})),
     noteQueue: {enqueue: pLimit(1), pausedUntil: new Map()},

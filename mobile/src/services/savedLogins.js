@@ -118,6 +118,7 @@ export const createSavedLogins = (keychain, onLost) => {
     whenHashed: () => enqueueHashing(() => {}),
 
     forgetCurrent: () => change(() => ({current: null})),
+    forgetAll: () => change(({logins}) => logins.length > 0 && EMPTY),
     forget: session =>
       change(({logins}) => ({logins: without(logins, isOf(session))})),
     markEnded: session =>

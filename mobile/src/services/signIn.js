@@ -9,6 +9,7 @@ import {readSyncMeta, startStable} from '../database/syncMeta.js';
 import {Failure} from '../failure.js';
 import {removeUnusedFiles} from './noteMedia.js';
 import {matchesLogin} from './passwordHash.js';
+import {handCopyTo, isCopyHeldFor, removePrices} from './priceRemoval.js';
 import {sessionOf} from './runtime.js';
 import {requireValid} from './validation.js';
 
@@ -25,12 +26,27 @@ const hasExpired = session => Date.parse(session.expiresAt) <= Date.now();
 const readHeldSerial = async runtime =>
   (await runtime.db.read(readSyncMeta)).serial;
 
-const openCopy = async (runtime, serial) => {
+const openCopy = async (runtime, session) => {
+  const {serial} = session;
   if ((await readHeldSerial(runtime)) !== serial) {
     await runtime.db.write(sql => startStable(sql, serial));
   }
+  await handCopyTo(runtime, session);
   // Tidying must never keep a user from their data.
   await removeUnusedFiles(runtime).catch(() => {});
+};
+
+/** Never rejects: the account's `removal` says how it went, and the next start tries again. */
+const forgetUsers = async runtime => {
+  runtime.account.setState({removal: 'running'});
+  await runtime.logins.forgetAll();
+  try {
+    await removePrices(runtime);
+    runtime.account.setState({removal: 'done'});
+  } catch (failure) {
+    runtime.logFailure('signIn', failure);
+    runtime.account.setState({removal: 'failed'});
+  }
 };
 
 const delayAfter = wrongTries =>
@@ -119,11 +135,14 @@ export const signIn = async (runtime, typed, confirmWipe) => {
   ) {
     return;
   }
-  await openCopy(runtime, user.serial);
-  runtime.account.setState({hasLostLogins: false});
+  if (runtime.forgetsUsers()) {
+    await runtime.logins.forgetAll();
+  }
+  await openCopy(runtime, login.session);
+  runtime.account.setState({hasLostLogins: false, removal: null});
   await runtime.logins.saveAsCurrent(login);
   runtime.account.setState({session: login.session, hasExpired: false});
-  if (!login.hash) {
+  if (!login.hash && !runtime.forgetsUsers()) {
     // Not awaited: it takes seconds on a phone, and only offline sign-in needs it.
     runtime.logins.addHash(login.session, password);
   }
@@ -131,14 +150,28 @@ export const signIn = async (runtime, typed, confirmWipe) => {
 
 export const resumeSession = async runtime => {
   const session = (await runtime.logins.findCurrent())?.session;
-  if (!session || hasExpired(session)) {
+  const isLive = session && !hasExpired(session);
+  if (!isLive) {
     const {hasEnded} = await runtime.logins.read();
     runtime.account.setState({hasExpired: Boolean(session || hasEnded)});
+  }
+  if (
+    runtime.forgetsUsers() &&
+    !(isLive && (await isCopyHeldFor(runtime, session)))
+  ) {
+    await forgetUsers(runtime);
+    // At a start, only a failure is news.
+    runtime.account.setState(({removal}) => ({
+      removal: removal === 'failed' ? removal : null,
+    }));
     return;
   }
   // Only a sign-in, which asks first, may erase another stable's copy.
-  if ([null, session.serial].includes(await readHeldSerial(runtime))) {
-    await openCopy(runtime, session.serial);
+  if (
+    isLive &&
+    [null, session.serial].includes(await readHeldSerial(runtime))
+  ) {
+    await openCopy(runtime, session);
     runtime.account.setState({session});
   }
 };
@@ -154,6 +187,9 @@ export const findLastSerial = async runtime => {
 export const signOut = async runtime => {
   await runtime.logins.forgetCurrent();
   runtime.account.setState({session: null});
+  if (runtime.forgetsUsers()) {
+    await forgetUsers(runtime);
+  }
 };
 
 /** Back to Login. The local copy and its pending changes stay. */
@@ -161,6 +197,9 @@ export const endSession = async (runtime, session) => {
   if (sessionOf(runtime) === session) {
     runtime.account.setState({session: null, hasExpired: true});
     await runtime.logins.markEnded(session);
+    if (runtime.forgetsUsers()) {
+      await forgetUsers(runtime);
+    }
   }
 };
 
