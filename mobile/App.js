@@ -17,30 +17,37 @@ import {themed, useLibraryThemes, useScheme} from './src/theme';
 
 const PAPER_SETTINGS = {icon: props => <Icon {...props} />};
 
+/** The theme and words, which also serve a page that stands in for the app. */
+export const AppShell = ({children}) => (
+  <GestureHandlerRootView style={useStyles().root}>
+    <StatusBar
+      barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'}
+    />
+    <SafeAreaProvider>
+      <I18nextProvider i18n={i18n}>
+        <PaperProvider
+          theme={useLibraryThemes().paper}
+          settings={PAPER_SETTINGS}>
+          {children}
+        </PaperProvider>
+      </I18nextProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
 const App = () => {
   useUncaughtLogging();
   const [runtime] = useState(startRuntime);
   const hasResumed = useHasResumed(runtime);
   return (
-    <GestureHandlerRootView style={useStyles().root}>
-      <StatusBar
-        barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'}
-      />
-      <SafeAreaProvider>
-        <I18nextProvider i18n={i18n}>
-          <PaperProvider
-            theme={useLibraryThemes().paper}
-            settings={PAPER_SETTINGS}>
-            <RuntimeContext value={runtime}>
-              <CrashBoundary>
-                {hasResumed && <AppNavigator />}
-                <FeedbackHost />
-              </CrashBoundary>
-            </RuntimeContext>
-          </PaperProvider>
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppShell>
+      <RuntimeContext value={runtime}>
+        <CrashBoundary>
+          {hasResumed && <AppNavigator />}
+          <FeedbackHost />
+        </CrashBoundary>
+      </RuntimeContext>
+    </AppShell>
   );
 };
 

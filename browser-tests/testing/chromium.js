@@ -11,15 +11,23 @@ const findChromium = () =>
     .flatMap(folder => NAMES.map(name => join(folder, name)))
     .find(existsSync);
 
-export const launchChromium = () => {
+const launchOptions = (args = []) => {
   const executablePath = findChromium();
   if (!executablePath) {
     throw new Error(
       'Chromium is not on the PATH. Install it, or set CHROMIUM.',
     );
   }
-  return chromium.launch({
+  return {
     executablePath,
-    args: ['--use-fake-device-for-media-stream', '--disable-quic'],
-  });
+    args: ['--use-fake-device-for-media-stream', '--disable-quic', ...args],
+  };
 };
+
+export const launchChromium = args => chromium.launch(launchOptions(args));
+
+/** Stands in for a browser, and keeps its one context's storage in `folder`. */
+export const withProfile = folder => ({
+  newContext: options =>
+    chromium.launchPersistentContext(folder, {...launchOptions(), ...options}),
+});

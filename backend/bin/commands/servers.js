@@ -16,16 +16,25 @@ const BROWSER_APP = fileURLToPath(
 );
 
 // The servers load late, which keeps the other subcommands quick to start.
-const serve = async ({data, port, host, trustProxy}) => {
+const serve = async ({data, port, host, trustProxy, app: withApp}) => {
   const mail = readMailSettings();
   const mediaQuota = readMediaQuota();
   const freePort = await findFreePort(port, host);
+  const {browserAppRoutes, requireBrowserApp} = await import(
+    '../../routes/browserApp.js'
+  );
+  if (withApp) {
+    requireBrowserApp(BROWSER_APP);
+  }
   const {buildServer} = await import('../../routes/server.js');
   const {openRelay} = await import('../../services/relay.js');
   const {startThreads} = await import('../../threads/pools.js');
 
   const relay = openRelay({dataDir: data, mail, mediaQuota, startThreads});
   const app = buildServer(relay, {logLevel: 'info', trustProxy});
+  if (withApp) {
+    app.register(browserAppRoutes, {folder: BROWSER_APP});
+  }
   app.addHook('onClose', async () => relay.close());
   closeOnSignal(app);
   await app.listen({port: freePort, host});
@@ -91,6 +100,7 @@ export const defineServerCommands = program => {
       '--trust-proxy <addresses>',
       'the TLS proxy’s addresses or ranges, whose X-Forwarded-For is believed',
     )
+    .option('--app', 'serve the browser app too')
     .addHelpText('after', MAIL_HELP + MEDIA_HELP)
     .action(serve);
 };

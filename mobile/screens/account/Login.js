@@ -14,6 +14,8 @@ import {space} from '../../src/theme';
 
 const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false};
 
+const REMOVAL_TONES = {running: 'pending', done: 'success', failed: 'error'};
+
 export const Login = () => {
   const {t} = useTranslation();
   const entry = useLoginEntry();
@@ -29,6 +31,16 @@ export const Login = () => {
           />
           {entry.hasExpired && <Notice text={t('failure.unauthorised')} />}
           {entry.hasLostLogins && <Notice text={t('login.notSaved')} />}
+          {entry.removal ? (
+            <Notice
+              tone={REMOVAL_TONES[entry.removal]}
+              text={t(`browser.removal.${entry.removal}`)}
+            />
+          ) : (
+            entry.storageRisk && (
+              <Notice text={t(`browser.risk.${entry.storageRisk}`)} />
+            )
+          )}
         </View>
         <TextField
           label={t('field.serial')}

@@ -1,8 +1,27 @@
-// A page has no keychain. The browser build is for trying the app, not for a stable's work.
-const KEY = 'horse-trainer logins';
+import {openDatabase} from './sqlite.web';
 
-export const read = async () => localStorage.getItem(KEY);
+// A page has no keychain, and localStorage leaves old values in its files on disk.
+// SQLite can overwrite them.
 
-export const write = async value => localStorage.setItem(KEY, value);
+const FIRST_RELEASE_KEY = 'horse-trainer logins';
 
-export const clear = async () => localStorage.removeItem(KEY);
+const open = async () => {
+  localStorage.removeItem(FIRST_RELEASE_KEY);
+  const execute = await openDatabase('logins.sqlite');
+  await execute('PRAGMA secure_delete = ON');
+  await execute(
+    'CREATE TABLE IF NOT EXISTS item (slot INTEGER PRIMARY KEY, value TEXT)',
+  );
+  return execute;
+};
+
+let opening;
+const run = async (statement, ...params) =>
+  (await (opening ??= open()))(statement, params);
+
+export const read = async () =>
+  (await run('SELECT value FROM item'))[0]?.value ?? null;
+
+export const write = value => run('REPLACE INTO item VALUES (1, ?)', value);
+
+export const clear = () => run('DELETE FROM item');

@@ -2,8 +2,11 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
+import {countPending} from '../database/pending';
 import {appVersion} from '../device/appVersion';
+import {findStorageRisk} from '../device/storagePolicy';
 import {Failure} from '../failure';
+import {useUpdateWhenIdle} from './appUpdates';
 import {useEntry} from './entry';
 import {logFailure} from './failureLog';
 import {ask, confirm} from './feedback';
@@ -60,15 +63,29 @@ export const useLoginEntry = () => {
 
   // Nobody knows a serial number by heart, and the stable's phone keeps to one.
   const [{set, latest}] = useState(entry);
+  const [offeredSerial, setOfferedSerial] = useState('');
   useEffect(() => {
     findLastSerial(runtime).then(
-      serial => serial && !latest.current.serial && set({serial}),
+      serial => {
+        if (serial && !latest.current.serial) {
+          set({serial});
+          setOfferedSerial(serial);
+        }
+      },
       () => {},
     );
   }, [runtime, set, latest]);
 
-  const {hasExpired, hasLostLogins} = useStore(runtime.account);
-  return {...entry, hasExpired, hasLostLogins};
+  const {serial, username, password} = entry.values;
+  useUpdateWhenIdle(serial === offeredSerial && !username && !password);
+
+  const [storageRisk, setStorageRisk] = useState(null);
+  useEffect(() => {
+    findStorageRisk().then(risk => risk && setStorageRisk(risk));
+  }, []);
+
+  const {hasExpired, hasLostLogins, removal} = useStore(runtime.account);
+  return {...entry, hasExpired, hasLostLogins, removal, storageRisk};
 };
 
 /** Tells the user who is signed in, once, that the keychain did not take their login. */
@@ -90,7 +107,28 @@ export const useLostLoginWarning = () => {
   }, [hasLostLogins, t]);
 };
 
+const confirmForgetting = async (t, runtime) => {
+  const {total} = await runtime.db.read(countPending).catch(() => ({total: 0}));
+  return confirm({
+    title: t('browser.signOutTitle'),
+    message: [
+      t('browser.signOutMessage'),
+      total > 0 && t('browser.changesStay', {count: total}),
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
+    action: t('home.signOut'),
+    look: 'primary',
+  });
+};
+
 export const useAccountMenu = () => {
+  const {t} = useTranslation();
   const runtime = useRuntime();
-  return {version: appVersion(), signOut: () => signOut(runtime)};
+  const askAndSignOut = async () => {
+    if (!runtime.forgetsUsers() || (await confirmForgetting(t, runtime))) {
+      await signOut(runtime);
+    }
+  };
+  return {version: appVersion(), signOut: askAndSignOut};
 };

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {confirm} from './feedback';
+import {askBeforeClosing} from '../device/closing';
 
 /**
  * Asks before a `useEntry` form with unsaved edits is left, unless it
@@ -12,6 +13,11 @@ export const useLeaveGuard = ({hasEdits, progress}, {keepsDraft} = {}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const wouldLoseEdits = hasEdits && !keepsDraft;
+
+  useEffect(
+    () => (wouldLoseEdits ? askBeforeClosing() : undefined),
+    [wouldLoseEdits],
+  );
 
   useEffect(() => {
     const mayLeave = () =>

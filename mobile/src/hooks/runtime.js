@@ -10,6 +10,7 @@ import * as keychain from '../device/keychain';
 import * as files from '../device/mediaFiles';
 import {watchConnection} from '../device/network';
 import {connect} from '../device/sqlite';
+import {forgetsUsers} from '../device/storagePolicy';
 import {createRuntime} from '../services/runtime';
 
 const keepWatching = () => {};
@@ -32,6 +33,7 @@ export const startRuntime = () => {
     files,
     foreground,
     logFailure,
+    forgetsUsers,
     isOnline: () => onlineManager.isOnline(),
   });
 };

@@ -1,3 +1,4 @@
+import {enBrowser} from './enBrowser';
 import {enChargeForm} from './enChargeForm';
 import {enCharges} from './enCharges';
 import {enEntry} from './enEntry';
@@ -10,6 +11,7 @@ import {enSync} from './enSync';
 import {WARNING_MESSAGES} from '../../../contract/problems.js';
 
 export const en = {
+  ...enBrowser,
   ...enChargeForm,
   ...enCharges,
   ...enEntry,
@@ -22,8 +24,6 @@ export const en = {
   warning: WARNING_MESSAGES,
   common: {
     appName: 'Horse Trainer',
-    otherTab:
-      'Horse Trainer is open in another tab. Close that one to go on here.',
     back: 'Back',
     cancel: 'Cancel',
     done: 'Done',

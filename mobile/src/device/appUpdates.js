@@ -1,0 +1,2 @@
+// The stores update a phone's app.
+export const watchForUpdate = () => () => {};

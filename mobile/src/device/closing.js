@@ -1,0 +1,2 @@
+// A phone gives no chance to ask.
+export const askBeforeClosing = () => () => {};
