@@ -6,6 +6,7 @@ import {ActionButton, IconOnlyButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {Dialog} from '../../components/layout/Dialog';
 import {useAccountMenu} from '../../src/hooks/account';
+import {useUpdateWhenIdle} from '../../src/hooks/appUpdates';
 import {useSession} from '../../src/hooks/runtime';
 import {joinDetails} from '../../src/locales/format';
 
@@ -15,6 +16,7 @@ export const AccountMenu = () => {
   const {version, signOut} = useAccountMenu();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  useUpdateWhenIdle(!isOpen);
   const close = () => setIsOpen(false);
   const open = screen => {
     close();
@@ -48,7 +50,10 @@ export const AccountMenu = () => {
               <ActionButton
                 look="outline"
                 label={t('home.signOut')}
-                onPress={signOut}
+                onPress={() => {
+                  close();
+                  signOut();
+                }}
               />
               <ActionButton
                 look="link"
