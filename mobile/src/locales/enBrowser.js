@@ -3,9 +3,10 @@ export const enBrowser = {
     signOutTitle: 'Sign out of this browser?',
     signOutMessage:
       'Your login and the stable’s prices will be removed from it. Signing in again needs a signal.',
-    changesStay_one: '1 unexported change is kept, for whoever signs in next.',
+    changesStay_one:
+      '1 unexported change is kept for whoever signs in next, with any rate in it.',
     changesStay_other:
-      '{{count}} unexported changes are kept, for whoever signs in next.',
+      '{{count}} unexported changes are kept for whoever signs in next, with any rates in them.',
     removal: {
       running: 'Removing prices from this browser. Keep this page open.',
       done: 'The login and prices have been removed from this browser.',
