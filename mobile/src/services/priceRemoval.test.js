@@ -76,6 +76,11 @@ test('signing out leaves no login, and no price but an unexported one', async ()
   expect(await failureOf(enter('staff'))).toBe('offline');
 });
 
+test('no hash of the password is stored', async () => {
+  await device.runtime.logins.whenHashed();
+  expect(await savedLogins()).toEqual([{session: sessionOf(device.runtime)}]);
+});
+
 test('a sealed package keeps its rates until it is settled', async () => {
   relay.failNext('POST /export', 'loseRequest');
   await failureOf(device.export());

@@ -30,9 +30,12 @@ export const createRuntime = ({
   return {
     db: createDatabase(connect),
     request: createRelayClient({url: relayUrl, stallMs}),
-    logins: createSavedLogins(keychain, cause => {
-      logFailure('keychain', cause);
-      account.setState({hasLostLogins: true});
+    logins: createSavedLogins(keychain, {
+      forgetsUsers,
+      onLost: cause => {
+        logFailure('keychain', cause);
+        account.setState({hasLostLogins: true});
+      },
     }),
     files,
     foreground,

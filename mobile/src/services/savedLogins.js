@@ -53,7 +53,7 @@ const without = (logins, isUnwanted) =>
  * Who is signed in, and each user's session and password hash. Reads and changes
  * take turns and never reject: a failed write calls `onLost`.
  */
-export const createSavedLogins = (keychain, onLost) => {
+export const createSavedLogins = (keychain, {onLost, forgetsUsers}) => {
   const enqueue = pLimit(1);
   const enqueueHashing = pLimit(1);
   const read = () => enqueue(readItem, keychain);
@@ -111,9 +111,12 @@ export const createSavedLogins = (keychain, onLost) => {
         ],
       }));
     },
+    /** A login that ends at sign-out is never unlocked offline, so it gets no hash to be guessed at. */
     addHash: (session, password) =>
-      enqueueHashing(async () =>
-        update(session, await hashPassword(password, session.token)),
+      enqueueHashing(
+        async () =>
+          forgetsUsers() ||
+          update(session, await hashPassword(password, session.token)),
       ),
     whenHashed: () => enqueueHashing(() => {}),
 

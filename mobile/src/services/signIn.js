@@ -142,7 +142,7 @@ export const signIn = async (runtime, typed, confirmWipe) => {
   runtime.account.setState({hasLostLogins: false, removal: null});
   await runtime.logins.saveAsCurrent(login);
   runtime.account.setState({session: login.session, hasExpired: false});
-  if (!login.hash && !runtime.forgetsUsers()) {
+  if (!login.hash) {
     // Not awaited: it takes seconds on a phone, and only offline sign-in needs it.
     runtime.logins.addHash(login.session, password);
   }
