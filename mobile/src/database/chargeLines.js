@@ -1,13 +1,16 @@
-import {ENTERED_BY, IS_REVERSED, SHOWN_RATE, selectCharges} from './charges.js';
+import {
+  ENTERED_BY,
+  IS_REVERSED,
+  LOOKED_UP_RATE,
+  selectCharges,
+} from './charges.js';
 import {chargeAmount, totalAmount} from '../../../contract/money.js';
 
 // A line of a list is one charge, or the listed charges of a batch. It has a
 // charge's fields, null where they differ, and counts of what it stands for.
 
-// The item is looked up only for a charge that needs its default.
-const RATE = `coalesce(rate, (SELECT ${SHOWN_RATE} FROM chargeItems WHERE code = itemCode))`;
-const PRICE = `quantity, ${RATE} AS rate, amount,
-  coalesce(amount, quantity * ${RATE}) * 100 AS cents`;
+const PRICE = `quantity, ${LOOKED_UP_RATE} AS rate, amount,
+  coalesce(amount, quantity * ${LOOKED_UP_RATE}) * 100 AS cents`;
 
 // Floating point rounds every amount rightly but those at half a cent, which
 // are handed to the money rule.

@@ -5,8 +5,12 @@ import {searchKeyOf} from '../../../contract/nameKeys.js';
 
 // An unexported charge without a rate of its own is shown at the default that the
 // phone holds. Once exported, only the relay knows what it was billed at.
-export const SHOWN_RATE = `coalesce(rate,
+const SHOWN_RATE = `coalesce(rate,
   iif(exportState = 'exported' OR reverses IS NOT NULL, NULL, defaultRate))`;
+
+// The same without a join: the item is looked up only for a charge that needs its default.
+export const LOOKED_UP_RATE = `coalesce(rate,
+  (SELECT ${SHOWN_RATE} FROM chargeItems WHERE code = itemCode))`;
 
 export const IS_REVERSED =
   'EXISTS (SELECT 1 FROM charges AS reversal WHERE reversal.reverses = charges.id)';
@@ -30,9 +34,12 @@ const SELECT_CHARGES = `
   LEFT JOIN horses ON horses.id = horseId
   LEFT JOIN chargeItems ON code = itemCode`;
 
-/** Takes the horse's id twice. The first part finds it in the index. */
-export const IS_OF_HORSE =
-  'substr(horseId, -4) = substr(?, -4) AND horseId = ?';
+/** The first part finds the horse in the index. */
+export const isOfHorse = id =>
+  `substr(horseId, -4) = substr(${id}, -4) AND horseId = ${id}`;
+
+/** Takes the horse's id twice. */
+export const IS_OF_HORSE = isOfHorse('?');
 
 export const selectCharges = async (sql, clauses, ...params) => {
   const rows = await sql.all(`${SELECT_CHARGES} ${clauses}`, ...params);

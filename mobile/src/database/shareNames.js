@@ -1,14 +1,22 @@
-const nameShares = async (sql, ownerships, otherOwners) => {
-  const shares = await sql.all(
-    `SELECT value ->> 'ownerId' AS ownerId, name, value ->> 'sharePercent' AS sharePercent
-     FROM json_each(?) LEFT JOIN owners ON owners.id = ownerId
+/** Several lists of shares, each largest first and with its owners' names. */
+const nameShares = async (sql, lists, otherOwners) => {
+  const rows = await sql.all(
+    `SELECT list.key AS place, share.value ->> 'ownerId' AS ownerId, name,
+       share.value ->> 'sharePercent' AS sharePercent
+     FROM json_each(?) AS list, json_each(list.value) AS share
+     LEFT JOIN owners ON owners.id = ownerId
      ORDER BY sharePercent DESC, sortKey`,
-    JSON.stringify(ownerships),
+    JSON.stringify(lists),
   );
-  return shares.map(share => ({
-    ...share,
-    name: share.name ?? otherOwners.find(({id}) => id === share.ownerId)?.name,
-  }));
+  const named = lists.map(() => []);
+  for (const {place, ownerId, name, sharePercent} of rows) {
+    named[place].push({
+      ownerId,
+      name: name ?? otherOwners.find(({id}) => id === ownerId)?.name,
+      sharePercent,
+    });
+  }
+  return named;
 };
 
 /**
@@ -17,14 +25,11 @@ const nameShares = async (sql, ownerships, otherOwners) => {
  */
 export const withOwnerNames = async (sql, field, value, otherOwners = []) => {
   if (field === 'earlierShares') {
-    const history = [];
-    for (const {until, ownerships} of value) {
-      history.push({
-        until,
-        ownerships: await nameShares(sql, ownerships, otherOwners),
-      });
-    }
-    return history;
+    const lists = value.map(({ownerships}) => ownerships);
+    const named = await nameShares(sql, lists, otherOwners);
+    return value.map(({until}, place) => ({until, ownerships: named[place]}));
   }
-  return field === 'ownerships' ? nameShares(sql, value, otherOwners) : value;
+  return field === 'ownerships'
+    ? (await nameShares(sql, [value], otherOwners))[0]
+    : value;
 };
