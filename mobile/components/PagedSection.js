@@ -5,12 +5,16 @@ import {ActionButton} from './ActionButton';
 import {Section} from './Section';
 import {PAGE_ROWS} from '../src/hooks/localQuery';
 
-/** A Section of any number of records, which draws more of them on request. Rows need keys. */
-export const PagedSection = ({records, renderRow, ...section}) => {
+/**
+ * A Section of any number of records, which draws more of them on request. Rows
+ * need keys. `first` is a row above them.
+ */
+export const PagedSection = ({first, records, renderRow, ...section}) => {
   const {t} = useTranslation();
   const [shown, setShown] = useState(PAGE_ROWS);
   return (
     <Section {...section}>
+      {first}
       {records.slice(0, shown).map(renderRow)}
       {records.length > shown && (
         <ActionButton

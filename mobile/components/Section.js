@@ -4,12 +4,20 @@ import {Divider} from 'react-native-paper';
 
 import {AppText} from './AppText';
 import {Card} from './Card';
-import {space} from '../src/theme';
+import {TOUCH_SIZE, space} from '../src/theme';
 
-export const SectionHeading = ({children}) => (
-  <AppText variant="label" color="muted" role="heading" style={styles.label}>
+export const SectionHeading = ({style = styles.label, children}) => (
+  <AppText variant="label" color="muted" role="heading" style={style}>
     {children}
   </AppText>
+);
+
+/** A Section's label, with a control at its right. */
+export const HeadingLine = ({label, children}) => (
+  <View style={styles.headingLine}>
+    <SectionHeading style={styles.besideControl}>{label}</SectionHeading>
+    {children}
+  </View>
 );
 
 /** Rows grouped in one card under a small label. Without rows it shows `emptyText`, if any. */
@@ -40,6 +48,13 @@ export const Section = ({label, emptyText, children}) => {
 
 const styles = StyleSheet.create({
   label: {marginBottom: 6},
+  headingLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_SIZE,
+    marginTop: -space.md,
+  },
+  besideControl: {flex: 1},
   divider: {marginHorizontal: 14},
   empty: {paddingHorizontal: 14, paddingVertical: space.md},
 });

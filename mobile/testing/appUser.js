@@ -17,7 +17,7 @@ const PATIENCE_MS = 20000;
 axios.defaults.adapter = overSignal(hasSignal);
 
 // Testing Library's own findBy… prints the whole tree at each failed try, which is slow.
-const until = async (wanted, query) => {
+export const until = async (wanted, query) => {
   for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; ) {
     await act(() => new Promise(resolve => setTimeout(resolve, 5)));
     const found = query();

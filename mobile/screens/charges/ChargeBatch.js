@@ -10,7 +10,8 @@ import {ListPage} from '../../components/layout/ListPage';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {CardRow, Row} from '../../components/Row';
 import {Section, SectionHeading} from '../../components/Section';
-import {useBatch, useChargeActions} from '../../src/hooks/charges';
+import {useChargeActions} from '../../src/hooks/chargeActions';
+import {useBatch} from '../../src/hooks/charges';
 import {space} from '../../src/theme';
 
 const BatchActions = ({batch, navigation}) => {

@@ -18,8 +18,8 @@ import {HorseField} from '../../components/fields/HorseField';
 import {FormPage} from '../../components/layout/FormPage';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
+import {useDeleteCharges} from '../../src/hooks/chargeActions';
 import {useChargeChange} from '../../src/hooks/chargeChange';
-import {useDeleteCharges} from '../../src/hooks/charges';
 import {space} from '../../src/theme';
 
 const Days = ({entry}) => {

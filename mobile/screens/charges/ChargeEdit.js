@@ -6,7 +6,7 @@ import {NewCharges} from './NewCharges';
 import {Loaded} from '../../components/feedback/Loaded';
 import {ScreenFrame} from '../../components/layout/ScreenFrame';
 import {useCharges, useChargesSeed} from '../../src/hooks/charges';
-import {useNewChargeSeed} from '../../src/hooks/newCharges';
+import {useNewChargeSeed} from '../../src/hooks/newChargeSeed';
 
 const New = ({params, navigation}) => (
   <Loaded query={useNewChargeSeed(params)}>

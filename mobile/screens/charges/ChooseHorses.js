@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
@@ -9,7 +9,8 @@ import {Loaded} from '../../components/feedback/Loaded';
 import {Outcome} from '../../components/feedback/Outcome';
 import {HorseFinder} from '../../components/HorseFinder';
 import {ListPage} from '../../components/layout/ListPage';
-import {Footer, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {ModalScreen} from '../../components/layout/ModalScreen';
+import {Footer} from '../../components/layout/ScreenFrame';
 import {TickRow} from '../../components/TickRow';
 import {useHorseList} from '../../src/hooks/horses';
 import {useHorseFinder} from '../../src/hooks/search';
@@ -102,30 +103,25 @@ export const ChooseHorses = ({horseIds, onDone}) => {
         : horseIds,
     );
   return (
-    <Modal
-      statusBarTranslucent
-      aria-label={t('chargeForm.chooseTitle')}
-      onRequestClose={done}>
-      <ScreenFrame title={t('chargeForm.chooseTitle')} onBack={done}>
-        <Loaded query={query}>
-          {index => (
-            <TickList index={index} ticked={ticked} setTicked={setTicked} />
-          )}
-        </Loaded>
-        <Footer>
-          <AppText
-            variant="action"
-            color="secondary"
-            aria-live="polite"
-            style={styles.count}>
-            {t('chargeForm.chosen', {
-              horses: t('count.horses', {count: ticked.size}),
-            })}
-          </AppText>
-          <ActionButton label={t('common.done')} onPress={done} />
-        </Footer>
-      </ScreenFrame>
-    </Modal>
+    <ModalScreen title={t('chargeForm.chooseTitle')} onBack={done}>
+      <Loaded query={query}>
+        {index => (
+          <TickList index={index} ticked={ticked} setTicked={setTicked} />
+        )}
+      </Loaded>
+      <Footer>
+        <AppText
+          variant="action"
+          color="secondary"
+          aria-live="polite"
+          style={styles.count}>
+          {t('chargeForm.chosen', {
+            horses: t('count.horses', {count: ticked.size}),
+          })}
+        </AppText>
+        <ActionButton label={t('common.done')} onPress={done} />
+      </Footer>
+    </ModalScreen>
   );
 };
 

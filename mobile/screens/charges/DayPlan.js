@@ -9,9 +9,9 @@ import {FieldMessage} from '../../components/fields/FieldFrame';
 import {Dialog} from '../../components/layout/Dialog';
 import {PagedSection} from '../../components/PagedSection';
 import {TickRow} from '../../components/TickRow';
-import {findPeriodFaults} from '../../src/hooks/newCharges';
+import {findPeriodFaults} from '../../src/hooks/dayPlan';
 import {showCalendarDate, showDays} from '../../src/locales/format';
-import {showName} from '../../src/locales/phrases';
+import {showItemOf, showName} from '../../src/locales/phrases';
 import {space} from '../../src/theme';
 
 const DatesDialog = ({plan, onChoose, onClose}) => {
@@ -48,7 +48,7 @@ const showReason = (t, {code, date, charge}) =>
   t(`days.${code}`, {
     date: showCalendarDate(date),
     days: charge && showDays(charge),
-    item: charge?.itemName || charge?.itemCode,
+    item: charge && showItemOf(charge),
   });
 
 /** The days that each horse will be charged, exceptions first. */

@@ -7,11 +7,8 @@ import {Notice} from '../../components/feedback/Notice';
 import {Footer, Page} from '../../components/layout/ScreenFrame';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {
-  isReversible,
-  useChargeActions,
-  useCounterpart,
-} from '../../src/hooks/charges';
+import {isReversible, useChargeActions} from '../../src/hooks/chargeActions';
+import {useCounterpart} from '../../src/hooks/charges';
 
 const reasonOf = ({exportState, reverses, isReversed}) => {
   if (isReversed) {

@@ -6,8 +6,8 @@ import {StyleSheet, View} from 'react-native';
 import {SaleDialog} from './SaleDialog';
 import {lastSaleDay} from '../../../contract/shareHistory.js';
 import {ButtonRow} from '../../components/ButtonRow';
+import {PagedSection} from '../../components/PagedSection';
 import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
 import {useLastSale} from '../../src/hooks/sales';
 import {showCalendarDate, showPercent} from '../../src/locales/format';
 import {showOwnerName, showShares} from '../../src/locales/phrases';
@@ -19,17 +19,17 @@ const EarlierShares = ({horse}) => {
   const [isRedating, setIsRedating] = useState(false);
   return (
     <View style={styles.history}>
-      <Section label={t('field.earlierShares')}>
-        {[...horse.earlierShares]
-          .reverse()
-          .map(({until, ownerships}, index) => (
-            <Row
-              key={index}
-              title={t('sale.until', {date: showCalendarDate(until)})}
-              details={[showShares(ownerships)]}
-            />
-          ))}
-      </Section>
+      <PagedSection
+        label={t('field.earlierShares')}
+        records={[...horse.earlierShares].reverse()}
+        renderRow={({until, ownerships}, index) => (
+          <Row
+            key={index}
+            title={t('sale.until', {date: showCalendarDate(until)})}
+            details={[showShares(ownerships)]}
+          />
+        )}
+      />
       <ButtonRow
         buttons={[
           {label: t('sale.redate'), onPress: () => setIsRedating(true)},
@@ -59,14 +59,15 @@ export const HorseOwners = ({horse}) => {
   const soldOn = lastSaleDay(horse);
   return (
     <>
-      <Section
+      <PagedSection
         label={
           soldOn
             ? t('sale.since', {date: showCalendarDate(soldOn)})
             : t('list.owners')
         }
-        emptyText={t('horse.noOwner')}>
-        {horse.shares.map(({ownerId, name, sharePercent}, index) => (
+        emptyText={t('horse.noOwner')}
+        records={horse.shares}
+        renderRow={({ownerId, name, sharePercent}, index) => (
           <Row
             key={index}
             title={showOwnerName(name)}
@@ -77,8 +78,8 @@ export const HorseOwners = ({horse}) => {
                 : () => navigation.navigate('OwnerDetail', {id: ownerId})
             }
           />
-        ))}
-      </Section>
+        )}
+      />
       {soldOn && <EarlierShares horse={horse} />}
     </>
   );

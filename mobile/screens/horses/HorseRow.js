@@ -5,8 +5,8 @@ import {CardRow} from '../../components/Row';
 import {joinDetails} from '../../src/locales/format';
 import {
   showAge,
+  showBalanceOf,
   showName,
-  showPriceOf,
   showWord,
 } from '../../src/locales/phrases';
 
@@ -37,9 +37,7 @@ export const HorseRow = memo(({horse, reason, navigation}) => {
         !(matched === 'owner' && ownerCount === 1) && owners,
       ]}
       highlight={reason && t(`matched.${matched}`, {text: reason.text})}
-      value={
-        horse.changeState === 'new' ? undefined : showPriceOf(horse, 'balance')
-      }
+      value={showBalanceOf(horse)}
       onPress={() => navigation.navigate('HorseDetail', {id})}
     />
   );

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal} from 'react-native';
 
 import {TEXT_LIMITS} from '../../../contract/limits.js';
 import {ActionButton} from '../../components/ActionButton';
@@ -10,7 +9,8 @@ import {Outcome} from '../../components/feedback/Outcome';
 import {SearchField} from '../../components/fields/SearchField';
 import {EMAIL_INPUT, TextField} from '../../components/fields/TextField';
 import {ListPage} from '../../components/layout/ListPage';
-import {Footer, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {ModalScreen} from '../../components/layout/ModalScreen';
+import {Footer} from '../../components/layout/ScreenFrame';
 import {CardRow} from '../../components/Row';
 import {useOwnerChoice} from '../../src/hooks/ownerChoice';
 import {showName} from '../../src/locales/phrases';
@@ -71,49 +71,44 @@ export const OwnerPicker = ({shares, onPick, onClose}) => {
     : t('common.noMatch', {typed: name});
 
   return (
-    <Modal
-      statusBarTranslucent
-      aria-label={t('shares.pickTitle')}
-      onRequestClose={onClose}>
-      <ScreenFrame title={t('shares.pickTitle')} onBack={onClose}>
-        <Loaded query={choice.query}>
-          {() => (
-            <ListPage
-              controls={
-                <SearchField
-                  label={t('shares.find')}
-                  value={typed}
-                  onChange={choice.setTyped}
-                  limit={TEXT_LIMITS.owner.name}
-                  autoCapitalize="words"
-                />
-              }
-              records={choice.owners}
-              filterKey={typed}
-              renderRow={owner => (
-                <CardRow
-                  disc={owner.name}
-                  title={showName(owner.name)}
-                  details={[owner.email || owner.phone]}
-                  detailLines={1}
-                  onPress={() => onPick(owner)}
-                />
-              )}
-              empty={
-                <Outcome
-                  icon="account-plus-outline"
-                  title={name ? emptyTitle : t('shares.noneLeft')}
-                />
-              }
-            />
-          )}
-        </Loaded>
-        {choice.canCreate ? (
-          <NewOwner choice={choice} />
-        ) : (
-          <KnownOwner choice={choice} onPick={onPick} />
+    <ModalScreen title={t('shares.pickTitle')} onBack={onClose}>
+      <Loaded query={choice.query}>
+        {() => (
+          <ListPage
+            controls={
+              <SearchField
+                label={t('shares.find')}
+                value={typed}
+                onChange={choice.setTyped}
+                limit={TEXT_LIMITS.owner.name}
+                autoCapitalize="words"
+              />
+            }
+            records={choice.owners}
+            filterKey={typed}
+            renderRow={owner => (
+              <CardRow
+                disc={owner.name}
+                title={showName(owner.name)}
+                details={[owner.email || owner.phone]}
+                detailLines={1}
+                onPress={() => onPick(owner)}
+              />
+            )}
+            empty={
+              <Outcome
+                icon="account-plus-outline"
+                title={name ? emptyTitle : t('shares.noneLeft')}
+              />
+            }
+          />
         )}
-      </ScreenFrame>
-    </Modal>
+      </Loaded>
+      {choice.canCreate ? (
+        <NewOwner choice={choice} />
+      ) : (
+        <KnownOwner choice={choice} onPick={onPick} />
+      )}
+    </ModalScreen>
   );
 };

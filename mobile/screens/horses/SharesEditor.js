@@ -1,25 +1,21 @@
-import {useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {OwnerPicker} from './OwnerPicker';
-import {
-  WHOLE_HORSE,
-  splitEvenly,
-  totalShares,
-} from '../../../contract/shares.js';
+import {WHOLE_HORSE, totalShares} from '../../../contract/shares.js';
 import {ActionButton, IconOnlyButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {Meter} from '../../components/feedback/Meter';
 import {FieldMessage} from '../../components/fields/FieldFrame';
 import {NumberField} from '../../components/fields/NumberField';
-import {Section} from '../../components/Section';
+import {HeadingLine, Section} from '../../components/Section';
 import {StatePill} from '../../components/StatePill';
 import {showOwnerName} from '../../src/locales/phrases';
 import {readNumber} from '../../src/rules/typedNumbers';
-import {TOUCH_SIZE, space} from '../../src/theme';
+import {space} from '../../src/theme';
 
-const ShareRow = ({share, onChange, onRemove, ...place}) => {
+const ShareField = ({entry, share, index, problem}) => {
   const {t} = useTranslation();
   const name = showOwnerName(share.name);
   return (
@@ -27,11 +23,12 @@ const ShareRow = ({share, onChange, onRemove, ...place}) => {
       name="sharePercent"
       label={t('shares.shareOf', {name})}
       value={share.typed}
-      onChange={onChange}
+      onChange={typed => entry.typeShare(index, typed)}
       boxStyle={styles.box}
       style={styles.digits}
       after={<AppText color="secondary">%</AppText>}
-      {...place}
+      {...entry.place(`ownerships.${index}`)}
+      problem={problem}
       renderRow={(input, message) => (
         <View style={styles.share}>
           <View style={styles.line}>
@@ -43,7 +40,7 @@ const ShareRow = ({share, onChange, onRemove, ...place}) => {
             <IconOnlyButton
               icon="close"
               label={t('shares.remove', {name})}
-              onPress={onRemove}
+              onPress={() => entry.removeShare(index)}
             />
           </View>
           {message}
@@ -53,10 +50,20 @@ const ShareRow = ({share, onChange, onRemove, ...place}) => {
   );
 };
 
+// A syndicate has hundreds, so a keystroke draws only its own. What they call
+// on the entry works on its latest values.
+const ShareRow = memo(ShareField, (before, after) =>
+  ['share', 'index', 'problem'].every(name => before[name] === after[name]),
+);
+
 const RunningTotal = ({shares, anchorRef, problem}) => {
   const {t} = useTranslation();
-  const total = totalShares(
-    shares.map(({typed}) => readNumber('sharePercent', typed).number),
+  const total = useMemo(
+    () =>
+      totalShares(
+        shares.map(({typed}) => readNumber('sharePercent', typed).number),
+      ),
+    [shares],
   );
   const unevenTone = problem ? 'error' : 'pending';
   const tone = total === WHOLE_HORSE ? 'success' : unevenTone;
@@ -78,40 +85,26 @@ export const SharesEditor = ({entry}) => {
   const {t} = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   const shares = entry.values.ownerships;
-  const setShares = ownerships => entry.set({ownerships});
-  const split = () => {
-    const even = splitEvenly(shares.length);
-    setShares(
-      shares.map((share, index) => ({...share, typed: String(even[index])})),
-    );
-  };
 
   return (
     <View>
-      <View style={styles.heading}>
-        <AppText variant="label" color="muted" role="heading">
-          {t('field.ownerships')}
-        </AppText>
+      <HeadingLine label={t('field.ownerships')}>
         {shares.length > 0 && (
           <ActionButton
             look="link"
             label={t('shares.splitEvenly')}
-            onPress={split}
+            onPress={entry.splitShares}
           />
         )}
-      </View>
+      </HeadingLine>
       <Section>
         {shares.map((share, index) => (
           <ShareRow
             key={`${share.ownerId} ${index}`}
+            entry={entry}
             share={share}
-            onChange={typed =>
-              setShares(
-                shares.map(held => (held === share ? {...held, typed} : held)),
-              )
-            }
-            onRemove={() => setShares(shares.filter(held => held !== share))}
-            {...entry.place(`ownerships.${index}`)}
+            index={index}
+            problem={entry.place(`ownerships.${index}`).problem}
           />
         ))}
         <ActionButton
@@ -139,13 +132,6 @@ export const SharesEditor = ({entry}) => {
 };
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: TOUCH_SIZE,
-    marginTop: -space.md,
-  },
   share: {paddingLeft: 14, paddingRight: space.xxs, paddingVertical: 6},
   line: {flexDirection: 'row', alignItems: 'center'},
   owner: {flex: 1, alignItems: 'flex-start', paddingRight: space.sm},

@@ -6,6 +6,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Loaded} from '../../components/feedback/Loaded';
 import {DetailHead} from '../../components/layout/DetailHead';
 import {Page, ScreenFrame} from '../../components/layout/ScreenFrame';
+import {PagedSection} from '../../components/PagedSection';
 import {RecordChanges} from '../../components/RecordChanges';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
@@ -98,11 +99,14 @@ const Owner = ({owner, navigation}) => {
           <OwnerMonth ownerId={id} navigation={navigation} />
         </>
       )}
-      <Section label={t('list.horses')} emptyText={t('owner.noHorses')}>
-        {owner.horses.map((horse, index) => (
+      <PagedSection
+        label={t('list.horses')}
+        emptyText={t('owner.noHorses')}
+        records={owner.horses}
+        renderRow={(horse, index) => (
           <OwnedHorse key={index} horse={horse} navigation={navigation} />
-        ))}
-      </Section>
+        )}
+      />
       {changeState === 'new' && changes}
     </Page>
   );

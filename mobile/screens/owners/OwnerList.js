@@ -12,7 +12,7 @@ import {CardRow} from '../../components/Row';
 import {ShownCount} from '../../components/ShownCount';
 import {useOwnerList} from '../../src/hooks/owners';
 import {useNameSearch} from '../../src/hooks/search';
-import {showName, showPriceOf} from '../../src/locales/phrases';
+import {showBalanceOf, showName} from '../../src/locales/phrases';
 
 export const OwnerList = ({navigation}) => {
   const {t} = useTranslation();
@@ -27,9 +27,7 @@ export const OwnerList = ({navigation}) => {
       state={owner.changeState}
       details={[owner.phone, owner.email]}
       detailLines={1}
-      value={
-        owner.changeState === 'new' ? undefined : showPriceOf(owner, 'balance')
-      }
+      value={showBalanceOf(owner)}
       onPress={() => navigation.navigate('OwnerDetail', {id: owner.id})}
     />
   );

@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
 import {MonthStepper} from '../../components/MonthStepper';
 import {PagedSection} from '../../components/PagedSection';
 import {Row} from '../../components/Row';
+import {HeadingLine} from '../../components/Section';
 import {useOwnerMonth} from '../../src/hooks/owners';
 import {showAmount, showMonth} from '../../src/locales/format';
 import {showName} from '../../src/locales/phrases';
-import {space} from '../../src/theme';
 
 /** For Admin: an owner's part of a month's charges. */
 export const OwnerMonth = ({ownerId, navigation}) => {
@@ -18,7 +17,6 @@ export const OwnerMonth = ({ownerId, navigation}) => {
   const ifAny = (words, count) => count > 0 && t(words, {count});
 
   const totalRow = estimate => ({
-    id: '',
     title: t('estimate.title', {month: showMonth(estimate.month)}),
     titleVariant: 'strong',
     details: [t('estimate.hint')],
@@ -26,7 +24,6 @@ export const OwnerMonth = ({ownerId, navigation}) => {
     value: showAmount(estimate.amount),
   });
   const horseRow = ({id, name, count, amount, unpriced, undivided}) => ({
-    id,
     title: showName(name),
     details: [
       t('count.charges', {count}),
@@ -39,29 +36,18 @@ export const OwnerMonth = ({ownerId, navigation}) => {
 
   return (
     <View>
-      <View style={styles.head}>
-        <AppText
-          variant="label"
-          color="muted"
-          role="heading"
-          style={styles.label}>
-          {t('estimate.label')}
-        </AppText>
+      <HeadingLine label={t('estimate.label')}>
         <MonthStepper month={month} onStep={stepMonth} />
-      </View>
+      </HeadingLine>
       <Loaded query={query}>
         {estimate => (
           <PagedSection
-            records={[totalRow(estimate), ...estimate.horses.map(horseRow)]}
-            renderRow={({id, ...row}) => <Row key={id} {...row} />}
+            first={<Row {...totalRow(estimate)} />}
+            records={estimate.horses}
+            renderRow={horse => <Row key={horse.id} {...horseRow(horse)} />}
           />
         )}
       </Loaded>
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  head: {flexDirection: 'row', alignItems: 'center', marginTop: -space.md},
-  label: {flex: 1},
-});

@@ -10,7 +10,6 @@ import {useRuntime, useSeesPrices} from './runtime';
 import {splitEqually} from '../../../contract/apportion.js';
 import {countDays} from '../../../contract/days.js';
 import {pickFields} from '../../../contract/fields.js';
-import {chargeAmount, totalAmount} from '../../../contract/money.js';
 import {ownTextOf, withDays} from '../locales/chargeText';
 import {changeCharges, findChargeProblems} from '../services/charges';
 
@@ -107,13 +106,7 @@ export const useChargeChange = (charges, onDone) => {
       pickFields(values, changed),
       values,
     );
-    return problems.length > 0
-      ? null
-      : totalAmount(
-          merged(changes).map(({quantity, rate}) =>
-            chargeAmount(quantity, rate ?? choice.item?.defaultRate ?? null),
-          ),
-        );
+    return problems.length > 0 ? null : choice.totalOf(merged(changes));
   };
 
   return {

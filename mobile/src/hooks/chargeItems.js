@@ -1,10 +1,15 @@
 import {asTypedRate} from './chargeDraft';
 import {useLocalQuery} from './localQuery';
+import {chargeAmount, totalAmount} from '../../../contract/money.js';
 import {listChargeItems} from '../database/charges';
+import {gather} from '../rules/groups';
+
+export const useChargeItems = () =>
+  useLocalQuery(['chargeItems'], listChargeItems).data;
 
 /** The item and rate of a charge form. A rate follows its item's default until one is typed. */
 export const useItemChoice = entry => {
-  const {data: items} = useLocalQuery(['chargeItems'], listChargeItems);
+  const items = useChargeItems();
   const itemOf = code => items?.find(item => item.code === code);
 
   const chooseItem = itemCode => {
@@ -28,9 +33,25 @@ export const useItemChoice = entry => {
     });
   };
 
+  // A batch's charges are mostly alike, so each price is worked out once.
+  const totalOf = charges => {
+    const {defaultRate = null} = itemOf(entry.values.itemCode) ?? {};
+    return totalAmount(
+      gather(charges, ({quantity, rate}) => `${quantity} ${rate}`).map(
+        alike => {
+          const [{quantity, rate}] = alike;
+          return chargeAmount(
+            alike.length,
+            chargeAmount(quantity, rate ?? defaultRate),
+          );
+        },
+      ),
+    );
+  };
+
   return {
     items,
-    item: itemOf(entry.values.itemCode),
+    totalOf,
     chooseItem,
     typeRate: rate => entry.set({rate, wasDefaultRate: false}),
   };

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 
-import {useLocalQuery, usePagedQuery} from './localQuery';
+import {useChargeItems} from './chargeItems';
+import {usePagedQuery} from './localQuery';
 import {findChargeLines, findHorsesLacking} from '../database/chargeMonth';
-import {listChargeItems} from '../database/charges';
 import {monthOf, today} from '../rules/dates';
 
 /**
@@ -33,8 +33,7 @@ export const useChargeList = () => {
       ? await findHorsesLacking(sql, itemCode, month ?? thisMonth)
       : null,
   }));
-  const {data: items} = useLocalQuery(['chargeItems'], listChargeItems);
-  return {...paged, filter, choose, stepMonth, items};
+  return {...paged, filter, choose, stepMonth, items: useChargeItems()};
 };
 
 /** The start of a form that charges the horses that lack an item. */

@@ -3,7 +3,7 @@ import {useRead} from './localQuery';
 import {countDays} from '../../../contract/days.js';
 import {showCalendarDate, showDays} from '../locales/format';
 import {i18n} from '../locales/i18n';
-import {showHorseOf, showSomeNames} from '../locales/phrases';
+import {showHorseOf, showItemOf, showSomeNames} from '../locales/phrases';
 import {gather} from '../rules/groups';
 import {USUAL_DELAY_DAYS, findSlips} from '../services/chargeSlips';
 
@@ -11,11 +11,11 @@ const {t} = i18n;
 const MOST_SENTENCES = 3;
 
 const describeAlike = charges => {
-  const [{itemName, itemCode, enteredBy}] = charges;
+  const [{enteredBy}] = charges;
   return t('slip.double', {
     count: charges.length,
     horses: showSomeNames(charges.map(showHorseOf)),
-    item: itemName || itemCode,
+    item: showItemOf(charges[0]),
     days: showDays(charges[0]),
     by: enteredBy ? t('slip.by', {user: enteredBy}) : '',
   });

@@ -1,25 +1,26 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useEarlierStayOffer} from './earlierStay';
 import {readNumbers, useEntry} from './entry';
 import {postToast} from './feedback';
 import {useLeaveGuard} from './leaveGuard';
-import {useFormSeed, useRead} from './localQuery';
+import {useFormSeed} from './localQuery';
 import {useNameQuestion} from './nameQuestion';
 import {useRuntime} from './runtime';
+import {useSaleQuestion} from './sales';
+import {useShareEdits} from './shareEdits';
 import {pickFields} from '../../../contract/fields.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {changedFields} from '../../../contract/merge.js';
 import {findEditable} from '../database/editables';
 import {listSharesOfHorse} from '../database/horses';
-import {newId} from '../database/rows';
 import {readSyncMeta} from '../database/syncMeta';
 import {horseAge} from '../rules/age';
 import {today} from '../rules/dates';
+import {stayAfter} from '../rules/stay';
 import {readNumber} from '../rules/typedNumbers';
 import {findEditableProblems} from '../services/editables';
-import {findSaleProblems, saveHorse} from '../services/horses';
+import {saveHorse} from '../services/horses';
 
 export const useHorseSeed = ({id, name}) =>
   useFormSeed(async sql => {
@@ -59,46 +60,11 @@ const readTyped = entered => {
   return {values, problems};
 };
 
-const needsSaleDay = ({changeState, isSealed, ownerships}) =>
-  ownerships.length > 0 && (changeState !== 'new' || isSealed);
-
-/** `ask` resolves to `{soldOn}`, to `{}` for a correction, or to nothing if cancelled. */
-const useSaleQuestion = horse => {
-  const [question, setQuestion] = useState(null);
-  const ask = () =>
-    new Promise(resolve => {
-      const answer = sale => {
-        setQuestion(null);
-        resolve(sale);
-      };
-      setQuestion({
-        findProblems: day => findSaleProblems(horse, day),
-        onDay: soldOn => answer({soldOn}),
-        onCorrection: () => answer({}),
-        onClose: () => answer(),
-      });
-    });
-  return [question, ask];
-};
-
-// A horse that goes has its last day today, and one that comes back starts a new stay.
-const stayFor = (held, status) => {
-  const stay = pickFields(held, ['arrivedOn', 'leftOn']);
-  if ((status === 'active') === (held.status === 'active')) {
-    return stay;
-  }
-  return status === 'active'
-    ? {arrivedOn: today(), leftOn: null}
-    : {...stay, leftOn: stay.leftOn ?? today()};
-};
-
 export const useHorseEntry = (seed, onSaved) => {
   const {t} = useTranslation();
   const runtime = useRuntime();
-  const read = useRead();
   const {id} = seed.horse;
   const mayUseName = useNameQuestion('horse', seed.horse);
-
   const mayEndStay = useEarlierStayOffer(seed.horse);
   const [saleQuestion, askSaleDay] = useSaleQuestion(seed.horse);
 
@@ -123,8 +89,7 @@ export const useHorseEntry = (seed, onSaved) => {
     if (!(await mayEndStay(changes))) {
       return undefined;
     }
-    const sale =
-      changes.ownerships && needsSaleDay(seed.horse) ? await askSaleDay() : {};
+    const sale = await askSaleDay(changes);
     if (!sale) {
       return undefined;
     }
@@ -151,27 +116,13 @@ export const useHorseEntry = (seed, onSaved) => {
 
   return {
     ...entry,
+    ...useShareEdits(entry),
     saleQuestion,
-    setStatus: status => {
-      const before = entry.latest.current;
-      const staysAsIs = (status === 'active') === (before.status === 'active');
-      const stay = id
-        ? stayFor(seed.horse, status)
-        : {leftOn: status === 'active' ? null : today()};
-      entry.set({status, ...(!staysAsIs && stay)});
-    },
+    setStatus: status =>
+      entry.set({
+        status,
+        ...stayAfter(seed.horse, entry.latest.current.status, status),
+      }),
     age: horseAge(foalYear, seed.horseBirthday, today()),
-    /** An owner without an id is created when the horse is saved. */
-    addShare: async ({id: ownerId, name, email}) => {
-      const share = {
-        ownerId: ownerId ?? (await read(newId)),
-        name,
-        email,
-        isNewOwner: !ownerId,
-      };
-      const {ownerships} = entry.latest.current;
-      const typed = ownerships.length === 0 ? '100' : '';
-      entry.set({ownerships: [...ownerships, {...share, typed}]});
-    },
   };
 };

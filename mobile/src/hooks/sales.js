@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {confirmAndRun, postFailure, postToast} from './feedback';
@@ -6,6 +7,34 @@ import {lastSaleDay, withoutLastSale} from '../../../contract/shareHistory.js';
 import {showCalendarDate} from '../locales/format';
 import {showShares} from '../locales/phrases';
 import {findSaleProblems, redateSale, takeBackSale} from '../services/horses';
+
+const needsSaleDay = ({changeState, isSealed, ownerships}) =>
+  ownerships.length > 0 && (changeState !== 'new' || isSealed);
+
+/**
+ * Gives the open question, and a function that asks it if a horse's `changes` may
+ * be a sale. That resolves to `{soldOn}`, to `{}` for no sale, or to nothing if cancelled.
+ */
+export const useSaleQuestion = horse => {
+  const [question, setQuestion] = useState(null);
+  const ask = () =>
+    new Promise(resolve => {
+      const answer = sale => {
+        setQuestion(null);
+        resolve(sale);
+      };
+      setQuestion({
+        findProblems: day => findSaleProblems(horse, day),
+        onDay: soldOn => answer({soldOn}),
+        onCorrection: () => answer({}),
+        onClose: () => answer(),
+      });
+    });
+  return [
+    question,
+    async changes => (changes.ownerships && needsSaleDay(horse) ? ask() : {}),
+  ];
+};
 
 /** What can be done about the latest sale of a horse that has one. */
 export const useLastSale = horse => {

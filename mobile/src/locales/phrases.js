@@ -91,12 +91,18 @@ export const showFailure = failure =>
 export const showPriceOf = (record, field) =>
   field in record ? showAmount(record[field]) : undefined;
 
+/** The office has no balance for a horse or owner that it has never had. */
+export const showBalanceOf = record =>
+  record.changeState === 'new' ? undefined : showPriceOf(record, 'balance');
+
+export const showItemOf = ({itemName, itemCode}) => itemName || itemCode;
+
 export const showHorseOf = ({horseName}) =>
   typeof horseName === 'string' ? showName(horseName) : t('horse.removedHorse');
 
 /** The item, which always shows, and then what a user wrote about the charge. */
 export const showChargeName = charge => {
-  const item = charge.itemName || charge.itemCode;
+  const item = showItemOf(charge);
   const text = ownTextOf({...charge, description: charge.description ?? ''});
   const what =
     joinDetails(!text.startsWith(item) && item, text) || t('charge.title');

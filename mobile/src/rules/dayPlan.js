@@ -3,7 +3,7 @@ import {addDays, countDays} from '../../../contract/days.js';
 
 // A stretch is unbroken days, as `{fromDate, date}`.
 
-export const countStretchDays = stretches =>
+const countStretchDays = stretches =>
   stretches.reduce(
     (sum, {fromDate, date}) => sum + countDays(fromDate, date),
     0,

@@ -1,4 +1,5 @@
-export const isSameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+export const isSameValue = (a, b) =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);
 
 /** Where a row is after its list was edited, or -1 if it was changed or removed. */
 const followRow = (before, after, index) => {
