@@ -39,7 +39,7 @@ export const makeRoundTrip = async (
   await other.signIn('admin');
   await other.runImport();
   await other.open('Horses', 'Evening Ledger');
-  await other.sees('Kept in the accounting program');
+  await other.sees('None has been loaded at the desk');
   await other.open('Horses', editedName);
   await other.sees(/Top paddock/);
   assert.deepEqual([...user.errors, ...other.errors], []);

@@ -44,7 +44,7 @@ export const en = {
     profile: 'Profile',
     balance: 'Balance',
     asOf: 'As of {{time}}',
-    noBalance: 'Kept in the accounting program',
+    noBalance: 'None has been loaded at the desk',
     noPrices: 'Comes with the next import or connection',
     gone: 'This is no longer on the phone',
     goneHint: 'It was removed here or by the office.',
@@ -136,7 +136,7 @@ export const en = {
   },
   login: {
     welcome: 'Welcome to the yard',
-    intro: 'Sign in with the serial number of your accounting program.',
+    intro: 'Sign in with your stable’s serial number.',
     submit: 'Login',
     notSavedTitle: 'Login not saved',
     notSaved:

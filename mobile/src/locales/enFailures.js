@@ -10,7 +10,7 @@ export const enFailures = {
   relayTooOld:
     'The relay is too old for this version of the app. Ask whoever runs it to upgrade it.',
   notPublished:
-    'The office has not published any data yet. Ask it to publish from the accounting program, then try again.',
+    'The office has not published any data yet. Ask it to load the lists at the desk, or to publish them from its program.',
   throttled: '{{reason}}',
   refused: 'The relay refused: {{reason}}',
   recordRefused: 'The relay refused a record. Correct it, then try again.',
