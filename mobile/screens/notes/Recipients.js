@@ -1,19 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {FieldFrame} from '../../components/fields/FieldFrame';
+import {PagedSection} from '../../components/PagedSection';
 import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
 import {TickRow} from '../../components/TickRow';
-import {hasAddress} from '../../src/rules/recipients';
+import {isAmong} from '../../src/rules/recipients';
 
 export const Recipients = ({entry}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {addressees, recipients, recipientChange, toggle} = entry.audience;
   const {problem, anchorRef} = entry.place('recipients');
   const emptyText = t(
     entry.values.horseId ? 'note.noOwners' : 'note.chooseHorse',
   );
+  const isTicked = isAmong(recipients ?? []);
+  const renderOwner = ({id, name, addresses}) =>
+    addresses.length === 0 ? (
+      <Row
+        key={id}
+        title={name}
+        details={[t('note.noAddress')]}
+        onPress={() => navigation.navigate('OwnerEdit', {id})}
+      />
+    ) : (
+      addresses.map(address => (
+        <TickRow
+          key={`${id} ${address}`}
+          title={name}
+          detail={address}
+          warning={
+            recipientChange?.added.includes(address) && t('note.newRecipient')
+          }
+          isTicked={isTicked(address)}
+          onToggle={() => toggle(address)}
+        />
+      ))
+    );
 
   return (
     <FieldFrame
@@ -21,27 +46,11 @@ export const Recipients = ({entry}) => {
       aside={t('note.separately')}
       problem={problem}
       anchorRef={anchorRef}>
-      <Section emptyText={addressees && emptyText}>
-        {addressees?.flatMap(({id, name, addresses}) =>
-          addresses.length === 0 ? (
-            <Row key={id} title={name} details={[t('note.noAddress')]} />
-          ) : (
-            addresses.map(address => (
-              <TickRow
-                key={`${id} ${address}`}
-                title={name}
-                detail={address}
-                warning={
-                  recipientChange?.added.includes(address) &&
-                  t('note.newRecipient')
-                }
-                isTicked={hasAddress(recipients, address)}
-                onToggle={() => toggle(address)}
-              />
-            ))
-          ),
-        )}
-      </Section>
+      <PagedSection
+        emptyText={addressees && emptyText}
+        records={addressees ?? []}
+        renderRow={renderOwner}
+      />
     </FieldFrame>
   );
 };
@@ -50,10 +59,9 @@ export const Recipients = ({entry}) => {
 export const RecipientSummary = ({audience}) => {
   const {t} = useTranslation();
   const {addressees = [], recipients = [], recipientChange} = audience;
+  const isTicked = isAmong(recipients);
   const names = addressees
-    .filter(({addresses}) =>
-      addresses.some(address => hasAddress(recipients, address)),
-    )
+    .filter(({addresses}) => addresses.some(isTicked))
     .map(({name, addresses}) => name || addresses[0]);
   return (
     <AppText

@@ -226,3 +226,13 @@ test('deleting a draft that was opened from a horse goes back to the horse', asy
   await control('Add charge');
   expect(isShown('Your notes')).toBe(false);
 });
+
+test('an owner without an address can be given one from the note', async () => {
+  await startNote();
+  await choose('Horse', "Bold O'Mara (IRE)");
+  await tap(/No e-mail address/);
+  await fill({'E-mail': 'long@example.com'});
+  await tap('Save');
+  expect(await control(/long@example.com/, 'checkbox')).toBeChecked();
+  expect(await field('Subject')).toHaveDisplayValue('Worked well');
+});

@@ -5,11 +5,18 @@ import {distinctAddresses} from '../../../contract/plainAddress.js';
 
 export const NOBODY = {addresses: [], ownerIds: []};
 
-export const hasAddress = (addresses, wanted) =>
-  addresses.some(address => address.toLowerCase() === wanted.toLowerCase());
+/** Gives a test for being one of `addresses`, in any case. */
+export const isAmong = addresses => {
+  const known = new Set(addresses.map(address => address.toLowerCase()));
+  return address => known.has(address.toLowerCase());
+};
 
-export const withoutAddresses = (addresses, others) =>
-  addresses.filter(address => !hasAddress(others, address));
+export const hasAddress = (addresses, wanted) => isAmong(addresses)(wanted);
+
+export const withoutAddresses = (addresses, others) => {
+  const isOther = isAmong(others);
+  return addresses.filter(address => !isOther(address));
+};
 
 /** An owner with the addresses that take notes: their note addresses, else their main one. */
 export const asAddressee = ({id, name, email, noteEmails}) => ({
@@ -24,19 +31,20 @@ export const addressesOf = addressees =>
   distinctAddresses(addressees.flatMap(({addresses}) => addresses));
 
 /** The choice of just these addresses. An owner who is left out stays so at a new address. */
-export const tickOnly = (addressees, recipients) => ({
-  recipients,
-  unticked: {
-    addresses: withoutAddresses(addressesOf(addressees), recipients),
-    ownerIds: addressees
-      .filter(
-        ({addresses}) =>
-          addresses.length > 0 &&
-          !addresses.some(address => hasAddress(recipients, address)),
-      )
-      .map(({id}) => id),
-  },
-});
+export const tickOnly = (addressees, recipients) => {
+  const isTicked = isAmong(recipients);
+  return {
+    recipients,
+    unticked: {
+      addresses: withoutAddresses(addressesOf(addressees), recipients),
+      ownerIds: addressees
+        .filter(
+          ({addresses}) => addresses.length > 0 && !addresses.some(isTicked),
+        )
+        .map(({id}) => id),
+    },
+  };
+};
 
 // A draft of the first release names only its recipients. While they all
 // still own the horse, the other owners were unticked rather than new.
