@@ -56,6 +56,9 @@ export const Export = ({navigation}) => {
               {(total === 0 || (result && total === waiting)) && !isRunning && (
                 <NothingPending sent={result} lastExportAt={lastExportAt} />
               )}
+              {result && total > waiting && !query.isFetching && (
+                <Notice tone="success" text={t('export.moreSince')} />
+              )}
               {canSend && failure && (
                 <TransferFailure kind="export" failure={failure} />
               )}

@@ -12,6 +12,7 @@ import {
   fill,
   goHome,
   isShown,
+  returnToApp,
   signOut,
   runExport,
   runImport,
@@ -321,4 +322,14 @@ test('a refused record is named and can be opened', async () => {
   await runExport();
   await runImport();
   expect(app.stable.received('horses')).toMatchObject([{location: 'x'}]);
+});
+
+test('an export that is overtaken by a change still says that it went through', async () => {
+  await app.start('staff');
+  await moveAmber();
+  await runExport();
+  openedDatabase().exec("UPDATE owners SET isNew = 1 WHERE id = 'oak'");
+  await returnToApp();
+  await sees(/^The export went through/);
+  await control('Send');
 });

@@ -65,6 +65,8 @@ export const enSync = {
     safe: 'Your changes are safe on this phone.',
     complete: 'Export complete',
     sent: '{{what}} went to the office.',
+    moreSince:
+      'The export went through. What is listed here came after it, and is still to send.',
     nothingNew: 'Nothing new went to the office.',
     change: '{{field}}: {{before}} → {{after}}',
     remarks: 'Please check',
