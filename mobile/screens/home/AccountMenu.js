@@ -35,6 +35,7 @@ export const AccountMenu = () => {
         <Dialog
           title={username}
           onClose={close}
+          closeLabel={t('common.cancel')}
           buttons={
             <>
               <ActionButton
@@ -54,11 +55,6 @@ export const AccountMenu = () => {
                   close();
                   signOut();
                 }}
-              />
-              <ActionButton
-                look="link"
-                label={t('common.cancel')}
-                onPress={close}
               />
             </>
           }>
