@@ -68,3 +68,8 @@ export const findLastRate = (db, code) =>
 /** Every record of a list. */
 export const listRecords = (db, list) =>
   JSON.parse(`[${wholeList(db, list, true)}]`);
+
+export const hasRecords = (db, list) =>
+  Boolean(
+    db.get('SELECT 1 FROM records WHERE list = ? AND open IS NOT NULL', list),
+  );

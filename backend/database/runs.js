@@ -11,6 +11,10 @@ const RUN_COLUMNS = 'number, isWithdrawn, dateOrder, head';
 export const listRuns = db =>
   db.all(`SELECT ${RUN_COLUMNS} FROM runs ORDER BY number DESC`).map(asRun);
 
+/** The newest that stands. */
+export const findLatestRun = db =>
+  listRuns(db).find(({isWithdrawn}) => !isWithdrawn);
+
 export const findRun = (db, number) => {
   const row = db.get(
     `SELECT ${RUN_COLUMNS} FROM runs WHERE number = ?`,

@@ -45,16 +45,31 @@ export const summariseWaiting = db =>
     FROM waiting WHERE NOT isRebill AND NOT EXISTS (
       SELECT 1 FROM lostRuns WHERE date <= through AND receivedAt <= createdAt)`);
 
-/** Pairs of ids: a charge, and an earlier one of its horse and item on one of its days. One of them waits. */
+const isDue = id =>
+  `EXISTS (SELECT 1 FROM waiting WHERE chargeId = ${id} AND date <= :through AND NOT isRebill)`;
+
+// The search stops at the first, since thousands may share a day.
+const firstOverlap = (from, condition) =>
+  `(SELECT id FROM chargedDays AS other
+    WHERE horseId = own.horseId AND itemCode = own.itemCode AND date >= ${from}
+      AND firstDay <= own.date AND id <> own.id AND ${condition} ORDER BY date, id LIMIT 1)`;
+
+const OVERLAP = firstOverlap('own.firstDay', 'TRUE');
+const DUE_OVERLAP = firstOverlap(
+  'max(own.firstDay, (SELECT min(date) FROM waiting))',
+  `date <= :through AND ${isDue('other.id')}`,
+);
+
+/** Pairs of ids: a repeated charge, and another of its horse and item on one of its days. One of them waits. */
 export const listLikelyDoubles = (db, through) =>
   db.all(
-    `SELECT own.id, min(other.id) AS otherId FROM chargedDays AS own INDEXED BY repeatedDays
-     CROSS JOIN chargedDays AS other ON other.horseId = own.horseId AND other.itemCode = own.itemCode
-       AND other.date >= own.firstDay AND other.firstDay <= own.date AND other.id <> own.id
-     WHERE own.isRepeat AND EXISTS (
-       SELECT 1 FROM waiting WHERE chargeId IN (own.id, other.id) AND date <= ? AND NOT isRebill)
-     GROUP BY +own.id ORDER BY own.date, own.id`,
-    through,
+    `WITH pairs AS MATERIALIZED (
+       SELECT id, date, iif(${isDue(
+         'own.id',
+       )}, ${OVERLAP}, ${DUE_OVERLAP}) AS otherId
+       FROM chargedDays AS own INDEXED BY repeatedDays WHERE isRepeat)
+     SELECT id, otherId FROM pairs WHERE otherId IS NOT NULL ORDER BY date, id`,
+    {through},
   );
 
 /** The stored charges that are dated after a day or in another form, or are among `ids`. */

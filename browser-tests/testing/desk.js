@@ -4,7 +4,7 @@ import axe from 'axe-core';
 
 import {DEMO_LOGIN} from '../../backend/demo/demo.js';
 
-const WIDTHS = [390, 1280];
+const WIDTHS = [320, 390, 1280];
 
 const findFaults = async () => {
   await document.fonts.ready;

@@ -3,33 +3,81 @@ import {join} from 'node:path';
 
 import {Option} from 'commander';
 
+import {daysText} from '../../../contract/dayText.js';
 import {amountDigits} from '../../../contract/money.js';
-import {findRun} from '../../database/runs.js';
+import {listRuns} from '../../database/runs.js';
 import {FORMATS, writeRunFiles} from '../../services/desk/files/runFiles.js';
-import {listHeld} from '../../services/desk/preview.js';
-import {
-  createRun,
-  resumeInvoicing,
-  withdrawRun,
-} from '../../services/desk/runs.js';
+import {previewRun} from '../../services/desk/preview.js';
+import {resumeInvoicing} from '../../services/desk/resume.js';
+import {createRun, withdrawRun} from '../../services/desk/runs.js';
+import {showCharges, showNumbers} from '../../services/desk/wording.js';
+import {refuseOtherOffice} from '../../services/office.js';
 import {dataCommand, withStableDb} from '../dataFolder.js';
 
-const create = (db, through) => {
-  const [held, number] = db.write(() => [
-    listHeld(db, through),
-    createRun(db, {through}),
+const print = lines => lines.filter(Boolean).forEach(line => console.log(line));
+
+const nameCharge = charge =>
+  [charge.horse, charge.item, daysText(charge)].filter(Boolean).join(', ');
+
+const nameRun = run => `${showNumbers(run)}, for ${amountDigits(run.total)}`;
+
+const describeChecks = ({held, doubles, changedParts, untaxedCount}) => [
+  ...held.map(
+    ({charge, problem, remedy}) =>
+      `Held back: ${nameCharge(charge)}. ${problem} ${remedy}`,
+  ),
+  ...doubles.map(
+    ({charge}) =>
+      `Likely double: ${nameCharge(
+        charge,
+      )}. Both are billed unless one is reversed.`,
+  ),
+  changedParts.length > 0 &&
+    `${showCharges(
+      changedParts.length,
+      'was',
+      'were',
+    )} billed by shares that have since changed. See the desk’s Invoices page.`,
+  untaxedCount > 0 &&
+    `${showCharges(
+      untaxedCount,
+      'has',
+      'have',
+    )} no tax type, which Xero needs. Use “stable set --tax-type” before creating a run.`,
+];
+
+const preview = (db, through) => {
+  refuseOtherOffice(db, 'desk');
+  const run = previewRun(db, {through});
+  print([
+    ...run.invoices.map(
+      ({number, owner, total}) =>
+        `${number}  ${owner.name}: ${amountDigits(total)}`,
+    ),
+    ...describeChecks(run),
+    run.invoiceCount > 0
+      ? `Would create ${nameRun(run)}.`
+      : `There is nothing to invoice up to ${through}.`,
   ]);
-  const {firstInvoice, lastInvoice, total} = findRun(db, number);
-  for (const {charge, problem, remedy} of held) {
-    console.log(
-      `Held back: ${charge.horse}, ${charge.item}, ${charge.date}. ${problem} ${remedy}`,
-    );
-  }
-  console.log(
-    `Created invoices ${firstInvoice} to ${lastInvoice}, for ${amountDigits(
-      total,
-    )}. The run’s number:\n${number}`,
+};
+
+const create = (db, through) => {
+  const [run, number] = db.write(() => {
+    const checked = previewRun(db, {through, range: {limit: 0}});
+    print(describeChecks(checked));
+    return [checked, createRun(db, {through})];
+  });
+  console.log(`Created ${nameRun(run)}. The run’s number:\n${number}`);
+};
+
+const list = db => {
+  const lines = listRuns(db).map(
+    run =>
+      `Run ${run.number}, up to ${run.through}: ${nameRun(run)}${
+        run.isWithdrawn ? ', withdrawn' : ''
+      }`,
   );
+  print(lines.length > 0 ? lines : ['There is no run yet.']);
 };
 
 const write = (db, {number, format, out}) => {
@@ -57,9 +105,19 @@ export const defineInvoiceCommands = program => {
     'seal a run; the last line printed is its number',
   )
     .requiredOption('--through <date>', 'the last day to bill, as YYYY-MM-DD')
-    .action((serial, {data, through}) =>
-      withStableDb(data, serial, db => create(db, through)),
+    .option(
+      '--dry-run',
+      'show each owner’s total and what to check, and seal nothing',
+    )
+    .action((serial, {data, through, dryRun}) =>
+      withStableDb(data, serial, db =>
+        (dryRun ? preview : create)(db, through),
+      ),
     );
+
+  dataCommand(invoices, 'list <serial>', 'list the runs, newest first').action(
+    (serial, {data}) => withStableDb(data, serial, list),
+  );
 
   dataCommand(
     invoices,

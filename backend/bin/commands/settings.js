@@ -5,6 +5,7 @@ import {handBack, takeOver} from '../../services/desk/handOver.js';
 import {
   SETTINGS,
   changeSettings,
+  describeSetting,
   readSettings,
 } from '../../services/desk/settings.js';
 import {dataCommand, withStableDb} from '../dataFolder.js';
@@ -12,7 +13,20 @@ import {dataCommand, withStableDb} from '../dataFolder.js';
 const flagOf = name =>
   `--${name.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`)}`;
 
+const checkTakeOver = (db, {office, invoicedThrough}) => {
+  const takesOver = office === 'desk' && readSettings(db).office === 'program';
+  if (takesOver && !invoicedThrough) {
+    throw new Error(
+      'To take over, give the last day that the program has invoiced, with --invoiced-through YYYY-MM-DD.',
+    );
+  }
+  if (invoicedThrough && office !== 'desk') {
+    throw new Error('--invoiced-through goes with --office desk.');
+  }
+};
+
 const setStable = (db, options) => {
+  checkTakeOver(db, options);
   const left = db.write(() => {
     const waiting =
       options.office === 'desk' &&
@@ -25,7 +39,9 @@ const setStable = (db, options) => {
   });
   const settings = readSettings(db);
   for (const [name, {label}] of Object.entries(SETTINGS)) {
-    console.log(`${label}: ${settings[name]}`);
+    console.log(
+      `${label}: ${settings[name] === '' ? 'not set' : settings[name]}`,
+    );
   }
   console.log(`Office: ${settings.office ?? 'not chosen yet'}`);
   if (left) {
@@ -41,10 +57,11 @@ export const defineSettingsCommand = stable => {
     'set <serial>',
     'change a stable’s settings, and print them',
   );
-  for (const [name, {label, choices}] of Object.entries(SETTINGS)) {
+  for (const [name, setting] of Object.entries(SETTINGS)) {
+    const {label, choices, range} = setting;
     command.option(
-      `${flagOf(name)} <${choices?.join('|') ?? 'value'}>`,
-      label.toLowerCase(),
+      `${flagOf(name)} <${choices?.join('|') ?? (range ? 'number' : 'text')}>`,
+      `${label}. ${describeSetting(setting)}`,
     );
   }
   command

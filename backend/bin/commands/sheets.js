@@ -1,15 +1,17 @@
 import {createReadStream} from 'node:fs';
 import {buffer} from 'node:stream/consumers';
+import {getSystemErrorMap} from 'node:util';
 
 import {Argument, InvalidArgumentError} from 'commander';
 
 import {BYTE_LIMITS} from '../../../contract/limits.js';
 import {LIST_NAMES, SHEETS} from '../../services/desk/sheets/lists.js';
 import {
-  countOf,
   describeCounts,
+  describeDoubts,
   describeProblem,
 } from '../../services/desk/sheets/wording.js';
+import {showCounted} from '../../services/desk/wording.js';
 import {dataCommand, withStableDb} from '../dataFolder.js';
 
 const addColumn = (text, columns = []) => {
@@ -23,7 +25,9 @@ const addColumn = (text, columns = []) => {
 // One byte past the limit is enough to refuse a file of any size.
 const readSheetFile = file =>
   buffer(createReadStream(file, {end: BYTE_LIMITS.sheet})).catch(error => {
-    throw new Error(`Cannot read ${file}: ${error.message}`);
+    const [, cause = error.message] =
+      getSystemErrorMap().get(error.errno) ?? [];
+    throw new Error(`Cannot read ${file}: ${cause}.`);
   });
 
 const printColumns = (list, {sheet, headingRow, totalRow, columns}) => {
@@ -53,7 +57,7 @@ const listFaults = ({problems, counts, sharesFromFault}) => {
   const unlisted = counts.problems - problems.length;
   return [
     ...problems.map(describeProblem),
-    unlisted > 0 && `And ${countOf(unlisted, 'more problem')}.`,
+    unlisted > 0 && `And ${showCounted(unlisted, 'more problem')}.`,
     problems.some(({row}) => !row) &&
       'Match a column with --column HEADING=FIELD.',
     sharesFromFault &&
@@ -72,6 +76,7 @@ const load = async (db, list, file, {dryRun, column, sheet, sharesFrom}) => {
     isDryRun: dryRun,
   });
   printColumns(list, outcome);
+  describeDoubts(list, outcome).forEach(doubt => console.log(doubt));
   if (outcome.counts.problems === 0) {
     const counts = describeCounts(list, outcome.counts);
     console.log(`${outcome.isLoaded ? 'Loaded' : 'Would load'}: ${counts}.`);

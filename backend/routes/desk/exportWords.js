@@ -2,10 +2,11 @@ import {
   showAmount,
   showCounted,
   showDay,
-  showDayRange,
   showRate,
+  showShares,
   showTime,
 } from './format.js';
+import {daysText} from '../../../contract/dayText.js';
 
 const FIELD_NAMES = {
   email: 'E-mail',
@@ -28,16 +29,6 @@ const nameField = field =>
   field[0].toUpperCase() +
     field.slice(1).replace(/[A-Z]/g, ' $&').toLowerCase();
 
-const showShares = (shares, ownerNames) =>
-  shares
-    .map(
-      ({ownerId, sharePercent}) =>
-        `${
-          ownerNames.get(ownerId) ?? 'an owner no longer listed'
-        } ${sharePercent}%`,
-    )
-    .join(', ');
-
 // Of a large syndicate, only the shares that differ are news.
 const withoutCommonShares = (shares, others) => {
   const percents = new Map(
@@ -49,16 +40,17 @@ const withoutCommonShares = (shares, others) => {
 };
 
 const showValue = ({field, ownerNames}, value, other) => {
+  const nameOf = id => ownerNames.get(id);
   if (field === 'ownerships' && value?.length > SHARES_IN_VIEW) {
     const shown = withoutCommonShares(value, other ?? []).slice(
       0,
       SHARES_IN_VIEW,
     );
     const rest = showCounted(value.length - shown.length, 'other owner');
-    return [showShares(shown, ownerNames), rest].filter(Boolean).join(' and ');
+    return [showShares(shown, nameOf), rest].filter(Boolean).join(' and ');
   }
   if (field === 'ownerships') {
-    return showShares(value ?? [], ownerNames);
+    return showShares(value ?? [], nameOf);
   }
   if (field === 'earlierShares') {
     return (value ?? [])
@@ -125,7 +117,7 @@ const LINES = {
       pill: entry.isReversal && {text: 'Reversal', tone: ''},
       subject: nameCharges(entry),
       detail: joinDetails(
-        showDayRange(entry.firstDay, entry.lastDay),
+        daysText({fromDate: entry.firstDay, date: entry.lastDay}),
         Number.isFinite(rate) && `${quantity} × ${showRate(rate)}`,
         description !== item && description,
       ),

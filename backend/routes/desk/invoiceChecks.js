@@ -1,21 +1,63 @@
-import {showAmount, showCount, showCounted} from './format.js';
-import {chargeView, linkTo, showCharges} from './invoiceViews.js';
+import {showAmount, showCharges, showCount, showCounted} from './format.js';
+import {chargeView, linkTo} from './invoiceViews.js';
+import {itemPath} from './listItems.js';
 import {pageRange, pagerView} from './pager.js';
+import {groupBy} from '../../services/desk/groups.js';
 
 const CHANGES_SHOWN = 5;
+const OWNERS_SHOWN = 12;
 
 const partsView = ({billed, due}) => {
-  const amountIn = (parts, id) =>
-    showAmount(parts.find(({ownerId}) => ownerId === id)?.amount ?? 0);
-  const owners = new Map(
-    [...billed, ...due].map(({ownerId, owner}) => [ownerId, owner]),
+  const owners = new Map();
+  for (const [side, parts] of Object.entries({billed, due})) {
+    for (const {ownerId, owner, amount} of parts) {
+      owners.set(ownerId, {
+        owner,
+        billed: 0,
+        due: 0,
+        ...owners.get(ownerId),
+        [side]: amount,
+      });
+    }
+  }
+  const differing = [...owners.values()].filter(
+    part => part.billed !== part.due,
   );
-  return Array.from(owners, ([id, owner]) => ({
-    owner: owner || 'An owner who is gone',
-    billed: amountIn(billed, id),
-    due: amountIn(due, id),
-  })).filter(part => part.billed !== part.due);
+  return {
+    parts: differing.slice(0, OWNERS_SHOWN).map(part => ({
+      owner: part.owner || 'An owner who is gone',
+      billed: showAmount(part.billed),
+      due: showAmount(part.due),
+    })),
+    furtherOwners:
+      differing.length > OWNERS_SHOWN &&
+      showCounted(differing.length - OWNERS_SHOWN, 'more owner'),
+  };
 };
+
+const heldCard = held => {
+  const [{problem, remedy, cause, isItemListed, charge}] = held;
+  return {
+    problem,
+    remedy,
+    itemPath: cause === 'noRate' && isItemListed && itemPath(charge.itemCode),
+    charges: held.map(entry => chargeView(entry.charge)),
+  };
+};
+
+const changedCard = changes => ({
+  changedHorse: {
+    horseId: changes[0].charge.horseId,
+    horse: changes[0].charge.horse,
+    changes: changes.slice(0, CHANGES_SHOWN).map(change => ({
+      ...chargeView(change.charge),
+      ...partsView(change),
+    })),
+    further:
+      changes.length > CHANGES_SHOWN &&
+      showCounted(changes.length - CHANGES_SHOWN, 'more charge'),
+  },
+});
 
 // What is worth a look before a run is created.
 const CHECKS = {
@@ -24,13 +66,14 @@ const CHECKS = {
     limit: 50,
     explanation:
       'These are left out of the run, and hold up nothing else. Each is billed once its cause is mended.',
-    warn: (count, {firstProblem}) =>
-      `${showCharges(count, 'is', 'are')} held back. ${firstProblem}`,
-    rowView: ({charge, problem, remedy}) => ({
-      charges: [chargeView(charge)],
-      problem,
-      remedy,
-    }),
+    warn: (count, {firstProblem, problemCount}) =>
+      `${showCharges(count, 'is', 'are')} held back${
+        problemCount > 1
+          ? `, for ${showCount(problemCount)} reasons. The first:`
+          : '.'
+      } ${firstProblem}`,
+    cardsOf: rows =>
+      Array.from(groupBy(rows, ({problem}) => problem).values(), heldCard),
   },
   doubles: {
     label: 'Likely doubles',
@@ -38,7 +81,10 @@ const CHECKS = {
     explanation:
       'Each pair has the same horse and item on the same day. Both are billed unless you reverse one.',
     warn: count => `${showCounted(count, 'charge')} may be entered twice.`,
-    rowView: ({charge, other}) => ({charges: [other, charge].map(chargeView)}),
+    cardsOf: rows =>
+      rows.map(({charge, other}) => ({
+        charges: [other, charge].map(chargeView),
+      })),
   },
   changed: {
     label: 'Changed shares',
@@ -51,19 +97,7 @@ const CHECKS = {
         'was',
         'were',
       )} billed by shares that have since changed.`,
-    rowView: changes => ({
-      changedHorse: {
-        horseId: changes[0].charge.horseId,
-        horse: changes[0].charge.horse,
-        changes: changes.slice(0, CHANGES_SHOWN).map(change => ({
-          ...chargeView(change.charge),
-          parts: partsView(change),
-        })),
-        further:
-          changes.length > CHANGES_SHOWN &&
-          showCounted(changes.length - CHANGES_SHOWN, 'more charge'),
-      },
-    }),
+    cardsOf: rows => rows.map(changedCard),
   },
 };
 
@@ -84,7 +118,7 @@ export const checkRoutes = (app, run) => {
   app.get('/invoices/check', async (request, reply) => {
     const {through} = request.query;
     const list = listOf(request.query);
-    const {limit, explanation, rowView} = CHECKS[list];
+    const {limit, explanation, cardsOf} = CHECKS[list];
     const range = pageRange(request, limit);
     const {counts, rows, rowCount} = await run(request, 'readPreviewPage', {
       through,
@@ -102,7 +136,7 @@ export const checkRoutes = (app, run) => {
         href: checkLink(through, name),
         isCurrent: name === list,
       })),
-      rows: rows.map(rowView),
+      cards: cardsOf(rows),
       pager: pagerView(request, range, rowCount),
     });
   });

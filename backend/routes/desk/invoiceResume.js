@@ -1,6 +1,6 @@
 import {fieldView, formView} from './fields.js';
-import {showDay, showTime} from './format.js';
-import {INVOICES, runPath, showNumbers} from './invoiceViews.js';
+import {showDay, showNumbers, showTime} from './format.js';
+import {INVOICES, runPath} from './invoiceViews.js';
 import {catchRefusal} from './pages.js';
 
 const NEXT_NUMBER = {
@@ -12,27 +12,19 @@ const NEXT_NUMBER = {
 };
 
 /** The form's rows for lost runs, as typed. There is always one, and `adds` makes another. */
-const readLostRuns = (values, adds) =>
-  Array.from(
-    {
-      length:
-        Math.max(
-          1,
-          Object.keys(values).filter(name => /^through\d+$/.test(name)).length,
-        ) + Number(adds),
-    },
-    (_, index) => ({
-      through: values[`through${index}`] ?? '',
-      createdAt: values[`createdAt${index}`] ?? '',
-    }),
-  );
+const readLostRuns = (values, adds) => {
+  const typed = Object.keys(values).filter(name => /^through\d+$/.test(name));
+  const length = Math.max(1, typed.length) + Number(adds);
+  return Array.from({length}, (_, index) => ({
+    through: values[`through${index}`] ?? '',
+    createdAt: values[`createdAt${index}`] ?? '',
+  }));
+};
 
 export const resumeRoutes = (app, run) => {
   const showForm = async (request, reply, refusal) => {
     const values = request.body;
-    const latest = (await run(request, 'listRuns')).find(
-      ({isWithdrawn}) => !isWithdrawn,
-    );
+    const latest = await run(request, 'findLatestRun');
     return reply.code(refusal?.status ?? 200).page('invoiceResume', {
       title: 'Invoicing waits after a restore',
       backupTime: showTime(request.settings.restoredFrom),

@@ -1,11 +1,16 @@
-import {showCount, showCounted, showDay, showTime} from './format.js';
+import {
+  showCharges,
+  showCount,
+  showCounted,
+  showDay,
+  showNumbers,
+  showTime,
+} from './format.js';
 import {
   INVOICES_A_PAGE,
   linkTo,
   runPath,
   sheetView,
-  showCharges,
-  showNumbers,
   totalsView,
 } from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';

@@ -1,10 +1,5 @@
-import {
-  showAmount,
-  showCount,
-  showCounted,
-  showDay,
-  showRate,
-} from './format.js';
+import {showAmount, showCount, showDay, showFirst, showRate} from './format.js';
+import {amountTile, countTile} from './tiles.js';
 import {endOfMonthBefore, utcToday} from '../../../contract/days.js';
 import {daysText} from '../../../contract/dayText.js';
 import {
@@ -32,32 +27,20 @@ export const jobRunner =
 
 const showShare = percent => `${roundShare(percent)}%`;
 
-export const showNumbers = ({firstInvoice, lastInvoice}) =>
-  firstInvoice === lastInvoice
-    ? firstInvoice
-    : `${firstInvoice} to ${lastInvoice}`;
-
-const showHorses = horses => {
-  const named = horses
-    .slice(0, HORSES_NAMED)
-    .map(([, name, share]) => (share ? `${name} ${showShare(share)}` : name));
-  const others = horses.length - named.length;
-  return (
-    named.join(', ') + (others > 0 ? `, and ${showCount(others)} more` : '')
+const showHorses = horses =>
+  showFirst(
+    horses
+      .slice(0, HORSES_NAMED)
+      .map(([, name, share]) => (share ? `${name} ${showShare(share)}` : name)),
+    horses.length,
   );
-};
-
-const tile = (count, label) => ({
-  figure: showCount(count),
-  label: count === 1 ? label : `${label}s`,
-});
 
 /** For the `tiles` and `invoiceTotals` partials, of a preview or a run. */
 export const totalsView = (run, hrefOf) => ({
   tiles: [
-    tile(run.chargeCount, 'charge'),
-    tile(run.invoiceCount, 'invoice'),
-    {figure: showAmount(run.total), label: 'before tax'},
+    countTile(run.chargeCount, 'charge'),
+    countTile(run.invoiceCount, 'invoice'),
+    amountTile(run.total),
   ],
   isSealed: Boolean(run.number),
   invoices: run.rows.map((invoice, index) => ({
@@ -104,6 +87,3 @@ export const sheetView = (run, {number, owner, lines, total}) => ({
   })),
   total: showAmount(total),
 });
-
-export const showCharges = (count, singular, plural) =>
-  `${showCounted(count, 'charge')} ${count === 1 ? singular : plural}`;

@@ -1,4 +1,10 @@
-import {showAmount, showCounted, showDay} from './format.js';
+import {
+  showAmount,
+  showCharges,
+  showCounted,
+  showDay,
+  showNumbers,
+} from './format.js';
 import {checkRoutes, describeChecks} from './invoiceChecks.js';
 import {resumeRoutes} from './invoiceResume.js';
 import {downloadLinks, runRoutes} from './invoiceRuns.js';
@@ -9,8 +15,6 @@ import {
   linkTo,
   runPath,
   sheetView,
-  showCharges,
-  showNumbers,
   totalsView,
   usualLastDay,
 } from './invoiceViews.js';
@@ -24,7 +28,7 @@ const TITLE = 'Invoice the owners';
 const earlierRunView = run => ({
   href: runPath(run.number),
   day: showDay(run.through),
-  numbers: showNumbers(run),
+  numberWords: showNumbers(run).split(' '),
   amount: showAmount(run.total),
   isWithdrawn: run.isWithdrawn,
   downloads: downloadLinks(run.number),

@@ -1,11 +1,11 @@
 import {fieldView} from './fields.js';
 import {showCount, showCounted} from './format.js';
+import {countTile} from './tiles.js';
 import {SHEETS} from '../../services/desk/sheets/lists.js';
-
-const tile = (count, one, many = `${one}s`) => ({
-  figure: showCount(count),
-  label: count === 1 ? one : many,
-});
+import {
+  describeDoubts,
+  describeProblem,
+} from '../../services/desk/sheets/wording.js';
 
 const describeColumn = (list, {index, letter, heading, field}) => ({
   index,
@@ -79,19 +79,16 @@ export const checkView = ({list, upload, outcome, typed, isLoading}) => {
     needsDate:
       isLoading && !outcome.isStale && Boolean(outcome.sharesFromFault),
     tiles: [
-      tile(counts.added, `new ${one}`),
-      tile(counts.changed, 'changed', 'changed'),
+      countTile(counts.added, `new ${one}`),
+      countTile(counts.changed, 'changed', 'changed'),
       list === 'horses'
-        ? tile(counts.newOwners, 'new owner')
-        : tile(counts.unchanged, 'unchanged', 'unchanged'),
-      tile(counts.problems, 'problem'),
+        ? countTile(counts.newOwners, 'new owner')
+        : countTile(counts.unchanged, 'unchanged', 'unchanged'),
+      countTile(counts.problems, 'problem'),
     ],
+    doubts: describeDoubts(list, outcome),
     hasProblems: counts.problems > 0,
-    problems: problems.map(({row = '', column = '', message}) => ({
-      row,
-      column,
-      message,
-    })),
+    problems: problems.map(describeProblem),
     unlisted:
       counts.problems > problems.length &&
       showCount(counts.problems - problems.length),

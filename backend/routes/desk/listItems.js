@@ -29,6 +29,9 @@ const FIELDS = [
   },
 ].map(field => ({...field, label: SHEETS.items.columns[field.name].label}));
 
+export const itemPath = code =>
+  `/desk/lists/items/edit?${new URLSearchParams({code})}`;
+
 const showForm = (reply, code, values, refusal) =>
   reply.page('item', {
     title: code === undefined ? 'Add item' : `Edit item ${code}`,

@@ -5,7 +5,7 @@ import {
   showRate,
   showTime,
 } from './format.js';
-import {itemRoutes} from './listItems.js';
+import {itemPath, itemRoutes} from './listItems.js';
 import {uploadRoutes} from './listUploads.js';
 import {pageRange, pagerView} from './pager.js';
 import {createPendingUploads} from './pendingUploads.js';
@@ -18,7 +18,6 @@ import {writeTemplate} from '../../services/desk/sheets/download.js';
 import {LIST_NAMES, SHEETS} from '../../services/desk/sheets/lists.js';
 
 const ROWS_PER_PAGE = 50;
-const MOST_SHARES_SHOWN = 4;
 
 const capitalised = text => text.replace(/^./, first => first.toUpperCase());
 const ifNumber = (value, show) =>
@@ -26,28 +25,11 @@ const ifNumber = (value, show) =>
 const stateOf = ({status}) =>
   status && status !== 'active' ? capitalised(String(status)) : '';
 
-const describeShares = shares =>
-  [
-    ...shares
-      .slice(0, MOST_SHARES_SHOWN)
-      .map(
-        ({owner = '(not listed)', sharePercent}) =>
-          `${owner} ${sharePercent ?? '?'}%`,
-      ),
-    ...(shares.length > MOST_SHARES_SHOWN
-      ? [`and ${shares.length - MOST_SHARES_SHOWN} more`]
-      : []),
-  ].join(', ');
-
 const VIEWS = {
   horses: {
     advice:
       'One row for each owner of a horse, with an Owner and a Share column. Owners who are not listed yet are added.',
-    describe: horse => ({
-      ...horse,
-      state: stateOf(horse),
-      owners: describeShares(horse.shares),
-    }),
+    describe: horse => ({...horse, state: stateOf(horse)}),
   },
   owners: {
     advice:
@@ -60,14 +42,12 @@ const VIEWS = {
   },
   items: {
     advice:
-      'Each item needs a code. Xero’s items and QuickBooks’ products and services load as they are exported.',
+      'A description and a rate are enough. Xero’s items and QuickBooks’ products and services load as they are exported.',
     describe: item => ({
       ...item,
       state: stateOf(item),
       rate: ifNumber(item.defaultRate, showRate),
-      editPath: `/desk/lists/items/edit?${new URLSearchParams({
-        code: item.code,
-      })}`,
+      editPath: itemPath(item.code),
     }),
   },
 };

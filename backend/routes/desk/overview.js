@@ -2,7 +2,7 @@ import {exportView} from './exportWords.js';
 import {showDay} from './format.js';
 import {jobRunner, usualLastDay} from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
-import {waitingTiles} from './waitingTiles.js';
+import {waitingTiles} from './tiles.js';
 
 const EXPORTS_PER_PAGE = 5;
 const LINES_PER_PAGE = 100;

@@ -1,4 +1,5 @@
 import {normaliseField} from '../../../contract/fieldTypes.js';
+import {comparableName, sortKeyOf} from '../../../contract/nameKeys.js';
 import {listRecords} from '../../database/records.js';
 import {changeIn, untilChanged} from '../../database/untilChanged.js';
 
@@ -6,6 +7,16 @@ import {changeIn, untilChanged} from '../../database/untilChanged.js';
 
 const byKey = (records, key) =>
   new Map(records.map(record => [record[key], record]));
+
+/** A program's record may lack a text, or have a number for it. */
+export const textOf = value => String(value ?? '');
+
+export const nameKeyOf = ({name}) => comparableName(textOf(name));
+
+export const sortedBy = (records, field) =>
+  Array.from(records, record => [sortKeyOf(textOf(record[field])), record])
+    .sort(([a], [b]) => (a > b) - (a < b))
+    .map(([, record]) => record);
 
 /** Every horse by id, each with its `ownerships` and `earlierShares`. */
 export const readHorses = db => {

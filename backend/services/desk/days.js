@@ -1,10 +1,13 @@
 import {findEntryProblems} from '../../../contract/entries.js';
 import {refuseProblems} from '../refusal.js';
 
-export const requireDay = (field, label, date) =>
-  refuseProblems(
-    findEntryProblems('charge', {date}, ['date']).map(() => ({
-      field,
-      message: `${label} must be a real date, as YYYY-MM-DD.`,
-    })),
-  );
+export const isRealDay = date =>
+  findEntryProblems('charge', {date}, ['date']).length === 0;
+
+export const requireDay = (field, label, date) => {
+  if (!isRealDay(date)) {
+    refuseProblems([
+      {field, message: `${label} must be a real date, as YYYY-MM-DD.`},
+    ]);
+  }
+};

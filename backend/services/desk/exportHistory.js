@@ -1,3 +1,4 @@
+import {groupBy} from './groups.js';
 import {EXPORTED_KINDS, LISTS} from '../../../contract/fields.js';
 import {exportedFields, isSame} from '../../../contract/merge.js';
 import {totalAmount} from '../../../contract/money.js';
@@ -18,18 +19,7 @@ import {storedRecords} from '../stableRecords.js';
 const REMARKS_IN_SUMMARY = 4;
 const RECORDS_IN_SUMMARY = 8;
 
-const groupBy = (items, keyOf) => {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) {
-      groups.set(key, []);
-    }
-    groups.get(key).push(item);
-  }
-  return [...groups.values()];
-};
-
+const together = (items, keyOf) => [...groupBy(items, keyOf).values()];
 const oneByOne = items => items.map(item => [item]);
 
 const batchOf = ({id, batchId, itemCode, reverses}) =>
@@ -61,7 +51,7 @@ const listEdits = (kind, records) =>
   );
 
 const listEntries = (exported, {isGrouped}) => {
-  const group = isGrouped ? groupBy : oneByOne;
+  const group = isGrouped ? together : oneByOne;
   return {
     remarks: [
       ...exported.overwritten.map(loss => ({type: 'overwritten', loss})),

@@ -26,7 +26,10 @@ const noteChargedDays = (db, charges) => {
       recordEntry(db, 'reversed', String(reverses));
     }
   }
-  for (const charge of charges) {
+  // Oldest first, so that none has later days to look through.
+  for (const charge of charges.sort(
+    (a, b) => (a.date > b.date) - (a.date < b.date),
+  )) {
     if (!charge.reverses && !findEntry(db, 'reversed', charge.id)) {
       markDaysCharged(db, {
         horseId: null,

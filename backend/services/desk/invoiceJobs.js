@@ -1,43 +1,37 @@
 import {writeRunDownload} from './files/runFiles.js';
+import {groupBy} from './groups.js';
 import {preparePreview, previewInvoice, previewRun} from './preview.js';
 import {settleChangedParts} from './rebills.js';
+import {resumeInvoicing} from './resume.js';
 import {reverseCharge} from './reverse.js';
 import {
   createRun,
   readRun,
   readRunTotals,
   requireRun,
-  resumeInvoicing,
   withdrawRun,
 } from './runs.js';
 import {changeSettings} from './settings.js';
-import {listRuns} from '../../database/runs.js';
+import {findLatestRun, listRuns} from '../../database/runs.js';
 
 // A job gives one page's worth, since all that it gives is copied between threads.
 const pageOf = (rows, {offset, limit}) => rows.slice(offset, offset + limit);
-
-const groupByHorse = changedParts => {
-  const groups = new Map();
-  for (const changed of changedParts) {
-    const {horseId} = changed.charge;
-    groups
-      .set(horseId, groups.get(horseId) ?? [])
-      .get(horseId)
-      .push(changed);
-  }
-  return [...groups.values()];
-};
 
 /** A preview with the `counts` of its lists, and a page of one of them as `rows`. */
 const readPreviewPage = (db, {through, list, range}) => {
   const {invoices, held, doubles, changedParts, ...head} = previewRun(db, {
     through,
-    range,
+    range: list === 'invoices' ? range : {limit: 0},
   });
-  const lists = {held, doubles, changed: groupByHorse(changedParts)};
+  const lists = {
+    held,
+    doubles,
+    changed: [...groupBy(changedParts, ({charge}) => charge.horseId).values()],
+  };
   return {
     ...head,
     firstProblem: held[0]?.problem,
+    problemCount: new Set(held.map(({problem}) => problem)).size,
     counts: {
       held: held.length,
       doubles: doubles.length,
@@ -53,8 +47,7 @@ const readRunPage = (db, {number, range}) => {
   return {
     ...run,
     rows: pageOf(invoices, range),
-    isLatest:
-      listRuns(db).find(({isWithdrawn}) => !isWithdrawn).number === number,
+    isLatest: findLatestRun(db).number === number,
   };
 };
 
@@ -66,6 +59,7 @@ export const INVOICE_JOBS = {
   preparePreview: {run: preparePreview},
   previewInvoice: {run: previewInvoice},
   listRuns: {run: listRuns},
+  findLatestRun: {run: findLatestRun},
   readRunHead: {run: (db, {number}) => requireRun(db, number)},
   readRunPage: {run: (db, input) => db.read(() => readRunPage(db, input))},
   readRunLines: {run: readRunLines},

@@ -1,5 +1,5 @@
+import {nameKeyOf} from './books.js';
 import {amountOf} from '../../../contract/money.js';
-import {comparableName} from '../../../contract/nameKeys.js';
 import {createScales, divideByWeight} from '../../../contract/ownerParts.js';
 import {keptWith} from '../../../contract/remember.js';
 import {findEntry} from '../../database/exports.js';
@@ -26,8 +26,8 @@ const asCredits = parts =>
 const ownerCheckOf = keptWith(owners => {
   const firstCalled = new Map();
   const causes = new Map();
-  for (const {id, name} of owners.values()) {
-    const key = comparableName(String(name ?? ''));
+  for (const [id, owner] of owners) {
+    const key = nameKeyOf(owner);
     if (!key) {
       causes.set(id, 'ownerNameless');
     } else if (firstCalled.has(key)) {

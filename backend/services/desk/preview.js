@@ -1,28 +1,33 @@
+import {textOf} from './books.js';
+import {groupBy} from './groups.js';
 import {explainHold} from './heldBack.js';
+import {listInvoices, postingsFor, withLines} from './invoices.js';
 import {listChangedParts} from './rebills.js';
-import {listInvoices, planRun, postingsFor, withLines} from './runPlan.js';
+import {planRun} from './runPlan.js';
 import {fromRow} from '../../database/recordRows.js';
 import {findRow} from '../../database/records.js';
 import {untilChanged} from '../../database/untilChanged.js';
 import {listLikelyDoubles} from '../../database/waiting.js';
 
-const ownerName = ({owners}, id) => String(owners.get(id)?.name ?? '');
+const ownerName = ({owners}, id) => textOf(owners.get(id)?.name);
 
-/** The charges that a run through this day holds back, each with its `problem` and `remedy`. */
-export const listHeld = (db, through) => {
-  const {books, describe, held} = planRun(db, through);
-  return held.map(({charge, cause, ownerId}) => {
+/** Each with its `problem` and `remedy`, and those of one problem together. */
+const listHeld = ({books, describe, held}) => {
+  const explained = held.map(({charge, cause, ownerId}) => {
     const described = describe(charge);
     return {
       charge: described,
       cause,
+      isItemListed: books.items.has(charge.itemCode),
       ...explainHold(cause, {...described, owner: ownerName(books, ownerId)}),
     };
   });
+  return [...groupBy(explained, ({problem}) => problem).values()].flat();
 };
 
 const readPreview = untilChanged((db, through) => {
-  const {books, describe, head, fingerprint} = planRun(db, through);
+  const plan = planRun(db, through);
+  const {books, describe, head, fingerprint} = plan;
   const named = parts =>
     parts.map(part => ({...part, owner: ownerName(books, part.ownerId)}));
   const describeById = id =>
@@ -30,7 +35,7 @@ const readPreview = untilChanged((db, through) => {
   return {
     ...head,
     fingerprint,
-    held: listHeld(db, through),
+    held: listHeld(plan),
     doubles: listLikelyDoubles(db, through)
       .map(({id, otherId}) => ({
         charge: describeById(id),

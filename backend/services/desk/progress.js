@@ -1,5 +1,5 @@
-import {hasRecords} from '../../database/listedRecords.js';
-import {listRuns} from '../../database/runs.js';
+import {hasRecords} from '../../database/records.js';
+import {findLatestRun} from '../../database/runs.js';
 import {summariseWaiting} from '../../database/waiting.js';
 
 /** How far a stable has got at the desk, and what is `waiting` to be invoiced. */
@@ -9,6 +9,6 @@ export const readProgress = db =>
     hasHorses: hasRecords(db, 'horses'),
     hasItems: hasRecords(db, 'chargeItems'),
     hasCharges: hasRecords(db, 'charges'),
-    lastRun: listRuns(db).find(({isWithdrawn}) => !isWithdrawn),
+    lastRun: findLatestRun(db),
     waiting: summariseWaiting(db),
   }));

@@ -15,7 +15,9 @@ export const reverseCharge = (db, {user, chargeId}) =>
     }
     const {accepted, warnings} = receiveExport(db, user, {
       packageId: randomUUID(),
-      ...{horses: [], owners: [], notes: []},
+      horses: [],
+      owners: [],
+      notes: [],
       charges: [{id: randomUUID(), reverses: chargeId}],
     });
     if (accepted.charges === 0) {

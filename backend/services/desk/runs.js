@@ -1,13 +1,15 @@
-import {requireDay} from './days.js';
+import {listInvoices, withLines} from './invoices.js';
 import {noteAgreeingShares} from './rebills.js';
-import {completePosting, listInvoices, planRun, withLines} from './runPlan.js';
-import {changeSettings, readSettings} from './settings.js';
+import {completePosting, planRun} from './runPlan.js';
+import {readSettings} from './settings.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
 import * as runs from '../../database/runs.js';
 import {storeSettings} from '../../database/settings.js';
 import {addWaiting, deleteWaiting} from '../../database/waiting.js';
 import {claimOffice} from '../office.js';
-import {Refusal, refuseProblems} from '../refusal.js';
+import {Refusal} from '../refusal.js';
+
+const ADDRESSEE_FIELDS = ['name', 'email', 'address1', 'address2'];
 
 const requireInvoicing = db => {
   claimOffice(db, 'desk');
@@ -59,12 +61,7 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
           ...invoice,
           owner: {
             id: owner.id,
-            ...normaliseFields('owner', owner, [
-              'name',
-              'email',
-              'address1',
-              'address2',
-            ]),
+            ...normaliseFields('owner', owner, ADDRESSEE_FIELDS),
           },
         }),
       ),
@@ -114,7 +111,7 @@ export const fixDateOrder = (db, number) =>
     const order = requireRun(db, number).dateOrder ?? readSettings(db).dates;
     if (!order) {
       const message =
-        'Choose the stable’s date order first: day before month (dmy), or month before day (mdy).';
+        'Choose the stable’s date order first, on the Stable page or with “stable set --dates”: day before month (dmy), or month before day (mdy).';
       throw new Refusal(409, 'no_date_order', message);
     }
     runs.storeDateOrder(db, number, order);
@@ -126,9 +123,7 @@ export const withdrawRun = (db, number) =>
   db.write(() => {
     requireInvoicing(db);
     requireRun(db, number);
-    if (
-      runs.listRuns(db).find(({isWithdrawn}) => !isWithdrawn).number !== number
-    ) {
+    if (runs.findLatestRun(db).number !== number) {
       throw new Refusal(
         409,
         'not_latest',
@@ -141,31 +136,4 @@ export const withdrawRun = (db, number) =>
       addWaiting(db, waited);
     }
     runs.markWithdrawn(db, number);
-  });
-
-/** Ends the wait after a restore. `lostRuns` are `{through, createdAt}` of those made since the backup. */
-export const resumeInvoicing = (db, {nextNumber, lostRuns = []}) =>
-  db.write(() => {
-    changeSettings(db, {nextNumber: nextNumber ?? ''});
-    for (const {through, createdAt} of lostRuns) {
-      requireDay('through', 'The run’s last day', through);
-      const time = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/.test(createdAt)
-        ? Date.parse(
-            /Z$|[+-]\d\d:\d\d$/.test(createdAt) ? createdAt : `${createdAt}Z`,
-          )
-        : NaN;
-      refuseProblems(
-        time <= Date.now()
-          ? []
-          : [
-              {
-                field: 'createdAt',
-                message:
-                  'The run’s time must be a past one in UTC, such as 2027-01-05T09:30.',
-              },
-            ],
-      );
-      runs.insertLostRun(db, {through, createdAt: time});
-    }
-    storeSettings(db, {restoredFrom: null});
   });

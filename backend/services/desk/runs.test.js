@@ -2,8 +2,9 @@ import {changeRecords} from './changeRecords.js';
 import {handBack, takeOver} from './handOver.js';
 import {previewRun} from './preview.js';
 import {settleChangedParts} from './rebills.js';
+import {resumeInvoicing} from './resume.js';
 import {reverseCharge} from './reverse.js';
-import {createRun, readRun, resumeInvoicing, withdrawRun} from './runs.js';
+import {createRun, readRun, withdrawRun} from './runs.js';
 import {changeSettings} from './settings.js';
 import {addDeskStable, sharesOf} from '../../testing/deskStable.js';
 import {call, chargeOf, packageOf} from '../../testing/http.js';
@@ -304,4 +305,25 @@ describe('a stable has one office', () => {
       oak: [15, -289.69, 289.69],
     });
   });
+});
+
+test('each repeat is one likely double, also beside a billed or a later charge', () => {
+  const pairs = () =>
+    preview().doubles.map(({charge, other}) => [charge.id, other.id]);
+  const billed = stable.charge({date: '2026-12-05'});
+  bill();
+  const again = stable.charge({date: '2026-12-05'});
+  expect(pairs()).toEqual([[again, billed]]);
+  bill();
+  expect(pairs()).toEqual([]);
+
+  const due = stable.charge({date: through});
+  const later = stable.charge({
+    fromDate: through,
+    date: '2027-01-01',
+    quantity: 2,
+  });
+  expect(pairs()).toEqual([[later, due]]);
+  [1, 2, 3].forEach(() => stable.charge({horseId: 'bold'}));
+  expect(pairs()).toHaveLength(3);
 });

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {asMultiline, asOneLine} from '../../../contract/characters.js';
 import * as entry from '../../../contract/entrySchemas.js';
 import {mapValues, pickFields} from '../../../contract/fields.js';
+import {showCount} from '../../../contract/figures.js';
 import {plainAddress} from '../../../contract/plainAddress.js';
 import {problemMessage} from '../../../contract/problems.js';
 import {HORSE_BIRTHDAYS, RECORDS} from '../../../contract/records.js';
@@ -39,28 +40,59 @@ const ADDRESS_LIMIT = RECORDS.owner.fields.email.limit;
 
 /** A stable's settings, for both its page and `stable set`. */
 export const SETTINGS = {
-  name: {label: 'Name', ...text(60)},
+  name: {label: 'Name', purpose: 'Heads invoices and notes.', ...text(60)},
   replyTo: {
     label: 'Reply address',
+    purpose: 'Where owners’ replies to notes go.',
     ...text(ADDRESS_LIMIT, plainAddress),
     schema: entry.email({limit: ADDRESS_LIMIT}),
   },
-  signature: {label: 'Signature', isLongText: true, ...text(500, asMultiline)},
+  signature: {
+    label: 'Signature',
+    purpose: 'Ends each note.',
+    isLongText: true,
+    ...text(500, asMultiline),
+  },
   horseBirthday: {
     label: 'Horses’ birthday',
+    purpose: 'The day on which every horse is a year older.',
     ...choice(HORSE_BIRTHDAYS, HORSE_BIRTHDAYS[0]),
   },
-  dates: {label: 'Date order', ...choice(['dmy', 'mdy'], '')},
-  invoicePrefix: {label: 'Invoice prefix', ...text(10), initial: 'HT-'},
+  dates: {
+    label: 'Date order',
+    purpose: 'As your Xero or QuickBooks reads dates.',
+    ...choice(['dmy', 'mdy'], ''),
+  },
+  invoicePrefix: {
+    label: 'Invoice prefix',
+    purpose: 'Keeps these numbers apart from your program’s own.',
+    ...text(10),
+    initial: 'HT-',
+  },
   nextNumber: {label: 'Next invoice number', ...wholeNumber(1, 999999999, 1)},
   daysToPay: {label: 'Days to pay', ...wholeNumber(0, 365, 14)},
   accountCode: {
     label: 'Account code',
+    purpose: 'For items that have none.',
     ...text(ITEM_FIELDS.accountCode.limit),
     initial: '200',
   },
-  taxType: {label: 'Tax type', ...text(ITEM_FIELDS.taxType.limit)},
+  taxType: {
+    label: 'Tax type',
+    purpose: 'For items that have none, as your program spells it.',
+    ...text(ITEM_FIELDS.taxType.limit),
+  },
 };
+
+/** What a setting is for, and its limits. */
+export const describeSetting = ({purpose, limit, range}) =>
+  [
+    purpose,
+    limit && `Up to ${limit} characters.`,
+    range && `From ${range.min} to ${showCount(range.max)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 /** Also `office`, which is null for a new stable, and `restoredFrom` while invoicing waits after a restore. */
 export const readSettings = db => {

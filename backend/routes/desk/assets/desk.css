@@ -231,8 +231,7 @@ button.danger,
   color: var(--error);
 }
 button:active,
-.button:active,
-button:disabled {
+.button:active {
   opacity: 0.6;
 }
 .button:hover {
@@ -266,8 +265,8 @@ textarea {
   color: var(--text);
   font: inherit;
 }
-input[type='checkbox'],
 input[type='radio'] {
+  flex: none;
   width: 22px;
   min-height: 22px;
   accent-color: var(--primary);
@@ -289,7 +288,7 @@ fieldset {
   padding: 0;
   border: 0;
 }
-/* The label around a radio button or checkbox. */
+/* The label around a radio button. */
 .choice {
   display: flex;
   align-items: center;
@@ -317,7 +316,7 @@ fieldset {
 }
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(9.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
   gap: 8px;
   margin: 0 0 12px;
   padding: 0;
@@ -329,7 +328,7 @@ fieldset {
 .tiles strong {
   display: block;
   color: var(--primary);
-  font-size: 1.375rem;
+  font-size: clamp(1rem, 5vw, 1.375rem);
   font-variant-numeric: tabular-nums;
 }
 
@@ -357,6 +356,14 @@ thead th {
 tbody tr,
 tfoot tr {
   border-top: 1px solid var(--border);
+}
+/* A link is as tall as a thumb without making its row taller. */
+table a {
+  padding-block: 12px;
+}
+table a:only-child {
+  display: block;
+  margin-block: -12px;
 }
 .figure {
   font-variant-numeric: tabular-nums;
@@ -399,9 +406,6 @@ tfoot tr {
 .pill.pending {
   color: var(--pending);
 }
-.pill.error {
-  color: var(--error);
-}
 
 /* One input with its button. */
 .inline-form {
@@ -411,7 +415,7 @@ tfoot tr {
   margin: 4px 0 8px;
 }
 .inline-form input {
-  flex: 1 1 12rem;
+  flex: 1 1 8rem;
   min-width: 0;
 }
 .inline-form input[type='file'] {
@@ -424,12 +428,18 @@ tfoot tr {
   gap: 8px;
 }
 .count-row a {
+  flex: none;
   padding: 12px 0;
 }
-.cell-link {
-  display: block;
-  margin: -11px 0;
-  padding: 12px 0;
+
+.problems {
+  max-height: 40vh;
+  margin-top: 0;
+  overflow-y: auto;
+  list-style: none;
+}
+.problems li + li {
+  margin-top: 8px;
 }
 
 /* An uploaded sheet, with the match of each column under its heading. */
@@ -499,9 +509,6 @@ h1 .pill {
 }
 td.name {
   overflow-wrap: anywhere;
-}
-td.name a {
-  padding-block: 12px;
 }
 .as-written {
   white-space: pre-wrap;
@@ -590,6 +597,23 @@ summary {
   }
   .wide-only {
     display: none;
+  }
+}
+
+@media screen and (max-width: 23rem) {
+  .top-bar nav {
+    width: calc(100% + 16px);
+    margin-inline: -8px;
+    gap: 0;
+  }
+  .top-bar nav a {
+    font-size: 0.8125rem;
+  }
+}
+
+@media screen and (min-width: 48.01rem) {
+  .figure + :is(th, td):not(.figure) {
+    padding-left: 32px;
   }
 }
 

@@ -18,10 +18,7 @@
   justify-content: space-between;
   gap: 16px;
 }
-/* These links are as tall as a thumb without making their rows taller. */
-.with-link a:last-child,
-.linked a {
-  display: inline-block;
+.with-link a {
   flex: none;
   margin: -12px 0;
   padding: 12px 0;
@@ -54,10 +51,6 @@
 }
 .charge summary {
   width: fit-content;
-  padding: 11px 0;
-  color: var(--primary);
-  font-weight: 700;
-  cursor: pointer;
 }
 .charge .actions {
   margin: 0;
@@ -65,11 +58,7 @@
 
 .invoice {
   max-width: 48rem;
-  margin-bottom: 16px;
   padding: clamp(16px, 4vw, 32px);
-  border: 1px solid var(--border);
-  border-radius: 14px;
-  background: var(--card);
   overflow-wrap: anywhere;
 }
 .invoice header,
@@ -96,6 +85,30 @@
   padding-right: 0;
 }
 
+/* On a phone, a line's words take the whole width, above its figures. */
+@media screen and (max-width: 30rem) {
+  .invoice tr {
+    display: grid;
+    grid-template-columns: 1fr auto;
+  }
+  .invoice .words {
+    grid-column: 1 / -1;
+    padding-bottom: 0;
+  }
+  .invoice th.words {
+    display: none;
+  }
+  .invoice .share,
+  .parties .figure {
+    padding-left: 0;
+    text-align: left;
+  }
+  .invoice td.share,
+  .invoice .share + td {
+    padding-top: 4px;
+  }
+}
+
 @page {
   margin: 18mm;
 }
@@ -105,6 +118,7 @@
     margin: 0;
     padding: 0;
     border: 0;
+    break-inside: auto;
   }
   .invoice + .invoice {
     break-before: page;

@@ -5,6 +5,7 @@ import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
 import {totalAmount} from '../../../../contract/money.js';
 import {keptWith} from '../../../../contract/remember.js';
+import {groupBy} from '../groups.js';
 
 const HEADINGS =
   '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,ItemTaxCode,Service Date';
@@ -14,16 +15,9 @@ const LIMITS = {mostInvoices: 100, mostLines: 999};
 
 /** One line for all that have the same values of these fields of their charges. */
 const combine = (lines, fields) => {
-  const groups = new Map();
-  for (const line of lines) {
-    const key = JSON.stringify(
-      [...fields, 'taxType'].map(field => line.charge[field]),
-    );
-    groups
-      .set(key, groups.get(key) ?? [])
-      .get(key)
-      .push(line);
-  }
+  const groups = groupBy(lines, ({charge}) =>
+    JSON.stringify([...fields, 'taxType'].map(field => charge[field])),
+  );
   return Array.from(groups.values(), group => {
     const {charge} = group.at(-1);
     const subject = fields.map(field => charge[field]).join(', ');

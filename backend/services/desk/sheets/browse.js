@@ -1,18 +1,22 @@
-import {sortedBy} from './download.js';
-import {groupBy} from './entries.js';
 import {searchKeyOf} from '../../../../contract/nameKeys.js';
 import {fromRow} from '../../../database/recordRows.js';
 import {findRow, listRecords} from '../../../database/records.js';
+import {sortedBy, textOf} from '../books.js';
+import {groupBy} from '../groups.js';
+import {showShares} from '../wording.js';
+
+const MOST_SHARES_SHOWN = 4;
 
 const find = (db, list, key) => fromRow(findRow(db, list, key));
 
 const withShares = (db, horses) =>
   horses.map(horse => ({
     ...horse,
-    shares: find(db, 'ownerships', horse.id).map(({ownerId, sharePercent}) => ({
-      owner: find(db, 'owners', ownerId)[0]?.name,
-      sharePercent,
-    })),
+    owners: showShares(
+      find(db, 'ownerships', horse.id),
+      id => find(db, 'owners', id)[0]?.name,
+      MOST_SHARES_SHOWN,
+    ),
   }));
 
 const withHorseCounts = (db, owners) => {
@@ -52,7 +56,7 @@ export const browseList = (db, {list, search, offset, limit}) =>
       key ? searchKeyOf(text).includes(key) : text.includes(search);
     const found = search
       ? all.filter(record =>
-          searched.some(field => fits(String(record[field] ?? ''))),
+          searched.some(field => fits(textOf(record[field]))),
         )
       : all;
     const page = sortedBy(found, searched[0]).slice(offset, offset + limit);

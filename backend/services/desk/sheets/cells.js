@@ -1,7 +1,7 @@
+import {textInColumn} from './cellText.js';
 import {createDateReader, readYear} from './dates.js';
 import {SHEETS} from './lists.js';
 import {asShown, createNumberReader} from './numbers.js';
-import {asMultiline, isBlank} from '../../../../contract/characters.js';
 import {findNumberProblem} from '../../../../contract/entries.js';
 import {isEmailAddress} from '../../../../contract/entrySchemas.js';
 import {LARGEST_NUMBER, NUMBER_LIMITS} from '../../../../contract/limits.js';
@@ -10,38 +10,10 @@ import {plainAddress} from '../../../../contract/plainAddress.js';
 import {problemMessage} from '../../../../contract/problems.js';
 import {ITEM_STATUSES, SEXES, STATUSES} from '../../../../contract/records.js';
 import {WHOLE_HORSE} from '../../../../contract/shares.js';
-import {withoutFormulaGuard} from '../csv.js';
 
-const CLEAN_TEXT = /^[!-&(-<>-~]+( [!-~]+)*$/;
-const NOTHING = /^([-–—]+|#?n\/a|null|nan)$/i;
 const FORMULA_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!|#+)$/;
 const FRACTION = /^(?:(\d+) )?(\d+) ?[/⁄] ?([1-9]\d*)(?:ths?)?$/;
 const PERCENT_SIGN = / ?(%|per ?cent)$/i;
-const FULL_WIDTH = /[！-～]/g;
-const LONGEST_VALUE = 60;
-
-/** A cell as one line of text. `lineBreak` stands for those that it had. */
-export const cellText = (cell, lineBreak = ' ') => {
-  if (cell instanceof Date) {
-    return cell.toJSON()?.slice(0, 10) ?? '';
-  }
-  const raw = String((typeof cell === 'number' ? asShown(cell) : cell) ?? '');
-  if (raw === '' || CLEAN_TEXT.test(raw)) {
-    return raw;
-  }
-  const text = asMultiline(withoutFormulaGuard(raw))
-    .normalize()
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[^\S\n]+/g, ' ')
-    .trim()
-    // How programs keep a code's zeros from Excel.
-    .replace(/^="(\d+)"$|^'(\d+)$/, '$1$2')
-    .replace(/,? ?\n\s*/g, end =>
-      lineBreak === ' ' && end[0] === ',' ? ', ' : lineBreak,
-    );
-  return isBlank(text) ? '' : text;
-};
-
 const wordsFor = (choices, others) =>
   new Map([...choices.map(word => [word, word]), ...Object.entries(others)]);
 
@@ -103,6 +75,12 @@ const rateFault = rate => {
   return problem && `${rate} cannot be a rate. ${problemMessage(problem)}`;
 };
 
+// As a fraction, 50/50 would be the whole horse.
+const isSplit = text =>
+  text.includes('/') &&
+  text.split('/').reduce((total, part) => total + parseFloat(part), 0) ===
+    WHOLE_HORSE;
+
 /** Gives `{size, isPercent}`, since only a horse's total says what a bare 0.25 is. */
 const shareReader = cells => {
   const read = numberReader(cells, {
@@ -111,6 +89,11 @@ const shareReader = cells => {
   });
   return (text, cell) => {
     const hasSign = PERCENT_SIGN.test(text);
+    if (isSplit(text)) {
+      return {
+        fault: `“${text}” looks like the shares of several owners. Give each owner a row of their own.`,
+      };
+    }
     const [, whole, over, under] =
       FRACTION.exec(
         text
@@ -179,28 +162,9 @@ const READERS = {
   share: shareReader,
 };
 
-const SHORT_TYPES = ['year', 'date', 'rate', 'balance', 'share'];
-
-/** The text of a cell in a column of this type, which is '' for one that says nothing. */
-export const textOf = (cell, type) => {
-  const text = cellText(
-    cell,
-    type === 'lines' || type === 'emails' ? ', ' : ' ',
-  );
-  if (type !== 'key' && NOTHING.test(text)) {
-    return '';
-  }
-  if (!SHORT_TYPES.includes(type)) {
-    return type === 'digits' ? text.replace(/^(\d+)\.0$/, '$1') : text;
-  }
-  return text.length > LONGEST_VALUE
-    ? `${text.slice(0, LONGEST_VALUE)}…`
-    : text.replace(FULL_WIDTH, sign => sign.normalize('NFKC'));
-};
-
 /** Reads one rate as a form gives it. */
 export const readRate = typed => {
-  const text = textOf(typed, 'rate');
+  const text = textInColumn(typed, 'rate');
   return text ? READERS.rate([{text}])(text) : {value: null};
 };
 
@@ -216,7 +180,7 @@ export const readRows = (list, table, settings) => {
     const distinct = new Set(rows.map(({cells}) => cells[index]));
     const filled = Array.from(distinct, cell => ({
       cell,
-      text: textOf(cell, type),
+      text: textInColumn(cell, type),
     })).filter(({text}) => text);
     const read = READERS[type](filled, settings);
     const results = new Map();

@@ -1,7 +1,6 @@
 import {SHEETS, downloadFields} from './lists.js';
 import {unambiguousDigits} from './numbers.js';
-import {sortKeyOf} from '../../../../contract/nameKeys.js';
-import {readHorses, readItems, readOwners} from '../books.js';
+import {readHorses, readItems, readOwners, sortedBy} from '../books.js';
 import {toCsv} from '../csv.js';
 
 export const downloadCell = value => {
@@ -10,14 +9,6 @@ export const downloadCell = value => {
   }
   return typeof value === 'number' ? unambiguousDigits(value) : value ?? '';
 };
-
-export const sortedBy = (records, field) =>
-  Array.from(records, record => [
-    sortKeyOf(String(record[field] ?? '')),
-    record,
-  ])
-    .sort(([a], [b]) => (a > b) - (a < b))
-    .map(([, record]) => record);
 
 const horseRows = db => {
   const owners = readOwners(db);

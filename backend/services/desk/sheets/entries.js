@@ -1,4 +1,4 @@
-import {textOf} from './cells.js';
+import {textInColumn} from './cellText.js';
 import {downloadCell} from './download.js';
 import {SHEETS, recordFields} from './lists.js';
 import {comparableName} from '../../../../contract/nameKeys.js';
@@ -39,19 +39,8 @@ export const addRow = (entry, row, fields, report) => {
 
 export const firstRowOf = entry => entry.rows[0].number;
 
-export const addTo = (groups, key, member) =>
-  groups.has(key) ? groups.get(key).push(member) : groups.set(key, [member]);
-
-export const groupBy = (members, keyOf) => {
-  const groups = new Map();
-  for (const member of members) {
-    addTo(groups, keyOf(member), member);
-  }
-  return groups;
-};
-
 const readBack = (value, type) =>
-  textOf(withFormulaGuard(String(downloadCell(value))), type);
+  textInColumn(withFormulaGuard(String(downloadCell(value))), type);
 
 /** Records by their key as a cell would give it. */
 export const byCellKey = records =>

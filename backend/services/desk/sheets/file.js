@@ -1,9 +1,8 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import {isFilled} from './cellText.js';
+import {decode} from './encoding.js';
 import {fileRefusal, sheetRefusal} from './refusals.js';
-import {isBlank} from '../../../../contract/characters.js';
 import {BYTE_LIMITS, SHEET_LIMITS} from '../../../../contract/limits.js';
 import {remember} from '../../../../contract/remember.js';
 
@@ -16,13 +15,9 @@ const REFUSED_STARTS = [
   ['\x89PNG', 'notSheet'],
 ];
 const ONLY_SEPARATORS = /^[\s,;|]*$/;
-const SAMPLE_BYTES = 8 * 1024;
 const ZIP_START = 'PK\x03\x04';
 const NOT_CSV =
   /^[^\n]*\0|^\s*(<(\?xml|!doctype|html|table)|\{\\rtf|\[?\s*\{\s*")/i;
-
-export const isFilled = cell =>
-  typeof cell === 'string' ? !isBlank(cell) : (cell ?? null) !== null;
 
 const checkRow = ({number, cells, isBadlyQuoted}) => {
   if (isBadlyQuoted) {
@@ -60,24 +55,15 @@ const parseCsv = (text, delimiter, most) => {
   return rows;
 };
 
-// chardet takes over half a second a megabyte, so it gets the lines around the first
-// accent. It gets them four times, since it is not sure of UTF-8 with fewer accents.
-const sampleOf = bytes => {
-  const firstAccent = bytes.findIndex(byte => byte > 127);
-  const start = Math.max(0, firstAccent - SAMPLE_BYTES);
-  const end = bytes.indexOf('\n', firstAccent + SAMPLE_BYTES) + 1 || Infinity;
-  return Buffer.concat(Array(4).fill(bytes.subarray(start, end)));
-};
-
 const csvGrids = bytes => {
-  const encoding = chardet.detect(sampleOf(bytes));
-  const text = iconv.encodingExists(encoding) && iconv.decode(bytes, encoding);
-  if (text === false || NOT_CSV.test(text)) {
+  const {text, guess} = decode(bytes);
+  if (NOT_CSV.test(text)) {
     throw fileRefusal('notSheet');
   }
   const lines = text.replace(/\r+\n|\r/g, '\n');
   return SEPARATORS.map(separator => ({
     separator,
+    guess,
     firstRows: remember(most => parseCsv(lines, separator, most)),
   }));
 };

@@ -96,6 +96,29 @@ test('one accent in English prose, or far into a file, is read rightly', async (
   expect(desk.owners()[0].name).toBe('Côte, O’Mara');
 });
 
+test.each([
+  ['Peña', 'windows-1252', 'Peña'],
+  ['Åsa Sørensen', 'windows-1252', 'Åsa'],
+  ['Crème Brûlée', 'windows-1252', 'Crème'],
+  ['Bel Œil', 'windows-1252', 'Œil'],
+  ['Niccolò', 'windows-1252', 'Niccolò'],
+  [
+    'ディープインパクト オルフェーヴル キタサンブラック サンデーレーシング',
+    'Shift_JIS',
+    'ディープインパクト',
+  ],
+])(
+  '%s in %s is read rightly, with a word to check',
+  async (name, encoding, word) => {
+    const {guess} = await desk.attempt(
+      'owners',
+      iconv.encode(`Name\r\n${name}`, encoding),
+    );
+    expect(desk.owners()[0].name).toBe(name);
+    expect(guess).toEqual({encoding, word});
+  },
+);
+
 test('Xero’s contacts', async () => {
   await desk.load('owners', sampleSheet('owners-xero.csv'));
   expect(desk.owners()).toMatchObject([

@@ -1,6 +1,7 @@
 import {LIST_NAMES, SHEETS} from './lists.js';
 import {mapValues} from '../../../../contract/fields.js';
 import {searchKeyOf} from '../../../../contract/nameKeys.js';
+import {groupBy} from '../groups.js';
 
 const UNIT = /\s*[([][^()[\]]*[)\]]$|\s(GBP|USD|EUR|AUD|NZD|CAD)$/i;
 
@@ -10,11 +11,6 @@ export const headingKey = heading =>
 const USUAL_KEYS = mapValues(SHEETS, ({columns}) =>
   mapValues(columns, ({headings}) => headings.map(headingKey)),
 );
-
-/** A column's name in a spreadsheet: A, B, … AA. */
-export const columnLetter = index =>
-  (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') +
-  String.fromCharCode(65 + (index % 26));
 
 /**
  * The field of each heading, or '' for one that is not used. `chosen` maps the indexes
@@ -28,11 +24,12 @@ export const matchHeadings = (
   const fields = headings.map((_, index) => chosen.get(index) ?? '');
   const exact = headings.map(headingKey);
   const bare = headings.map(heading => headingKey(heading.replace(UNIT, '')));
+  const placesIn = [exact, bare].map(form =>
+    groupBy(form.keys(), at => form[at]),
+  );
   for (const [field, keys] of Object.entries(USUAL_KEYS[list])) {
-    const free = [exact, bare]
-      .flatMap(form =>
-        keys.flatMap(key => [...form.keys()].filter(at => form[at] === key)),
-      )
+    const free = placesIn
+      .flatMap(places => keys.flatMap(key => places.get(key) ?? []))
       .filter(index => !fields[index] && !chosen.has(index));
     if (free.length > 0 && !fields.includes(field)) {
       fields[free.find(hasCells) ?? free[0]] = field;

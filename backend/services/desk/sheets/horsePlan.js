@@ -1,24 +1,23 @@
 import {randomUUID} from 'node:crypto';
 
 import {changedFields, firstRowOf, newValues} from './entries.js';
-import {gatherHorses, matchHorses, nameFromDam} from './horseMatching.js';
+import {matchHorses} from './horseMatching.js';
+import {NEEDS_NAME, gatherHorses} from './horseRows.js';
+import {nameFromDam} from './namesakes.js';
 import {createOwnerFinder} from './ownerFinder.js';
 import {planShares} from './sharePlan.js';
 import {addDays, utcToday} from '../../../../contract/days.js';
-import {findEntryProblems} from '../../../../contract/entries.js';
 import {
   historyAfterSale,
   lastSaleDay,
 } from '../../../../contract/shareHistory.js';
+import {isRealDay} from '../days.js';
 
-export const CORRECTION = 'correction';
+const CORRECTION = 'correction';
 
 const checkStay = (record, values, {read}, report) => {
-  if (
-    !(values.arrivedOn || values.leftOn) ||
-    !(record.leftOn < record.arrivedOn) ||
-    !record.leftOn
-  ) {
+  const isBackwards = record.leftOn && record.leftOn < record.arrivedOn;
+  if (!isBackwards || !(values.arrivedOn || values.leftOn)) {
     return;
   }
   if (!read.leftOn && record.status === 'active') {
@@ -37,7 +36,7 @@ const planHorse = (entry, finder, report) => {
   const {held, read, takesName} = entry;
   const {name, ...values} = newValues('horses', entry, report);
   if (!held && !read.name && !read.dam) {
-    report(firstRowOf(entry), 'name', 'The horse needs a name, or else a dam.');
+    report(firstRowOf(entry), 'name', NEEDS_NAME);
   }
   const record = {
     ...(held ?? {
@@ -71,7 +70,7 @@ export const planHorses = (rows, {horses, owners}, {report}) => {
     new Set(rows.map(({read}) => read.ownerId?.text)),
   );
   const entries = gathered.map(entry => planHorse(entry, finder, report));
-  return {entries, newOwners: [...finder.created]};
+  return {entries, newOwners: finder.created};
 };
 
 /** Why `sharesFrom` cannot be the day of these entries' sales, if so. */
@@ -85,7 +84,7 @@ export const findSharesFromFault = (sold, sharesFrom) => {
       sold[0],
     )})${others} change. Give the date from which the new ones hold, or say that they are a correction.`;
   }
-  if (findEntryProblems('charge', {date: sharesFrom}, ['date']).length > 0) {
+  if (!isRealDay(sharesFrom)) {
     return 'The date of the new shares must be a real one, as YYYY-MM-DD.';
   }
   // It may be tomorrow already where the stable is.

@@ -2,20 +2,27 @@ import {
   addRow,
   byCellKey,
   changedFields,
-  groupBy,
   newValues,
   startEntry,
   withoutLeadingZeros,
 } from './entries.js';
 import {recordFields} from './lists.js';
+import {comparableName} from '../../../../contract/nameKeys.js';
+import {textOf} from '../books.js';
+import {groupBy} from '../groups.js';
 
 const looseKey = code => withoutLeadingZeros(code.toLowerCase());
 
 /** Each item of a sheet as an entry with its `record` and `changed` fields. */
-export const planItems = (rows, {items}, {report}) => {
+export const planItems = (rows, {items}, {report, fields}) => {
   const exact = byCellKey(items);
   const alike = groupBy(exact.keys(), looseKey);
-  const written = new Set(rows.map(({read}) => read.code?.text));
+  // A price list without codes knows an item by its description, which is a new one's code.
+  const keyField = fields.includes('code') ? 'code' : 'description';
+  const described = groupBy(keyField === 'code' ? [] : exact.keys(), code =>
+    comparableName(textOf(exact.get(code).description)),
+  );
+  const written = new Set(rows.map(({read}) => read[keyField]?.text));
   // Excel makes 7 of 007, and people type codes in either case.
   const findCodes = code =>
     exact.has(code)
@@ -26,13 +33,17 @@ export const planItems = (rows, {items}, {report}) => {
 
   const entries = new Map();
   for (const row of rows) {
-    const {text, fault} = row.read.code ?? {fault: 'The item needs a code.'};
-    const codes = fault ? [] : findCodes(text);
+    const {text, fault} = row.read[keyField] ?? {
+      fault: `The item needs a ${keyField}.`,
+    };
+    const codes = fault
+      ? []
+      : described.get(comparableName(text)) ?? findCodes(text);
     if (fault || codes.length > 1) {
       report(
         row.number,
-        'code',
-        fault ?? `“${text}” could be ${codes.join(' or ')}.`,
+        keyField,
+        fault ?? `“${text}” could be ${codes.slice(0, 2).join(' or ')}.`,
       );
       continue;
     }

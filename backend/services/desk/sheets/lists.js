@@ -1,4 +1,5 @@
 import {RECORDS} from '../../../../contract/records.js';
+import {remember} from '../../../../contract/remember.js';
 
 const column = (label, others, details) => ({
   label,
@@ -104,7 +105,7 @@ export const SHEETS = {
       ),
       balance: column(
         'Balance',
-        'Open balance, Balance due, Balance total, Outstanding, Amount due, Owing, They owe, Opening balance',
+        'Open balance, Balance due, Balance total, Outstanding, Amount due, Owing, Owes, They owe, Opening balance',
         {type: 'balance'},
       ),
       id: ID,
@@ -141,7 +142,7 @@ export const SHEETS = {
   items: {
     kind: 'chargeItem',
     one: 'item',
-    needs: ['code'],
+    needs: ['code', 'description'],
     columns: {
       // QuickBooks needs no SKU, and then knows an item by its name.
       code: column(
@@ -151,7 +152,7 @@ export const SHEETS = {
       ),
       description: column(
         'Description',
-        'Item name, Product/Service name, Product/Service, Name, Item description, Sales description, Item, Service',
+        'Item name, Product/Service name, Product/Service, Name, Item description, Sales description, Item, Service, Product',
       ),
       defaultRate: column(
         'Rate',
@@ -162,7 +163,7 @@ export const SHEETS = {
       status: column('Status', 'Active status', {type: 'itemStatus'}),
       accountCode: column(
         'Account code',
-        'Sales account, Sales account code, Account, Nominal code',
+        'Sales account, Sales account code, Account, Nominal code, Nominal',
         {type: 'digits'},
       ),
       taxType: column(
@@ -182,7 +183,7 @@ export const downloadFields = list =>
   );
 
 /** The columns that are fields of the list's own record, other than its key. */
-export const recordFields = list => {
+export const recordFields = remember(list => {
   const {fields, key} = RECORDS[SHEETS[list].kind];
   return downloadFields(list).filter(field => field in fields && field !== key);
-};
+});

@@ -16,6 +16,8 @@ import {changeRecords} from '../changeRecords.js';
 import {readSettings} from '../settings.js';
 
 const MOST_PROBLEMS = 500;
+const MOST_OWNERS_NAMED = 20;
+const SAMPLE_ROWS = 5;
 
 const PLANNERS = {
   horses: [
@@ -50,9 +52,10 @@ const makePlan = (db, {list, dates, table}, tableRows) => {
     });
   };
   // Until the columns are right, every row would repeat their problem.
-  const rows = problems.some(({row}) => !row)
-    ? []
-    : readRows(list, {...table, rows: tableRows}, {dates});
+  const isReadable = problems.every(({row}) => row);
+  const rows = isReadable
+    ? readRows(list, {...table, rows: tableRows}, {dates})
+    : [];
   const fields = table.columns.map(({field}) => field);
   const {entries, newOwners = []} = planEntries(rows, books, {report, fields});
   const changed = entries.filter(entry => entry.changed?.length > 0);
@@ -60,6 +63,7 @@ const makePlan = (db, {list, dates, table}, tableRows) => {
     table,
     books,
     fingerprint: fingerprintOf(table, books, dates),
+    unread: isReadable ? [] : tableRows.slice(0, SAMPLE_ROWS),
     entries,
     newOwners,
     changed,
@@ -93,13 +97,12 @@ const store = (db, list, {added, changed, newOwners}, sharesFrom) =>
 
 const describe = (plan, page) => {
   const {table, entries, added, changed, newOwners, sold, problems} = plan;
-  const {sheet, sheets, headingRow, totalRow, columns} = table;
   return {
-    sheet,
-    sheets,
-    headingRow,
-    totalRow,
-    columns,
+    ...table,
+    // In a first list every owner is new.
+    unlistedOwners: newOwners
+      .slice(0, plan.books.owners?.size > 0 ? MOST_OWNERS_NAMED : 0)
+      .map(({name}) => name),
     counts: {
       added: added.length,
       changed: changed.length,

@@ -128,7 +128,9 @@ describe('matching', () => {
     await loadHorses('Star,Belle,2021,1');
     expect(await loadHorses('Star,Quay,2022,2')).toMatchObject({added: 1});
     expect(await loadHorses('Star,,2022,3')).toMatchObject({changed: 1});
-    expect(await horseFaults('Star,,,4')).toContain('any of 2 listed horses');
+    expect(await horseFaults('Star,,,4')).toContain(
+      'any of several listed horses',
+    );
     expect(await horseFaults('Moon,A,,\nMoon,B,,\nMoon,,,4')).toContain(
       'row 2 or of row 3',
     );
@@ -297,4 +299,41 @@ test('a file that is checked again meets the lists as they are then', async () =
     horses: [{id: 'amber', name: 'Amber', status: 'active'}],
   });
   expect(await check()).toMatchObject({added: 0, changed: 1});
+});
+
+test('50/50 is not taken for a whole share', async () => {
+  expect(
+    await desk.faults('horses', 'Name,Owner,Share\nStar,Ann & Bob,50/50'),
+  ).toContain('“50/50” looks like the shares of several owners.');
+});
+
+test('owners that a horses sheet adds to a list are named', async () => {
+  const check = async owner =>
+    (
+      await desk.attempt('horses', `Name,Owner\nStar,${owner}`, {
+        isDryRun: true,
+      })
+    ).unlistedOwners;
+  expect(await check('Friday Club')).toEqual([]);
+  await desk.load('owners', 'Name\nThe Friday Club');
+  expect(await check('the friday club')).toEqual([]);
+  expect(await check('Friday Club')).toEqual(['Friday Club']);
+});
+
+test('a price list without codes reprices the items of its descriptions', async () => {
+  await desk.load('items', 'Code,Description,Rate\nT,Training fee,55');
+  const list = 'Service,Price\ntraining fee,£58\nGallops,£4.50';
+  expect(await desk.load('items', list)).toMatchObject({added: 1, changed: 1});
+  expect(desk.items()).toMatchObject([
+    {code: 'Gallops', description: 'Gallops', defaultRate: 4.5},
+    {code: 'T', defaultRate: 58},
+  ]);
+  expect(await desk.load('items', list)).toMatchObject({unchanged: 2});
+});
+
+test('columns that cannot be matched are shown with their first rows', async () => {
+  const {review} = await desk.attempt('owners', 'Wer,Wo\nAnn,Köln');
+  expect(review.rows).toMatchObject([
+    {number: 2, cells: [{text: 'Ann'}, {text: 'Köln'}]},
+  ]);
 });

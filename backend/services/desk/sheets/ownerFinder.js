@@ -1,9 +1,10 @@
 import {randomUUID} from 'node:crypto';
 
-import {addTo, byCellKey, groupBy} from './entries.js';
+import {byCellKey} from './entries.js';
 import {comparableName} from '../../../../contract/nameKeys.js';
-
-export const nameKeyOf = ({name}) => comparableName(String(name ?? ''));
+import {remember} from '../../../../contract/remember.js';
+import {textOf} from '../books.js';
+import {addTo} from '../groups.js';
 
 /**
  * Finds the owner that a row means, and adds one who is not listed to `created`.
@@ -11,14 +12,25 @@ export const nameKeyOf = ({name}) => comparableName(String(name ?? ''));
  */
 export const createOwnerFinder = (owners, writtenIds) => {
   const byId = byCellKey(owners);
-  const byName = groupBy(owners.values(), nameKeyOf);
-  const created = new Set();
+  const byName = new Map();
+  const unwrittenByName = new Map();
+  const created = [];
+  const keyOf = remember(comparableName);
+
+  const index = owner => {
+    const key = keyOf(textOf(owner.name));
+    addTo(byName, key, owner);
+    if (!writtenIds.has(owner.id)) {
+      addTo(unwrittenByName, key, owner);
+    }
+  };
+  owners.forEach(index);
 
   const create = (name, id = randomUUID()) => {
     const owner = {id, name};
-    created.add(owner);
+    created.push(owner);
     byId.set(id, owner);
-    addTo(byName, nameKeyOf(owner), owner);
+    index(owner);
     return owner;
   };
 
@@ -27,9 +39,7 @@ export const createOwnerFinder = (owners, writtenIds) => {
     withId: id => byId.get(id),
     /** Gives `{owner}` or `{fault}`. A new owner keeps an `id` from another stable's download. */
     withName: (name, id) => {
-      const namesakes = (byName.get(comparableName(name)) ?? []).filter(
-        owner => !id || !writtenIds.has(owner.id),
-      );
+      const namesakes = (id ? unwrittenByName : byName).get(keyOf(name)) ?? [];
       return namesakes.length > 1
         ? {
             fault: `${namesakes.length} owners are called “${name}”. Start from a download, whose desk ids tell them apart.`,

@@ -1,5 +1,6 @@
-import {cellText} from './cells.js';
+import {cellText} from './cellText.js';
 import {downloadCell} from './download.js';
+import {showShares} from '../wording.js';
 
 const ROWS_PER_PAGE = 100;
 const LONGEST_CELL = 200;
@@ -8,16 +9,6 @@ const shortened = text =>
   text.length > LONGEST_CELL ? `${text.slice(0, LONGEST_CELL)}…` : text;
 
 const shown = value => shortened(String(downloadCell(value)));
-
-export const describeShares = (ownerships, owners) =>
-  ownerships
-    .map(
-      ({ownerId, sharePercent}) =>
-        `${owners.get(ownerId)?.name ?? '(not listed)'} ${
-          sharePercent ?? '?'
-        }%`,
-    )
-    .join(', ');
 
 const describeCell = (
   {index, field},
@@ -34,7 +25,10 @@ const describeCell = (
     return {text: percent === undefined ? text : `${percent}%`};
   }
   if (field === 'owner' && isFirst && entry.replacesShares) {
-    return {text, was: shortened(describeShares(held.ownerships, owners))};
+    return {
+      text,
+      was: shortened(showShares(held.ownerships, id => owners.get(id)?.name)),
+    };
   }
   if (!(field in record) || !isFirst) {
     return {text: field in record ? '' : text};
@@ -45,11 +39,21 @@ const describeCell = (
   };
 };
 
+// While the columns are wrong, a few rows show what each holds.
+const asWritten = ({columns}, {number, cells}) => ({
+  number,
+  cells: columns.map(({index}) => ({text: shortened(cellText(cells[index]))})),
+  others: [],
+});
+
 /**
  * One page of the rows that add or change something, changes first, with each cell as it
  * would be stored and what it `was`. `others` are changes that have no column of their own.
  */
-export const reviewRows = ({table, added, changed, books}, askedPage) => {
+export const reviewRows = (
+  {table, added, changed, unread, books},
+  askedPage,
+) => {
   const all = [...changed, ...added].flatMap(entry => {
     let position = -1;
     return entry.rows.map((row, index) => ({
@@ -84,5 +88,9 @@ export const reviewRows = ({table, added, changed, books}, askedPage) => {
           })),
       };
     });
-  return {rows, page, pages};
+  return {
+    rows: [...rows, ...unread.map(row => asWritten(table, row))],
+    page,
+    pages,
+  };
 };

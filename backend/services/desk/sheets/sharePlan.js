@@ -1,41 +1,37 @@
-import {asShown} from './numbers.js';
-import {nameKeyOf} from './ownerFinder.js';
+import {apportion} from '../../../../contract/apportion.js';
 import {NUMBER_LIMITS} from '../../../../contract/limits.js';
 import {comparableName} from '../../../../contract/nameKeys.js';
 import {WHOLE_HORSE} from '../../../../contract/shares.js';
+import {nameKeyOf} from '../books.js';
 
 const STEPS = 10 ** NUMBER_LIMITS.sharePercent.decimals;
 
 const sum = numbers => numbers.reduce((total, number) => total + number, 0);
 
-/** In a share's decimals. What rounding loses goes to the largest remainders, so thirds total 100. */
-const roundToWhole = percents => {
-  const exact = percents.map(percent => asShown(percent * STEPS));
-  const steps = exact.map(Math.floor);
-  [...exact.keys()]
-    .sort((a, b) => (exact[b] % 1) - (exact[a] % 1))
-    .slice(0, WHOLE_HORSE * STEPS - sum(steps))
-    .forEach(index => (steps[index] += 1));
-  return steps.map(count => count / STEPS);
-};
+/** In a share's decimals, so that thirds total 100. A step is apportioned as a cent is. */
+const roundToWhole = percents =>
+  apportion(
+    (WHOLE_HORSE * STEPS) / 100,
+    percents.map(percent => Math.round(percent * STEPS * 1000)),
+  ).map(part => Math.round(part * 100) / STEPS);
 
 // Closer than a share's last decimal, so that it does not matter who got a third's odd step.
 const isClose = (a, b) =>
   a === null || b === null ? a === b : Math.abs(a - b) < 0.99 / STEPS;
 
 const areHeld = (ownerIds, percents, held = []) => {
+  if (held.length !== ownerIds.length) {
+    return false;
+  }
   const inOrder = shares =>
     shares.sort(([a, x], [b, y]) => (a > b) - (a < b) || x - y);
   const before = inOrder(
     held.map(share => [share.ownerId, share.sharePercent ?? null]),
   );
   const after = inOrder(ownerIds.map((id, index) => [id, percents[index]]));
-  return (
-    before.length === after.length &&
-    before.every(
-      ([id, percent], at) =>
-        id === after[at][0] && isClose(percent, after[at][1]),
-    )
+  return before.every(
+    ([id, percent], at) =>
+      id === after[at][0] && isClose(percent, after[at][1]),
   );
 };
 

@@ -1,20 +1,13 @@
-import {cellText} from './cells.js';
-import {checkRows, isFilled} from './file.js';
-import {
-  columnLetter,
-  countMatches,
-  findField,
-  findLikelierList,
-  headingKey,
-  matchHeadings,
-} from './headings.js';
+import {cellText, isFilled} from './cellText.js';
+import {readColumns} from './columns.js';
+import {checkRows} from './file.js';
+import {countMatches, headingKey} from './headings.js';
 import {SHEETS, downloadFields} from './lists.js';
 import {fileRefusal, sheetRefusal} from './refusals.js';
 import {SHEET_LIMITS} from '../../../../contract/limits.js';
 
 const MOST_TITLE_ROWS = 30;
 const LONGEST_HEADING = 100;
-const SECOND_OWNER = /^(owner|client)(name)?2/;
 const TOTAL = /^(grand |sub-?)?totals?:?$/i;
 
 const headingsOf = ({cells}) =>
@@ -70,84 +63,6 @@ const chooseGrid = (list, grids, {sheet, columns}) => {
   );
 };
 
-const findColumn = (headings, {heading, index}) => {
-  const found =
-    index ??
-    [
-      headings.indexOf(heading),
-      headings.findIndex(
-        text => text && headingKey(text) === headingKey(heading),
-      ),
-      headings.findIndex((_, at) => columnLetter(at) === heading),
-    ].find(at => at >= 0);
-  if (!(found in headings)) {
-    throw sheetRefusal(
-      `The sheet has no column “${
-        heading ?? columnLetter(index)
-      }”. It has: ${headings.filter(Boolean).join(', ')}.`,
-    );
-  }
-  return found;
-};
-
-const readChoices = (list, headings, choices) =>
-  new Map(
-    choices.map(choice => {
-      const field = findField(list, choice.field);
-      if (field === undefined) {
-        const fields = Object.keys(SHEETS[list].columns).join(', ');
-        throw sheetRefusal(
-          `“${choice.field}” is not a field of ${list}. Use one of: ${fields}, none.`,
-        );
-      }
-      return [findColumn(headings, choice), field];
-    }),
-  );
-
-const findColumnProblems = (list, columns, chosen) => {
-  const {needs, columns: declared} = SHEETS[list];
-  const likelier =
-    chosen.size === 0 &&
-    findLikelierList(
-      list,
-      columns.map(({heading}) => heading),
-    );
-  const clashes = columns.flatMap(first => {
-    const second =
-      first.field &&
-      columns.find(
-        other =>
-          other !== first &&
-          (other.field
-            ? other.field === first.field && other.index > first.index
-            : !chosen.has(other.index) &&
-              !chosen.has(first.index) &&
-              other.hasCells &&
-              headingKey(other.heading) === headingKey(first.heading)),
-      );
-    return second
-      ? `Columns ${first.letter} and ${second.letter} could both be ${
-          declared[first.field].label
-        }. Match one of them, and leave the other unused.`
-      : [];
-  });
-  return [
-    likelier &&
-      `These look like the headings of ${likelier}, not of ${list}. If the file is the right one, match its columns yourself.`,
-    !columns.some(({field}) => needs.includes(field)) &&
-      `No column is matched to ${
-        declared[needs[0]].label
-      }. Match one, or give it that heading.`,
-    list === 'horses' &&
-      columns.some(
-        ({heading, index}) =>
-          !chosen.has(index) && SECOND_OWNER.test(headingKey(heading)),
-      ) &&
-      'The sheet has several owners in one row. Give each further owner a row of its own, under one Owner and one Share column.',
-    ...clashes,
-  ].filter(Boolean);
-};
-
 // A line drawn with signs, such as ----- or =====.
 const isRule = ({cells}) =>
   cells.every(cell => !isFilled(cell) || /^\s*[-=_*~`]{3,}\s*$/.test(cell));
@@ -189,29 +104,20 @@ export const readTable = (list, grids, {sheet, columns: choices = []}) => {
     throw fileRefusal('noRows');
   }
 
-  const hasCells = index => rows.some(({cells}) => isFilled(cells[index]));
-  const chosen = readChoices(list, headings, choices);
-  const columns = matchHeadings(list, headings, {chosen, hasCells})
-    .map((field, index) => ({
-      index,
-      letter: columnLetter(index),
-      heading: headings[index],
-      field,
-      hasCells: hasCells(index),
-    }))
-    .filter(column => column.heading || column.hasCells);
+  const {columns, faults} = readColumns(list, {headings, rows}, choices);
   const spilled = grid.separator
     ? rows.filter(({cells}) => cells.findLastIndex(isFilled) >= headings.length)
     : [];
   return {
     sheet: grid.name,
+    guess: grid.guess,
     sheets: grids.flatMap(({name}) => name ?? []),
     headingRow: headingRow.number,
     totalRow: total?.number,
     columns,
     rows,
     problems: [
-      ...findColumnProblems(list, columns, chosen).map(message => ({message})),
+      ...faults.map(message => ({message})),
       ...spilled.map(({number}) => ({
         row: number,
         message: `It has more cells than there are headings. Put quotation marks around a cell that has “${grid.separator}” in it.`,

@@ -1,18 +1,34 @@
 import {SHEETS} from './lists.js';
-import {showCount} from '../../../../contract/figures.js';
-
-export const countOf = (count, one, many = `${one}s`) =>
-  `${showCount(count)} ${count === 1 ? one : many}`;
+import {showCounted, showFirst} from '../wording.js';
 
 export const describeCounts = (list, {added, changed, unchanged, newOwners}) =>
   [
-    countOf(added, `new ${SHEETS[list].one}`),
-    countOf(changed, 'changed', 'changed'),
-    countOf(unchanged, 'unchanged', 'unchanged'),
-    ...(list === 'horses' ? [countOf(newOwners, 'new owner')] : []),
+    showCounted(added, `new ${SHEETS[list].one}`),
+    showCounted(changed, 'changed', 'changed'),
+    showCounted(unchanged, 'unchanged', 'unchanged'),
+    ...(list === 'horses' ? [showCounted(newOwners, 'new owner')] : []),
   ].join(', ');
 
 export const describeProblem = ({row, column, message}) =>
   row
     ? `Row ${row}${column ? `, column “${column}”` : ''}: ${message}`
     : message;
+
+/** What does not stop a load, but may have been read otherwise than it was meant. */
+export const describeDoubts = (
+  list,
+  {guess, unlistedOwners, columns, counts},
+) =>
+  [
+    list === 'items' &&
+      counts.added > 0 &&
+      !columns.some(({field}) => field === 'code') &&
+      'No column is matched to Code, so a new item’s description will be its code.',
+    guess &&
+      `The file is not UTF-8, and was read as ${guess.encoding}. If “${guess.word}” is wrong, save it as “CSV UTF-8” or XLSX.`,
+    unlistedOwners.length > 0 &&
+      `New to your owners: ${showFirst(
+        unlistedOwners,
+        counts.newOwners,
+      )}. A listed owner under another spelling would get two invoices.`,
+  ].filter(Boolean);
