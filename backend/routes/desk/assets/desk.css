@@ -433,7 +433,7 @@ table a:only-child {
 }
 
 .problems {
-  max-height: 40vh;
+  max-height: 22rem;
   margin-top: 0;
   overflow-y: auto;
   list-style: none;

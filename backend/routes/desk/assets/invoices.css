@@ -18,7 +18,8 @@
   justify-content: space-between;
   gap: 16px;
 }
-.with-link a {
+/* As tall as a thumb, without making the notice taller. */
+.with-link > a:last-child {
   flex: none;
   margin: -12px 0;
   padding: 12px 0;

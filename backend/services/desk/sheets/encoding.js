@@ -6,7 +6,7 @@ import iconv from 'iconv-lite';
 const SAMPLE_BYTES = 2048;
 const CERTAIN = 100;
 const ACCENTED_WORD =
-  /[A-Za-z]{1,20}\P{ASCII}[\p{L}\d]{0,20}|\P{ASCII}[\p{L}\d]{1,20}/u;
+  /[A-Za-z]{1,20}\P{ASCII}\p{L}{0,20}|\P{ASCII}\p{L}{1,20}/u;
 
 // chardet is certain only of a byte order mark or of an Asian script. Its guess among
 // alphabets is often wrong for a list of names, so that is left to Excel's English default.

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {writeSheet} from './download.js';
 import {LIST_NAMES} from './lists.js';
+import {describeDoubts} from './wording.js';
 import {latestRevision} from '../../../database/revisions.js';
 import {addDeskStable, sharesOf} from '../../../testing/deskStable.js';
 import {sheetsOf} from '../../../testing/sheets.js';
@@ -329,6 +330,15 @@ test('a price list without codes reprices the items of its descriptions', async 
     {code: 'T', defaultRate: 58},
   ]);
   expect(await desk.load('items', list)).toMatchObject({unchanged: 2});
+});
+
+test('a check says when horses will be named after their dams', async () => {
+  const outcome = await desk.attempt('horses', 'Cheval,Dam\nStar,Quay', {
+    isDryRun: true,
+  });
+  expect(describeDoubts('horses', outcome)).toEqual([
+    expect.stringContaining('No column is matched to Name'),
+  ]);
 });
 
 test('columns that cannot be matched are shown with their first rows', async () => {

@@ -1,5 +1,6 @@
 import {cellText} from './cellText.js';
 import {downloadCell} from './download.js';
+import {showAmount, showRate} from '../../../../contract/figures.js';
 import {showShares} from '../wording.js';
 
 const ROWS_PER_PAGE = 100;
@@ -8,7 +9,12 @@ const LONGEST_CELL = 200;
 const shortened = text =>
   text.length > LONGEST_CELL ? `${text.slice(0, LONGEST_CELL)}…` : text;
 
-const shown = value => shortened(String(downloadCell(value)));
+const MONEY = {balance: showAmount, defaultRate: showRate};
+
+const shown = (record, field) =>
+  MONEY[field] && typeof record[field] === 'number'
+    ? MONEY[field](record[field])
+    : shortened(String(downloadCell(record[field])));
 
 const describeCell = (
   {index, field},
@@ -34,8 +40,8 @@ const describeCell = (
     return {text: field in record ? '' : text};
   }
   return {
-    text: shown(record[field]) || text,
-    was: changed.includes(field) ? shown(held[field]) || 'empty' : undefined,
+    text: shown(record, field) || text,
+    was: changed.includes(field) ? shown(held, field) || 'empty' : undefined,
   };
 };
 
@@ -83,8 +89,8 @@ export const reviewRows = (
           .filter(field => !hasColumn(field))
           .map(field => ({
             field,
-            was: shown(held[field]) || 'empty',
-            text: shown(record[field]) || 'empty',
+            was: shown(held, field) || 'empty',
+            text: shown(record, field) || 'empty',
           })),
       };
     });

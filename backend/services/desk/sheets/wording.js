@@ -1,6 +1,12 @@
 import {SHEETS} from './lists.js';
 import {showCounted, showFirst} from '../wording.js';
 
+const WITHOUT_KEY_COLUMN = {
+  horses: 'No column is matched to Name, so a new horse is called “ex DAM”.',
+  items:
+    'No column is matched to Code, so a new item’s description is its code.',
+};
+
 export const describeCounts = (list, {added, changed, unchanged, newOwners}) =>
   [
     showCounted(added, `new ${SHEETS[list].one}`),
@@ -20,10 +26,9 @@ export const describeDoubts = (
   {guess, unlistedOwners, columns, counts},
 ) =>
   [
-    list === 'items' &&
-      counts.added > 0 &&
-      !columns.some(({field}) => field === 'code') &&
-      'No column is matched to Code, so a new item’s description will be its code.',
+    counts.added > 0 &&
+      !columns.some(({field}) => field === SHEETS[list].needs[0]) &&
+      WITHOUT_KEY_COLUMN[list],
     guess &&
       `The file is not UTF-8, and was read as ${guess.encoding}. If “${guess.word}” is wrong, save it as “CSV UTF-8” or XLSX.`,
     unlistedOwners.length > 0 &&
