@@ -60,7 +60,7 @@ export const IconOnlyButton = ({icon, label, color = 'secondary', onPress}) => (
 
 const useStyles = themed(colors => ({
   button: {borderRadius: radius.field, maxWidth: '100%'},
-  outlined: {backgroundColor: colors.card, borderColor: colors.border},
+  outlined: {backgroundColor: colors.card, borderColor: colors.controlEdge},
   pill: {borderRadius: TOUCH_SIZE / 2},
   compact: {minWidth: 96},
   large: {minHeight: FIELD_HEIGHT},

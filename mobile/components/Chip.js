@@ -33,7 +33,7 @@ const useStyles = themed(colors => ({
     paddingHorizontal: space.md,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlEdge,
     backgroundColor: colors.card,
   },
   narrow: {paddingHorizontal: space.sm},

@@ -80,7 +80,7 @@ const useStyles = themed(colors => ({
     minHeight: FIELD_HEIGHT,
     borderWidth: 1,
     borderRadius: radius.field,
-    borderColor: colors.border,
+    borderColor: colors.controlEdge,
     backgroundColor: colors.card,
   },
   focused: {

@@ -171,7 +171,7 @@ export const NewCharges = ({seed, onSaved}) => {
 };
 
 const styles = StyleSheet.create({
-  several: {marginTop: -space.xs, marginBottom: space.md},
+  several: {marginBottom: space.md},
   amount: {paddingBottom: space.lg},
   end: {gap: space.lg, paddingTop: space.xs},
 });

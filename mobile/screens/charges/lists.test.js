@@ -203,3 +203,15 @@ describe('typing in “Find a horse” over a chosen horse', () => {
     expect((await field('Find a horse')).props.value).toBe('Extra 7');
   });
 });
+
+test('a batch’s doubles share one sentence', async () => {
+  await app.start('admin');
+  await wormAll();
+  await visit('Charges', 'Add charge', 'Several horses', 'Select all', 'Done');
+  await choose('Charge item', 'Wormer');
+  await tap(/^Save 2 charges/);
+  await sees(
+    /^2 horses already have Wormer for .*, entered by admin: Amber Meridian, Bold O'Mara \(IRE\)\.$/,
+  );
+  await tap('Keep editing');
+});

@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {Divider} from 'react-native-paper';
 
 import {Photo} from './NoteMedia';
-import {ActionButton} from '../../components/ActionButton';
 import {AppText} from '../../components/AppText';
 import {Loaded} from '../../components/feedback/Loaded';
 import {Dialog} from '../../components/layout/Dialog';
@@ -60,9 +59,7 @@ export const LetterPreview = ({note, onClose}) => {
     <Dialog
       title={t('letter.title')}
       onClose={onClose}
-      buttons={
-        <ActionButton look="link" label={t('common.done')} onPress={onClose} />
-      }>
+      closeLabel={t('common.done')}>
       <Loaded query={useNoteLetter(note)}>
         {letter => <Letter letter={letter} note={note} />}
       </Loaded>
