@@ -2,6 +2,7 @@ import {readFileSync, rmSync} from 'node:fs';
 import {join} from 'node:path';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 
+import {utcToday} from '../../../contract/days.js';
 import {openDatabase} from '../../database/connection.js';
 import {listRuns} from '../../database/runs.js';
 import {stableFile} from '../../database/stableFiles.js';
@@ -39,6 +40,16 @@ describe('at the desk', () => {
   beforeEach(async () => {
     stable = addDeskStable(relay);
     desk = await signInAtDesk(relay.url, stable.login('admin'));
+  });
+
+  test('Overview leads to this month’s charges when no earlier one waits', async () => {
+    stable.charge({date: utcToday()});
+    const {html} = await desk.get('/desk');
+    expect(html).toContain(`${utcToday()}">Invoice the owners`);
+    stable.charge({date: '2025-01-01'});
+    expect((await desk.get('/desk')).html).toContain(
+      'invoices">Invoice the owners',
+    );
   });
 
   test('two clicks make one run, and a stale preview none', async () => {

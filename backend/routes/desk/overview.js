@@ -1,6 +1,6 @@
 import {exportView} from './exportWords.js';
 import {showDay} from './format.js';
-import {jobRunner, usualLastDay} from './invoiceViews.js';
+import {INVOICES, jobRunner, linkTo, usualLastDay} from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
 import {waitingTiles} from './tiles.js';
 
@@ -48,6 +48,11 @@ const describeDesk = (request, progress) => {
     steps: isStarting && steps,
     waiting: (!isStarting || waiting.count > 0) && {
       tiles: waiting.count > 0 && waitingTiles(waiting),
+      // In a first month, nothing waits up to the usual day.
+      href:
+        waiting.firstDate > usualLastDay()
+          ? linkTo('', {through: waiting.lastDate})
+          : INVOICES,
       lastRunDay: lastRun && showDay(lastRun.through),
     },
   };

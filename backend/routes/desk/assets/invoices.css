@@ -124,7 +124,7 @@
   .invoice + .invoice {
     break-before: page;
   }
-  .invoice td {
+  .invoice :is(th, td) {
     padding-block: 6px;
   }
 }

@@ -54,7 +54,7 @@ export const withoutLeadingZeros = text => text.replace(/^\+?0*(?=\d+$)/, '');
  * Whether a cell has what our own download would, or what Excel leaves of that. Such a
  * cell changes nothing, even if it could not be loaded afresh.
  */
-export const isAsHeld = (list, field, text, held) => {
+const isAsHeld = (list, field, text, held) => {
   const {type} = SHEETS[list].columns[field];
   const written = readBack(held[field], type);
   return (
