@@ -66,6 +66,7 @@ export const exportAnswer = v.object({
   sequence: v.optional(sequence),
   follows: v.optional(sequence),
   mark: v.optional(text),
+  receipt: v.optional(text),
   accepted: v.object(
     Object.fromEntries(EXPORTED_KINDS.map(kind => [LISTS[kind], count])),
   ),

@@ -79,7 +79,13 @@ const sentRecord = kind =>
 /** The structure of a package. `findPackageProblems` checks what is in it. */
 export const exportRequest = v.strictObject({
   packageId: opaqueId,
-  resent: v.optional(v.strictObject({sequence, follows: sequence})),
+  resent: v.optional(
+    v.strictObject({
+      sequence,
+      follows: sequence,
+      receipt: v.nullish(v.string()),
+    }),
+  ),
   ...Object.fromEntries(
     EXPORTED_KINDS.map(kind => [LISTS[kind], v.array(sentRecord(kind))]),
   ),

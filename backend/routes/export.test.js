@@ -27,6 +27,7 @@ test('a known package id gets its first result, before any validation', async ()
     sequence: stable.offered()[0].sequence,
     follows: 0,
     mark: expect.any(String),
+    receipt: expect.any(String),
     accepted: {horses: 0, owners: 0, charges: 1, notes: 0},
     overwritten: [],
     warnings: [],

@@ -1,3 +1,4 @@
+import {readReceipt} from './intake/receipts.js';
 import {MOST_PROBLEMS, parseRequest, refuseProblems} from './refusal.js';
 import {isSameSecret} from './secrets.js';
 import {EXPORTED_KINDS, LISTS} from '../../contract/fields.js';
@@ -47,14 +48,16 @@ const findRateProblems = (user, sign, charge) =>
         }),
       ];
 
-const findProblems = (user, sent) => {
+const findProblems = (user, sent, {checksRates}) => {
   const problems = [];
   const sign = createSigner(user.rateKey);
   for (const kind of EXPORTED_KINDS) {
     for (const record of sent[LISTS[kind]]) {
       problems.push(
         ...findRecordProblems(kind, record),
-        ...(kind === 'charge' ? findRateProblems(user, sign, record) : []),
+        ...(kind === 'charge' && checksRates
+          ? findRateProblems(user, sign, record)
+          : []),
       );
       if (problems.length >= MOST_PROBLEMS) {
         return problems;
@@ -64,9 +67,24 @@ const findProblems = (user, sent) => {
   return problems;
 };
 
-/** Gives the package, or refuses it whole. A refusal names it, so that the phone may unseal it. */
+/**
+ * Gives the package, or refuses it whole. A refusal names it, so that the phone may
+ * unseal it. A charge has an `amount` only from a receipt.
+ */
 export const checkPackage = (user, body, packageId) => {
   const sent = parseRequest(exportRequest, body, {packageId});
-  refuseProblems(findProblems(user, sent), {packageId});
-  return sent;
+  const firstPrices = readReceipt(user.rateKey, sent);
+  const priced = priceAt => ({
+    ...sent,
+    charges: sent.charges.map((charge, index) => ({
+      ...charge,
+      ...priceAt(index),
+    })),
+  });
+  // A receipt vouches for the rates, which a browser may have removed since.
+  const unproven = firstPrices ? priced(() => ({rate: null})) : sent;
+  refuseProblems(findProblems(user, unproven, {checksRates: !firstPrices}), {
+    packageId,
+  });
+  return priced(index => firstPrices?.[index] ?? {amount: null});
 };

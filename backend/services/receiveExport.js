@@ -2,6 +2,7 @@ import {nextSequence} from './collect.js';
 import {takeCharge} from './intake/charges.js';
 import {takeEdit} from './intake/edits.js';
 import {takeNote} from './intake/notes.js';
+import {writeReceipt} from './intake/receipts.js';
 import {createRemarks} from './intake/remarks.js';
 import {checkPackage} from './packageCheck.js';
 import {standingOf} from './resends.js';
@@ -79,6 +80,9 @@ const recordPackage = (db, user, sent) => {
     sequence,
     follows: lastOfferedSequence(db),
     mark: revision.token,
+    ...(sent.charges.length > 0 && {
+      receipt: writeReceipt(user.rateKey, sent, lists.charges),
+    }),
     accepted: mapValues(lists, list => list.length),
     overwritten: remarks.overwritten,
     warnings: remarks.warnings,

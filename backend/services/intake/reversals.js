@@ -43,9 +43,12 @@ export const valuesOfReversal = (intake, sent, warnIf) => {
 
   recordEntry(db, 'reversed', reverses);
   freeChargedDays(db, reverses);
-  const values = original
-    ? reversalOf(original)
-    : withoutOriginal(sent, intake.isResent);
+  const values = {
+    ...(original
+      ? reversalOf(original)
+      : withoutOriginal(sent, intake.isResent)),
+    ...(sent.amount !== null && pickFields(sent, ['rate', 'amount'])),
+  };
   warnIf(values.amount === null, 'nothingToCredit');
   // An office would fill in a blank price, and so bill the charge once more.
   const priced =

@@ -7,7 +7,7 @@ import {DAY_MS, HISTORY_DAYS} from '../../../contract/limits.js';
 export const keepPackage = async (
   sql,
   {packageId, body},
-  {sequence, follows},
+  {sequence, follows, receipt},
 ) => {
   // A sequence follows the relay's clock, which is steadier than a phone's.
   const acceptedAt = sequence ?? Date.now();
@@ -19,6 +19,7 @@ export const keepPackage = async (
     packageId,
     sequence,
     follows,
+    receipt,
     acceptedAt,
     body,
   });
@@ -47,37 +48,34 @@ export const setAwaitsAnswer = (sql, packageId, awaitsAnswer) =>
     packageId,
   );
 
-/** The package as it was first sent, with the place that it first had. */
+/** The package as it was first sent, with the place and the prices that it first had. */
 export const readResend = async (sql, packageId) => {
-  const {sequence, follows, body} = await sql.get(
+  const {sequence, follows, receipt, body} = await sql.get(
     'SELECT * FROM keptPackages WHERE packageId = ?',
     packageId,
   );
-  const resent = sequence === null ? undefined : {sequence, follows};
+  const resent = sequence === null ? undefined : {sequence, follows, receipt};
   return {packageId, body: JSON.stringify({...JSON.parse(body), resent})};
 };
 
-/** Each as `{packageId, sent, lockedRates}`, with its body parsed. */
-export const listKeptPackages = async (sql, {areLocked}) => {
-  const rows = await sql.all(
-    'SELECT * FROM keptPackages WHERE (lockedRates IS NOT NULL) = ?',
-    Number(areLocked),
-  );
-  return rows.map(({packageId, body, lockedRates}) => ({
-    packageId,
-    sent: JSON.parse(body),
-    lockedRates: JSON.parse(lockedRates),
-  }));
+/** Their receipts still hold them, for the relay alone to read. */
+export const removeKeptRates = async sql => {
+  for (const {packageId, body} of await sql.all('SELECT * FROM keptPackages')) {
+    const sent = JSON.parse(body);
+    const priced = sent.charges.filter(({rate}) => Number.isFinite(rate));
+    if (priced.length > 0) {
+      // Should the receipt fail, a blank rate would be billed at the default. This one is refused.
+      priced.forEach(charge => (charge.rate = 'removed'));
+      await updateRows(
+        sql,
+        'keptPackages',
+        {body: sent},
+        'packageId = ?',
+        packageId,
+      );
+    }
+  }
 };
-
-export const rewriteKeptPackage = (sql, {packageId, sent, lockedRates}) =>
-  updateRows(
-    sql,
-    'keptPackages',
-    {body: sent, lockedRates},
-    'packageId = ?',
-    packageId,
-  );
 
 export const countRecordsIn = ({body}) => {
   const sent = JSON.parse(body);
@@ -89,7 +87,7 @@ export const countRecordsIn = ({body}) => {
 /** An import will take its records away, so what they were is noted with the reason. */
 export const setResendAside = async (sql, resend, reason) => {
   const held = await sql.get(
-    'SELECT refusal, lockedRates FROM keptPackages WHERE packageId = ?',
+    'SELECT refusal FROM keptPackages WHERE packageId = ?',
     resend.packageId,
   );
   if (held.refusal) {
@@ -104,8 +102,7 @@ export const setResendAside = async (sql, resend, reason) => {
     resend.body,
   );
   const refusal = {
-    // The relay's words for a locked rate would read as a typing mistake.
-    reason: held.lockedRates ? null : reason,
+    reason,
     counts: countRecordsIn(resend),
     charges,
   };

@@ -144,14 +144,12 @@ const SECOND_RELEASE = [
   // Accepted packages, for a relay that has been restored. `refusal` sets one aside,
   // and `awaitsAnswer` marks one that was sent again without a result.
   `CREATE TABLE keptPackages (
-    packageId TEXT NOT NULL UNIQUE, sequence INTEGER, follows INTEGER,
+    packageId TEXT NOT NULL UNIQUE, sequence INTEGER, follows INTEGER, receipt TEXT,
     acceptedAt INTEGER NOT NULL, refusal TEXT, awaitsAnswer INTEGER, body TEXT NOT NULL
   )`,
 
-  // For a browser that forgets its users. See priceRemoval.js and rateLocks.js.
+  // For a browser that forgets its users. See priceRemoval.js.
   "ALTER TABLE syncMeta ADD COLUMN heldFor TEXT DEFAULT 'anyone'",
-  'ALTER TABLE syncMeta ADD COLUMN rateLock TEXT',
-  'ALTER TABLE keptPackages ADD COLUMN lockedRates TEXT',
 
   // The horse in whose form a new owner was made.
   'ALTER TABLE owners ADD COLUMN createdForHorse TEXT',

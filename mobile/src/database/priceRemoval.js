@@ -1,4 +1,5 @@
 import {COPY_TABLES} from './copyTables.js';
+import {removeKeptRates} from './keptPackages.js';
 import {IS_PENDING} from './pending.js';
 import {nextRevision, readSyncMeta, updateSyncMeta} from './syncMeta.js';
 
@@ -14,6 +15,7 @@ export const deletePrices = async sql => {
          ${arePricesDerived ? `AND NOT (${IS_PENDING[table]})` : ''}`,
     );
   }
+  await removeKeptRates(sql);
   await updateSyncMeta(sql, {
     version: withoutPriceMarks((await readSyncMeta(sql)).version),
     pricesAt: null,

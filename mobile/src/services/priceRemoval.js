@@ -1,4 +1,3 @@
-import {lockKeptRates, startRateLock, unlockKeptRates} from './rateLocks.js';
 import {eraseLeftovers} from '../database/database.js';
 import {deletePrices} from '../database/priceRemoval.js';
 import {readSyncMeta, updateSyncMeta} from '../database/syncMeta.js';
@@ -23,7 +22,6 @@ export const removePrices = runtime =>
       return;
     }
     await db.write(async sql => {
-      await lockKeptRates(sql);
       await deletePrices(sql);
       await updateSyncMeta(sql, {heldFor: ANYONE});
     });
@@ -33,27 +31,17 @@ export const removePrices = runtime =>
 
 /** Readies the copy for a user. Where users are forgotten, the last one's prices go first. */
 export const handCopyTo = async (runtime, session) => {
-  const {role, rateKey} = session;
   const heldFor = runtime.forgetsUsers() ? holderOf(session) : ANYONE;
-  const isNewHolder = (await readHolder(runtime)) !== heldFor;
-  const isPrivate = isNewHolder && heldFor !== ANYONE;
-  if (isPrivate) {
+  if ((await readHolder(runtime)) === heldFor) {
+    return;
+  }
+  if (heldFor !== ANYONE) {
     await removePrices(runtime).catch(failure => {
       // An Admin may see what is left, and may need to export from a full disk.
-      if (role !== 'admin') {
+      if (session.role !== 'admin') {
         throw failure;
       }
     });
   }
-  await runtime.db.write(async sql => {
-    if (rateKey) {
-      await unlockKeptRates(sql, rateKey);
-    }
-    if (rateKey && isPrivate) {
-      await startRateLock(sql, rateKey);
-    }
-    if (isNewHolder) {
-      await updateSyncMeta(sql, {heldFor});
-    }
-  });
+  await runtime.db.write(sql => updateSyncMeta(sql, {heldFor}));
 };

@@ -1,3 +1,4 @@
+import {reverseCharges} from './charges';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {DAY_MS} from '../../../contract/limits';
@@ -206,6 +207,8 @@ test('a refused resend is set aside and shown, blocks nothing, and an Admin can 
   await first.export();
   const later = await exportCharge(first);
   await restore();
+  // As when the backup has another rate key.
+  first.sqlite.exec('UPDATE keptPackages SET receipt = NULL');
 
   first.become(stable.session('staff'));
   await first.import();
@@ -237,4 +240,41 @@ test('a package is kept for 90 days', async () => {
   await restore();
   await first.import();
   expect(chargeIds(stable.offered())).toEqual(ids.slice(1));
+});
+
+describe('a resend to a relay that knows only older prices', () => {
+  const billed = () => stable.received('charges').map(({amount}) => amount);
+  beforeEach(async () => {
+    const book = smallStable();
+    book.chargeItems[1].defaultRate = 25;
+    book.charges[0].amount = 700;
+    stable.publish(book);
+  });
+
+  test('is billed at the default that it first had', async () => {
+    await exportCharge(second);
+    await restore();
+    await second.import();
+    expect(billed()).toEqual([50]);
+  });
+
+  test('is credited as it first was, also ahead of its original', async () => {
+    const id = await exportCharge(second);
+    await first.import();
+    await reverseCharges(first.runtime, [id, 'december']);
+    await first.export();
+    await restore();
+    await first.import();
+    expect(billed().sort()).toEqual([-50, -700]);
+  });
+
+  test('lends its receipt to no other charge', async () => {
+    await exportCharge(second);
+    await restore();
+    second.sqlite.exec(
+      "UPDATE keptPackages SET body = json_set(body, '$.charges[0].itemCode', 'DAY')",
+    );
+    await second.import();
+    expect(billed()).toEqual([154.5]);
+  });
 });
