@@ -48,7 +48,7 @@ export const WARNING_MESSAGES = {
   itemRemoved:
     'The office no longer lists this charge item. The charge was passed on for the office to check.',
   itemUnpriced:
-    'This charge item has no default. The charge was passed on for the office to complete.',
+    'This charge item has no default, so the office has to complete the charge.',
   defaultChanged:
     'The office has changed this item’s default. The charge went as it was saved.',
   laterEditStands:

@@ -15,6 +15,15 @@ export const findRow = (db, list, key) =>
     key,
   );
 
+export const hasRow = (db, list, key) =>
+  Boolean(
+    db.get(
+      'SELECT 1 FROM records WHERE list = ? AND key = ? AND open IS NOT NULL',
+      list,
+      key,
+    ),
+  );
+
 export const iterateRows = (db, list) =>
   db.iterate(
     `SELECT key, open, prices FROM records INDEXED BY recordsInOrder

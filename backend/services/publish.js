@@ -9,6 +9,7 @@ import {reviewPresumed} from './resends.js';
 import {stableRecords} from './stableRecords.js';
 import {appliedThrough as sequenceSchema} from '../../contract/api.js';
 import {LISTS, TRACKED_KINDS, mapValues} from '../../contract/fields.js';
+import {groupBy} from '../../contract/groups.js';
 import {DAY_MS, HISTORY_DAYS} from '../../contract/limits.js';
 import {HORSE_BIRTHDAYS} from '../../contract/records.js';
 import {SNAPSHOT_LISTS, findSnapshotProblems} from '../../contract/snapshot.js';
@@ -24,17 +25,6 @@ export const checkSnapshot = snapshot => {
   }
 };
 
-const groupBy = (records, field) => {
-  const groups = new Map();
-  for (const record of records) {
-    if (!groups.has(record[field])) {
-      groups.set(record[field], []);
-    }
-    groups.get(record[field]).push(record);
-  }
-  return groups;
-};
-
 const layOver = (records, exported) => {
   for (const kind of TRACKED_KINDS) {
     exported[LISTS[kind]].forEach(record => records.applyEdit(kind, record));
@@ -47,7 +37,7 @@ export const publishSnapshot = (db, snapshot) => {
   const {snapshotId, createdAt} = snapshot;
   const appliedThrough = snapshot.appliedThrough ?? 0;
   const lists = mapValues(SNAPSHOT_LISTS, ({key}, list) =>
-    groupBy(snapshot[list], key),
+    groupBy(snapshot[list], record => record[key]),
   );
   const records = stableRecords({
     findAll: (list, key) => lists[list].get(key) ?? [],

@@ -1,7 +1,7 @@
 import {KEPT_FIELDS, LISTS, pickFields} from '../../contract/fields.js';
 import {mergeExported} from '../../contract/merge.js';
 import {fromRow, toRow} from '../database/recordRows.js';
-import {findRow, storeRow} from '../database/records.js';
+import {findRow, hasRow, storeRow} from '../database/records.js';
 
 /** What can be done with a stable's records, whether in its database or in a new snapshot. */
 export const stableRecords = ({findAll, store}) => {
@@ -57,6 +57,7 @@ export const storedRecords = (db, revision) => ({
     store: (list, key, records) =>
       storeRow(db, revision, toRow(list, key, records)),
   }),
+  has: (list, key) => hasRow(db, list, key),
   /** Makes the next import bring this record, or say that there is none. */
   touch: (list, key) =>
     storeRow(db, revision, {list, key, ...findRow(db, list, key)}),

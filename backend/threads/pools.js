@@ -1,11 +1,11 @@
 import {availableParallelism} from 'node:os';
 import {crc32} from 'node:zlib';
 
-import pLimit from 'p-limit';
 import Piscina from 'piscina';
 
 import {Refusal} from '../services/refusal.js';
 import {STABLE_JOBS} from '../services/stableJobs.js';
+import {createTurns} from '../services/turns.js';
 
 const HEAVY_BODY_BYTES = 64 * 1024;
 
@@ -52,7 +52,7 @@ export const startThreads = folder => {
     {minThreads: 1, maxThreads: threads, idleTimeout: 5000},
     {folder, mostOpen: 1},
   );
-  const queues = new Map();
+  const inTurn = createTurns();
 
   const runHeavy = task => {
     const {bytes} = task.input;
@@ -76,13 +76,8 @@ export const startThreads = folder => {
       const line = `${serial} ${
         isHeavy || STABLE_JOBS[job].writes ? 'slow' : 'reading'
       }`;
-      if (!queues.has(line)) {
-        queues.set(line, pLimit(1));
-      }
-      const task = {serial, job, input};
-      return unwrap(
-        await queues.get(line)(isHeavy ? runHeavy : runQuick, task),
-      );
+      const run = isHeavy ? runHeavy : runQuick;
+      return unwrap(await inTurn(line, () => run({serial, job, input})));
     },
     close: () => Promise.all([...quick, heavy].map(pool => pool.destroy())),
   };

@@ -123,7 +123,7 @@ export const tourApp = async (user, role, look) => {
   await user.goHome();
   await stop('home', '3 unexported changes');
   await user.tap('Menu');
-  await stop('menu', 'Version 1.');
+  await stop('menu', /^Version \d/);
   await user.tap('Failure log');
   await stop('note-failures', 'Sending a note');
 

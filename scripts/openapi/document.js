@@ -1,4 +1,8 @@
+import {readFileSync} from 'node:fs';
+
 import {SCHEMAS} from './schemas.js';
+
+const {version} = JSON.parse(readFileSync('package.json'));
 
 const json = name => ({
   'application/json': {schema: {$ref: `#/components/schemas/${name}`}},
@@ -40,7 +44,7 @@ const parameter = (place, name, type) => ({
 
 export const OPENAPI = {
   openapi: '3.1.0',
-  info: {title: 'Horse Trainer relay', version: '1.0.0'},
+  info: {title: 'Horse Trainer relay', version},
   paths: {
     '/office/snapshot': {
       put: operation('Publish the stable’s data', {

@@ -14,12 +14,14 @@ import {checkLibraryBehaviour} from './libraryBehaviour.js';
 import {checkNitro} from './nitro.js';
 import {checkPatches} from './patches.js';
 import {checkRelayAddress} from './relayAddress.js';
+import {checkVersions} from './versions.js';
 import {checkXcodePaths} from './xcodePaths.js';
 
 // Each takes a temporary folder and gives its problems.
 const CHECKS = {
   'Gradle paths': checkGradlePaths,
   'Xcode paths': checkXcodePaths,
+  Versions: checkVersions,
   'iOS minimum': checkIosMinimum,
   'iOS scene': checkIosScene,
   Patches: checkPatches,

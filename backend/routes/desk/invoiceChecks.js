@@ -2,7 +2,7 @@ import {showAmount, showCharges, showCount, showCounted} from './format.js';
 import {chargeView, linkTo} from './invoiceViews.js';
 import {itemPath} from './listItems.js';
 import {pageRange, pagerView} from './pager.js';
-import {groupBy} from '../../services/desk/groups.js';
+import {groupBy} from '../../../contract/groups.js';
 
 const CHANGES_SHOWN = 5;
 const OWNERS_SHOWN = 12;

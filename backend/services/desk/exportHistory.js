@@ -1,5 +1,5 @@
-import {groupBy} from './groups.js';
 import {EXPORTED_KINDS, LISTS} from '../../../contract/fields.js';
+import {groupBy} from '../../../contract/groups.js';
 import {exportedFields, isSame} from '../../../contract/merge.js';
 import {totalAmount} from '../../../contract/money.js';
 import {lastSaleDay, ownerIdsIn} from '../../../contract/shareHistory.js';

@@ -1,5 +1,4 @@
 import {writeRunDownload} from './files/runFiles.js';
-import {groupBy} from './groups.js';
 import {preparePreview, previewInvoice, previewRun} from './preview.js';
 import {settleChangedParts} from './rebills.js';
 import {resumeInvoicing} from './resume.js';
@@ -12,6 +11,7 @@ import {
   withdrawRun,
 } from './runs.js';
 import {changeSettings} from './settings.js';
+import {groupBy} from '../../../contract/groups.js';
 import {findLatestRun, listRuns} from '../../database/runs.js';
 
 // A job gives one page's worth, since all that it gives is copied between threads.

@@ -1,9 +1,9 @@
 import {textOf} from './books.js';
-import {groupBy} from './groups.js';
 import {explainHold} from './heldBack.js';
 import {listInvoices, postingsFor, withLines} from './invoices.js';
 import {listChangedParts} from './rebills.js';
 import {planRun} from './runPlan.js';
+import {groupBy} from '../../../contract/groups.js';
 import {fromRow} from '../../database/recordRows.js';
 import {findRow} from '../../database/records.js';
 import {untilChanged} from '../../database/untilChanged.js';

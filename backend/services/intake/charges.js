@@ -28,7 +28,7 @@ const priceOf = ({db, records}, sent, warnIf) => {
   const item = records.find('chargeItems', sent.itemCode);
   const defaultRate = findDefaultRate(db, item, sent.itemCode);
   const rate = sent.rate ?? defaultRate;
-  warnIf(!records.find('horses', sent.horseId), 'horseRemoved');
+  warnIf(!records.has('horses', sent.horseId), 'horseRemoved');
   warnIf(!item, 'itemRemoved');
   warnIf(item && rate === null, 'itemUnpriced');
   warnIf(sent.wasDefaultRate && rate !== defaultRate, 'defaultChanged');

@@ -59,7 +59,7 @@ export const takeEdit = (intake, sent, kind) => {
   const ownerIds = exportedFields(kind, record).includes('ownerships')
     ? record.ownerships
         .map(({ownerId}) => ownerId)
-        .filter(ownerId => !records.find('owners', ownerId))
+        .filter(ownerId => !records.has('owners', ownerId))
     : [];
   remarks.warnIf(ownerIds.length > 0, 'ownerRemoved', kind, record, {ownerIds});
   return record;

@@ -7,7 +7,7 @@ export const takeNote = ({db, records, remarks}, sent) => {
   }
   recordEntry(db, 'notes', sent.id);
   remarks.warnIf(
-    !records.find('horses', sent.horseId),
+    !records.has('horses', sent.horseId),
     'horseRemoved',
     'note',
     sent,

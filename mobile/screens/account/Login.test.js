@@ -39,7 +39,7 @@ test('the serial is cleaned, and the password is masked and left as typed', asyn
 test('offline, only a user who has been here before gets in', async () => {
   await app.start('admin');
   await visit('Menu');
-  await sees('Version 1.0.0');
+  await sees(/^Version \d+\.\d+\.\d+$/);
   await tap('Sign out');
   await setSignal(false);
   await app.submitLogin('staff');

@@ -1,1 +1,3 @@
-export const getVersion = () => '1.0.0';
+import {version} from '../../package.json';
+
+export const getVersion = () => version;

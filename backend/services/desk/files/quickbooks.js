@@ -3,9 +3,9 @@ import {csvPiece} from './csvPieces.js';
 import {centDigits, lineText, oncePerShare, orderedDate} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
+import {groupBy} from '../../../../contract/groups.js';
 import {totalAmount} from '../../../../contract/money.js';
 import {keptWith} from '../../../../contract/remember.js';
-import {groupBy} from '../groups.js';
 
 const HEADINGS =
   '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,ItemTaxCode,Service Date';

@@ -1,8 +1,8 @@
+import {groupBy} from '../../../../contract/groups.js';
 import {searchKeyOf} from '../../../../contract/nameKeys.js';
 import {fromRow} from '../../../database/recordRows.js';
 import {findRow, listRecords} from '../../../database/records.js';
 import {sortedBy, textOf} from '../books.js';
-import {groupBy} from '../groups.js';
 import {showShares} from '../wording.js';
 
 const MOST_SHARES_SHOWN = 4;

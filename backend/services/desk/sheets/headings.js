@@ -1,7 +1,7 @@
 import {LIST_NAMES, SHEETS} from './lists.js';
 import {mapValues} from '../../../../contract/fields.js';
+import {groupBy} from '../../../../contract/groups.js';
 import {searchKeyOf} from '../../../../contract/nameKeys.js';
-import {groupBy} from '../groups.js';
 
 const UNIT = /\s*[([][^()[\]]*[)\]]$|\s(GBP|USD|EUR|AUD|NZD|CAD)$/i;
 

@@ -1,6 +1,6 @@
 import {byCellKey, firstRowOf} from './entries.js';
 import {createIndex, createNamesakes, marksOf} from './namesakes.js';
-import {groupBy} from '../groups.js';
+import {groupBy} from '../../../../contract/groups.js';
 
 const foalKey = ({dam, year}, isNamed) => `${dam}\n${year}\n${isNamed}`;
 

@@ -7,9 +7,9 @@ import {
   withoutLeadingZeros,
 } from './entries.js';
 import {recordFields} from './lists.js';
+import {groupBy} from '../../../../contract/groups.js';
 import {comparableName} from '../../../../contract/nameKeys.js';
 import {textOf} from '../books.js';
-import {groupBy} from '../groups.js';
 
 const looseKey = code => withoutLeadingZeros(code.toLowerCase());
 

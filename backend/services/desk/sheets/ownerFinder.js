@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 
 import {byCellKey} from './entries.js';
+import {addTo} from '../../../../contract/groups.js';
 import {comparableName} from '../../../../contract/nameKeys.js';
 import {remember} from '../../../../contract/remember.js';
 import {textOf} from '../books.js';
-import {addTo} from '../groups.js';
 
 /**
  * Finds the owner that a row means, and adds one who is not listed to `created`.
