@@ -9,9 +9,15 @@ import {PAGE_ROWS} from '../src/hooks/localQuery';
  * A Section of any number of records, which draws more of them on request. Rows
  * need keys. `first` is a row above them.
  */
-export const PagedSection = ({first, records, renderRow, ...section}) => {
+export const PagedSection = ({
+  first,
+  records,
+  renderRow,
+  rowsAtFirst = PAGE_ROWS,
+  ...section
+}) => {
   const {t} = useTranslation();
-  const [shown, setShown] = useState(PAGE_ROWS);
+  const [shown, setShown] = useState(rowsAtFirst);
   return (
     <Section {...section}>
       {first}

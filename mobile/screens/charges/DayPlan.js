@@ -68,7 +68,9 @@ export const DayPlan = ({entry}) => {
         <TickRow
           title={name}
           detail={stretches.map(showDays).join(', ')}
-          warning={reasons.map(reason => showReason(t, reason)).join('\n')}
+          warning={[
+            ...new Set(reasons.map(reason => showReason(t, reason))),
+          ].join('\n')}
           value={t('days.count', {count: days})}
           isTicked={isTicked}
           onToggle={() => entry.chooseDays(horse.id, {isTicked: !isTicked})}

@@ -13,6 +13,8 @@ import {showCalendarDate, showPercent} from '../../src/locales/format';
 import {showOwnerName, showShares} from '../../src/locales/phrases';
 import {space} from '../../src/theme';
 
+const RECENT_SALES = 3;
+
 const EarlierShares = ({horse}) => {
   const {t} = useTranslation();
   const sale = useLastSale(horse);
@@ -22,6 +24,7 @@ const EarlierShares = ({horse}) => {
       <PagedSection
         label={t('field.earlierShares')}
         records={[...horse.earlierShares].reverse()}
+        rowsAtFirst={RECENT_SALES}
         renderRow={({until, ownerships}, index) => (
           <Row
             key={index}
