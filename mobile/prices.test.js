@@ -60,7 +60,7 @@ const EVERY_SCREEN = [
   [['Notes', /Worked well/, 'Send again', 'Preview e-mail'], 'What owners get'],
   [['Export'], 'Training day'],
   [['Import'], 'Your last import'],
-  [['Menu', 'Change password'], /^New password/],
+  [['Menu', 'Change password'], 'Save'],
   [['Menu', 'Failure log'], /Nothing has failed|stays on the phone/],
 ];
 

@@ -58,6 +58,11 @@ export const postCharge = (book, charge) => {
   }
 };
 
+// A restored relay may have forgotten the first.
+const isSecondCredit = (book, {id, reverses}) =>
+  reverses &&
+  book.charges.some(other => other.reverses === reverses && other.id !== id);
+
 /** Gives the values of the office's own that the export overwrote. */
 export const applyExport = (book, exported) => {
   book.appliedThrough = exported.sequence;
@@ -71,6 +76,10 @@ export const applyExport = (book, exported) => {
     ...exported.owners.flatMap(owner => applyEdit(book, 'owner', owner)),
     ...exported.horses.flatMap(horse => applyEdit(book, 'horse', horse)),
   ];
-  exported.charges.forEach(charge => postCharge(book, charge));
+  for (const charge of exported.charges) {
+    if (!isSecondCredit(book, charge)) {
+      postCharge(book, charge);
+    }
+  }
   return overwritten;
 };

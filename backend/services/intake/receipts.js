@@ -67,8 +67,13 @@ export const readReceipt = (rateKey, sent) => {
     new Float64Array(new Uint8Array(text).buffer),
     price => (Number.isNaN(price) ? null : price),
   );
-  return sent.charges.map((_, index) => ({
-    rate: prices[2 * index],
-    amount: prices[2 * index + 1],
-  }));
+  return sent.charges.map(({reverses}, index) => {
+    const [rate, amount] = prices.slice(2 * index, 2 * index + 2);
+    // A reversal that was taken always has an amount.
+    return {
+      rate,
+      amount,
+      isIgnoredReversal: Boolean(reverses) && amount === null,
+    };
+  });
 };

@@ -31,6 +31,10 @@ const withoutOriginal = (sent, isResent) => {
 
 /** The values of a reversal, or nothing if it is to be ignored. */
 export const valuesOfReversal = (intake, sent, warnIf) => {
+  // The one that it gave way to may not be back yet.
+  if (sent.isIgnoredReversal) {
+    return undefined;
+  }
   const {db, records} = intake;
   const reverses = String(sent.reverses);
   const original =

@@ -177,6 +177,7 @@ test('after a restore, Import says what it sent again and shows what was refused
   openedDatabase().exec('UPDATE charges SET rateSignature = NULL');
   await runExport();
   restore();
+  openedDatabase().exec('UPDATE keptPackages SET receipt = NULL');
 
   await switchTo('staff');
   await runImport();

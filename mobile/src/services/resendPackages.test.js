@@ -278,3 +278,15 @@ describe('a resend to a relay that knows only older prices', () => {
     expect(billed()).toEqual([154.5]);
   });
 });
+
+test('a reversal that gave way to another does so again, though it is back first', async () => {
+  second.become(stable.session('admin'));
+  const [credit] = await reverseCharges(first.runtime, ['december']);
+  await reverseCharges(second.runtime, ['december']);
+  await first.export();
+  await second.export();
+  await restore();
+  await second.import();
+  await first.import();
+  expect(chargeIds(stable.offered())).toEqual([credit]);
+});

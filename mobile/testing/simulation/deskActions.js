@@ -42,7 +42,12 @@ export const deskActions = {
       pick,
     );
     if (charge) {
-      const user = {id: 'bookkeeper', username: 'admin', role: 'admin'};
+      const user = {
+        id: 'bookkeeper',
+        username: 'admin',
+        role: 'admin',
+        rateKey: '',
+      };
       reverseCharge(stable.db(), {user, chargeId: charge.id});
       ledger.reversals.set(`desk ${charge.id}`, charge.id);
     }

@@ -32,6 +32,7 @@ export const openBooks = ({ownerships, ...snapshot}) => ({
   appliedPackages: [],
   overwritten: [],
   ignored: [],
+  secondCredits: [],
 });
 
 const applyRecord = (books, list, {previous, changeState, ...sent}) => {
@@ -57,6 +58,13 @@ const applyRecord = (books, list, {previous, changeState, ...sent}) => {
   }
 };
 
+const postCharge = (books, charge) => {
+  const isSecondCredit =
+    charge.reverses &&
+    books.charges.some(({reverses}) => reverses === charge.reverses);
+  (isSecondCredit ? books.secondCredits : books.charges).push(charge);
+};
+
 export const applyToBooks = (books, exported) => {
   books.appliedThrough = exported.sequence;
   if (!books.appliedPackages.includes(exported.packageId)) {
@@ -64,7 +72,7 @@ export const applyToBooks = (books, exported) => {
     for (const list of Object.keys(PROFILE)) {
       exported[list].forEach(record => applyRecord(books, list, record));
     }
-    books.charges.push(...exported.charges);
+    exported.charges.forEach(charge => postCharge(books, charge));
     books.notes.push(...exported.notes);
   }
 };
