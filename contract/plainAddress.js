@@ -39,7 +39,7 @@ export const plainAddress = copied => {
 const LIST_ITEM = /(?:"[^"]*"|<[^>]*>|[^,;\n])+/g;
 
 /** Each plain address in a field that may hold several. Text without any is kept, to be refused by name. */
-export const splitAddresses = text => {
+const splitAddresses = text => {
   const addresses = (text.match(LIST_ITEM) ?? [])
     .map(plainAddress)
     .flatMap(item =>

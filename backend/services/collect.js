@@ -50,10 +50,6 @@ const EVERYTHING = {count: Infinity, characters: Infinity};
 export const collectAll = (db, after = 0) =>
   JSON.parse(collectPage(db, after, EVERYTHING)).exports;
 
-/** The same exports to look at, which does not count as collecting them. */
-export const listExports = db =>
-  readOfferedPage(db, 0, EVERYTHING).rows.map(({body}) => JSON.parse(body));
-
 const findAppliedThroughFault = (db, appliedThrough) => {
   if (appliedThrough === null) {
     return (

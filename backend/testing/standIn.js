@@ -5,6 +5,7 @@ import {simpleParser} from 'mailparser';
 
 import {copyInMemory} from './copyInMemory.js';
 import {addFaultSwitches} from './faults.js';
+import {listExports} from './offeredExports.js';
 import {applyAndPublish} from './programOffice.js';
 import {makeTempFolder} from './tempFolder.js';
 import {ROLES} from '../../contract/accounts.js';
@@ -12,7 +13,7 @@ import {insertUser} from '../database/accounts.js';
 import {startInbox} from '../demo/inbox.js';
 import {buildServer} from '../routes/server.js';
 import {addStable} from '../services/accounts.js';
-import {collectAll, listExports} from '../services/collect.js';
+import {collectAll} from '../services/collect.js';
 import {publishSnapshot} from '../services/publish.js';
 import {openRelay} from '../services/relay.js';
 import {hashPassword} from '../services/secrets.js';

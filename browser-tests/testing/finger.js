@@ -22,7 +22,7 @@ const findPauseMs = (element, [ms, points]) => {
 };
 
 /** A person reads what has appeared under their finger before tapping it. */
-export const readBeforeTapping = async target => {
+const readBeforeTapping = async target => {
   await sleep(
     await target.evaluate(findPauseMs, [DOUBLE_TAP_MS + 5, DOUBLE_TAP_POINTS]),
   );

@@ -1,9 +1,9 @@
 import {DEMO_LOGIN} from '../../backend/demo/demo.js';
 import {addStable, addUser} from '../../backend/services/accounts.js';
-import {listExports} from '../../backend/services/collect.js';
 import {publishSnapshot} from '../../backend/services/publish.js';
 import {openRelay} from '../../backend/services/relay.js';
 import {startCli} from '../../backend/testing/cli.js';
+import {listExports} from '../../backend/testing/offeredExports.js';
 import {ROLES} from '../../contract/accounts.js';
 
 /** The real `horse-trainer serve --app`, with the demo's logins. It can be stopped and started. */

@@ -10,7 +10,7 @@ import {
   withdrawRun,
 } from '../../../backend/services/desk/runs.js';
 
-export const LAST_DAY = '2027-01-31';
+const LAST_DAY = '2027-01-31';
 
 const billThrough = ({stable, desk}, through) => {
   const preview = previewRun(stable.db(), {through});
