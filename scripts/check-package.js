@@ -3,7 +3,13 @@
 // installs that instead.
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {existsSync, readFileSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  existsSync,
+  readFileSync,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import {join} from 'node:path';
 
 import {DEMO_LOGIN} from '../backend/demo/demo.js';
@@ -57,7 +63,10 @@ const uploadMedia = async url => {
 const invoiceFromSheets = async (bin, browser) => {
   const data = ['--data', join(folder, 'data')];
   const run = async (command, ...paths) => {
-    const {code, stdout, stderr} = await runCli([...command.split(' '), ...paths, ...data], {bin, input: DEMO_LOGIN.password});
+    const {code, stdout, stderr} = await runCli(
+      [...command.split(' '), ...paths, ...data],
+      {bin, input: DEMO_LOGIN.password},
+    );
     assert.equal(code, 0, stderr);
     return stdout.trim().split('\n').at(-1);
   };
@@ -84,9 +93,17 @@ const invoiceFromSheets = async (bin, browser) => {
     await relay.stop();
   }
 
-  const number = await run(`invoices create ${serial} --through ${addDays(utcToday(), 1)}`);
-  const file = await run(`invoices write ${serial} ${number} --format xero --out`, folder);
-  assert.match(readFileSync(file, 'utf8'), /^Côte-Verte Farm,.*,1,15\.50,.*\r\nLarkfield Racing,.*,1,46\.50,/m);
+  const number = await run(
+    `invoices create ${serial} --through ${addDays(utcToday(), 1)}`,
+  );
+  const file = await run(
+    `invoices write ${serial} ${number} --format xero --out`,
+    folder,
+  );
+  assert.match(
+    readFileSync(file, 'utf8'),
+    /^Côte-Verte Farm,.*,1,15\.50,.*\r\nLarkfield Racing,.*,1,46\.50,/m,
+  );
 };
 
 try {
