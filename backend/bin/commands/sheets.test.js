@@ -14,7 +14,7 @@ test('load takes back what sheet prints, and says what stops it', async () => {
   await run('stable', 'add', 'OAK1');
   const sample = samplePath('horses-windows.csv');
   expect((await load(sample, '--dry-run')).stdout).toMatch(
-    /Not used: SILKS.\n.* windows-1252. If “Côte” is wrong.*\nWould load: 3 new horses/,
+    /Not used: SILKS.\n.* Windows-1252. If “Côte” is wrong.*\nWould load: 3 new horses/,
   );
   expect(
     (await load(sample, '--column', 'BOX=none', '--column', 'Silks=location'))
