@@ -3,11 +3,23 @@ import {readFileSync} from 'node:fs';
 
 import {program} from 'commander';
 
-import {defineAccountCommands} from './commands/accounts.js';
-import {defineDataCommands} from './commands/data.js';
-import {defineInvoiceCommands} from './commands/invoices.js';
-import {defineServerCommands} from './commands/servers.js';
-import {defineSheetCommands} from './commands/sheets.js';
+// The commands of each file in commands/.
+const GROUPS = {
+  servers: ['demo', 'serve'],
+  accounts: ['stable', 'user'],
+  data: ['publish', 'collect', 'backup'],
+  sheets: ['load', 'sheet'],
+  invoices: ['invoices'],
+};
+
+/** A command starts sooner with its own group alone. Help and mistakes need them all. */
+const loadGroups = command => {
+  const names = Object.keys(GROUPS);
+  const own = names.find(name => GROUPS[name].includes(command));
+  return Promise.all(
+    (own ? [own] : names).map(name => import(`./commands/${name}.js`)),
+  );
+};
 
 const {version} = JSON.parse(
   readFileSync(new URL('../../package.json', import.meta.url)),
@@ -19,11 +31,9 @@ program
     'The relay between a trainer’s accounting program and its phones.',
   )
   .version(version);
-defineServerCommands(program);
-defineAccountCommands(program);
-defineDataCommands(program);
-defineSheetCommands(program);
-defineInvoiceCommands(program);
+for (const {defineCommands} of await loadGroups(process.argv[2])) {
+  defineCommands(program);
+}
 
 try {
   await program.parseAsync();

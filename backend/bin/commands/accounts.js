@@ -148,7 +148,7 @@ const defineUserCommands = user => {
   );
 };
 
-export const defineAccountCommands = program => {
+export const defineCommands = program => {
   defineStableCommands(program.command('stable').description('manage stables'));
   defineUserCommands(program.command('user').description('manage users'));
 };

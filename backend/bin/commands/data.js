@@ -6,7 +6,7 @@ import {readSnapshotFile} from '../snapshotFile.js';
 
 const printJson = value => console.log(JSON.stringify(value, null, 2));
 
-export const defineDataCommands = program => {
+export const defineCommands = program => {
   dataCommand(
     program,
     'publish <serial> <file>',

@@ -6,7 +6,7 @@ import {Option} from 'commander';
 import {daysText} from '../../../contract/dayText.js';
 import {amountDigits} from '../../../contract/money.js';
 import {listRuns} from '../../database/runs.js';
-import {FORMATS, writeRunFiles} from '../../services/desk/files/runFiles.js';
+import {FORMATS} from '../../services/desk/files/formats.js';
 import {previewRun} from '../../services/desk/preview.js';
 import {resumeInvoicing} from '../../services/desk/resume.js';
 import {createRun, withdrawRun} from '../../services/desk/runs.js';
@@ -80,7 +80,9 @@ const list = db => {
   print(lines.length > 0 ? lines : ['There is no run yet.']);
 };
 
-const write = (db, {number, format, out}) => {
+// The writers load late, which keeps the other subcommands quick to start.
+const write = async (db, {number, format, out}) => {
+  const {writeRunFiles} = await import('../../services/desk/files/runFiles.js');
   const files = writeRunFiles(db, {number, format});
   mkdirSync(out, {recursive: true});
   for (const {name, bytes} of files) {
@@ -94,7 +96,7 @@ const addLostRun = (text, runs = []) => {
   return [...runs, {through, createdAt}];
 };
 
-export const defineInvoiceCommands = program => {
+export const defineCommands = program => {
   const invoices = program
     .command('invoices')
     .description('bill the owners, as the desk does');

@@ -80,7 +80,7 @@ const demo = async ({data, port, snapshot: file}) => {
   Data      ${resolve(data)}`);
 };
 
-export const defineServerCommands = program => {
+export const defineCommands = program => {
   const portOption = ['--port <number>', 'the port', parsePort, DEFAULT_PORT];
 
   dataCommand(

@@ -90,7 +90,7 @@ const load = async (db, list, file, {dryRun, column, sheet, sharesFrom}) => {
 const listArgument = () =>
   new Argument('<list>', 'which list').choices(LIST_NAMES);
 
-export const defineSheetCommands = program => {
+export const defineCommands = program => {
   dataCommand(program, 'load <serial>', 'load a spreadsheet, all or nothing')
     .addArgument(listArgument())
     .argument('<file>', 'an XLSX or CSV file')

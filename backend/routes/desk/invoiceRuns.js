@@ -14,8 +14,8 @@ import {
   totalsView,
 } from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
+import {FORMATS} from '../../services/desk/files/formats.js';
 import {orderedDate} from '../../services/desk/files/lineText.js';
-import {FORMATS} from '../../services/desk/files/runFiles.js';
 import {Refusal} from '../../services/refusal.js';
 
 const CONTENT_TYPES = {

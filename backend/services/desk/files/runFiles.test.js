@@ -4,7 +4,8 @@ import {unzipSync} from 'fflate';
 import Papa from 'papaparse';
 import {readSheet} from 'read-excel-file/node';
 
-import {FORMATS, writeRunDownload, writeRunFiles} from './runFiles.js';
+import {FORMATS} from './formats.js';
+import {writeRunDownload, writeRunFiles} from './runFiles.js';
 import {addDeskStable, sharesOf} from '../../../testing/deskStable.js';
 import {chargeOf} from '../../../testing/http.js';
 import {shareStandIn} from '../../../testing/standIn.js';
