@@ -1,10 +1,12 @@
 /** `compute`, run once for each different key. */
 export const remember = (compute, known = new Map()) => {
   return key => {
-    if (!known.has(key)) {
-      known.set(key, compute(key));
+    let result = known.get(key);
+    if (result === undefined && !known.has(key)) {
+      result = compute(key);
+      known.set(key, result);
     }
-    return known.get(key);
+    return result;
   };
 };
 

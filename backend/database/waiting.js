@@ -16,8 +16,11 @@ export const refreshWaiting = (db, chargeId) =>
     chargeId,
   );
 
-export const deleteWaiting = (db, chargeId) =>
-  db.run('DELETE FROM waiting WHERE chargeId = ?', chargeId);
+export const deleteWaiting = (db, chargeIds) =>
+  db.run(
+    'DELETE FROM waiting WHERE chargeId IN (SELECT value FROM json_each(?))',
+    JSON.stringify(chargeIds),
+  );
 
 export const clearWaiting = db => db.run('DELETE FROM waiting');
 
@@ -38,10 +41,14 @@ export const listWaiting = (db, through = '9999') => {
     }));
 };
 
-/** The count, sum and first and last date of what waits. Reversals count against their originals. */
+/** SQL for the count, sum and first and last date of some charges, each as JSON. */
+export const summaryOf = charge =>
+  `count(*) AS count, min(date) AS firstDate, max(date) AS lastDate,
+   coalesce(sum(round(${charge} ->> 'amount' * 100)), 0) / 100.0 AS amount`;
+
+/** Reversals count against their originals. */
 export const summariseWaiting = db =>
-  db.get(`SELECT count(*) AS count, min(date) AS firstDate, max(date) AS lastDate,
-      coalesce(sum(round(charge ->> 'amount' * 100)), 0) / 100.0 AS amount
+  db.get(`SELECT ${summaryOf('charge')}
     FROM waiting WHERE NOT isRebill AND NOT EXISTS (
       SELECT 1 FROM lostRuns WHERE date <= through AND receivedAt <= createdAt)`);
 
@@ -70,18 +77,4 @@ export const listLikelyDoubles = (db, through) =>
        FROM chargedDays AS own INDEXED BY repeatedDays WHERE isRepeat)
      SELECT id, otherId FROM pairs WHERE otherId IS NOT NULL ORDER BY date, id`,
     {through},
-  );
-
-/** The stored charges that are dated after a day or in another form, or are among `ids`. */
-export const listChargesAfter = (db, day, ids) =>
-  JSON.parse(
-    db.get(
-      `SELECT concat('[', group_concat(concat('{', open, prices, '}')), ']') AS charges
-       FROM records INDEXED BY recordsInOrder WHERE list = 'charges' AND open IS NOT NULL AND (
-         NOT (substr(open, instr(open, '"date":"') + 8, 11) BETWEEN '1000' AND concat(?, '"')
-           AND substr(open, instr(open, '"date":"') + 8, 11) GLOB '????-??-??"')
-         OR key IN (SELECT value FROM json_each(?)))`,
-      day,
-      JSON.stringify(ids),
-    ).charges,
   );

@@ -1,7 +1,9 @@
 import {normaliseField} from '../../../contract/fieldTypes.js';
+import {groupBy} from '../../../contract/groups.js';
 import {comparableName, sortKeyOf} from '../../../contract/nameKeys.js';
-import {listRecords} from '../../database/records.js';
-import {changeIn, untilChanged} from '../../database/untilChanged.js';
+import {keptList} from '../../database/keptList.js';
+import {fromRow} from '../../database/recordRows.js';
+import {findRow, listRecords} from '../../database/records.js';
 
 // The desk keeps no books of its own: the records that the phones import are its lists.
 
@@ -18,45 +20,57 @@ export const sortedBy = (records, field) =>
     .sort(([a], [b]) => (a > b) - (a < b))
     .map(([, record]) => record);
 
-/** Every horse by id, each with its `ownerships` and `earlierShares`. */
-export const readHorses = db => {
-  const horses = byKey(listRecords(db, 'horses'), 'id');
-  for (const horse of horses.values()) {
-    horse.ownerships = [];
-    horse.earlierShares = normaliseField(
+const withShares = (horse, shares = []) =>
+  Object.assign(horse, {
+    ownerships: shares.map(({ownerId, sharePercent}) => ({
+      ownerId,
+      sharePercent,
+    })),
+    earlierShares: normaliseField(
       'horse',
       'earlierShares',
       horse.earlierShares,
-    );
-  }
-  for (const {horseId, ownerId, sharePercent} of listRecords(
-    db,
-    'ownerships',
-  )) {
-    horses.get(horseId)?.ownerships.push({ownerId, sharePercent});
-  }
-  return horses;
+    ),
+  });
+
+/** Every horse by id, each with its `ownerships` and `earlierShares`. */
+export const readHorses = db => {
+  const shares = groupBy(listRecords(db, 'ownerships'), ({horseId}) => horseId);
+  return byKey(
+    listRecords(db, 'horses').map(horse =>
+      withShares(horse, shares.get(horse.id)),
+    ),
+    'id',
+  );
 };
 
 export const readOwners = db => byKey(listRecords(db, 'owners'), 'id');
 
 export const readItems = db => byKey(listRecords(db, 'chargeItems'), 'code');
 
-export const listsState = changeIn([
-  'horses',
-  'ownerships',
-  'owners',
-  'chargeItems',
-]);
+const findAll = (db, list, key) => fromRow(findRow(db, list, key));
 
-export const readBooks = untilChanged(
-  db => ({
-    horses: readHorses(db),
-    owners: readOwners(db),
-    items: readItems(db),
-  }),
-  listsState,
+const keptHorses = keptList('horses', readHorses, (db, id) => {
+  const [horse] = findAll(db, 'horses', id);
+  return horse && withShares(horse, findAll(db, 'ownerships', id));
+});
+const keptOwners = keptList(
+  'owners',
+  readOwners,
+  (db, id) => findAll(db, 'owners', id)[0],
 );
+const keptItems = keptList(
+  'chargeItems',
+  readItems,
+  (db, code) => findAll(db, 'chargeItems', code)[0],
+);
+
+/** The three lists, shared between calls: leave them as they are. */
+export const readBooks = db => ({
+  horses: keptHorses(db),
+  owners: keptOwners(db),
+  items: keptItems(db),
+});
 
 /** A program's date in another form comes up in every run, where it is held back. */
 export const billingDateOf = ({date}) =>

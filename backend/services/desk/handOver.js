@@ -1,7 +1,5 @@
-import {billingDateOf} from './books.js';
 import {changeRecords} from './changeRecords.js';
 import {requireDay} from './days.js';
-import {totalAmount} from '../../../contract/money.js';
 import {markDaysCharged} from '../../database/chargedDays.js';
 import {listUnapplied, recordEntry, findEntry} from '../../database/exports.js';
 import {collectedThrough} from '../../database/officeCursor.js';
@@ -13,9 +11,12 @@ import {
   storeOfficeKind,
 } from '../../database/settings.js';
 import {
+  listUninvoiced,
+  summariseUninvoiced,
+} from '../../database/uninvoiced.js';
+import {
   addWaiting,
   clearWaiting,
-  listChargesAfter,
   summariseWaiting,
 } from '../../database/waiting.js';
 import {Refusal} from '../refusal.js';
@@ -41,7 +42,7 @@ const noteChargedDays = (db, charges) => {
   }
 };
 
-const listUninvoiced = (db, invoicedThrough) => {
+const boundsOfUninvoiced = (db, invoicedThrough) => {
   if (findOfficeKind(db) === 'program') {
     requireDay(
       'invoicedThrough',
@@ -53,20 +54,14 @@ const listUninvoiced = (db, invoicedThrough) => {
   const uncollected = listUnapplied(db, collectedThrough(db)).flatMap(
     ({charges}) => charges.map(({id}) => id),
   );
-  return listChargesAfter(db, invoicedThrough ?? '', uncollected);
+  return {day: invoicedThrough ?? '', ids: uncollected};
 };
 
 /** What `takeOver` would leave to bill. */
-export const previewTakeOver = (db, {invoicedThrough}) => {
-  const charges = db.read(() => listUninvoiced(db, invoicedThrough));
-  const dates = charges.map(billingDateOf).sort();
-  return {
-    count: charges.length,
-    firstDate: dates[0] ?? null,
-    lastDate: dates.at(-1) ?? null,
-    amount: totalAmount(charges.map(({amount}) => amount || 0)),
-  };
-};
+export const previewTakeOver = (db, {invoicedThrough}) =>
+  db.read(() =>
+    summariseUninvoiced(db, boundsOfUninvoiced(db, invoicedThrough)),
+  );
 
 // A program's balances would never move again, so they go, unless kept with their time.
 const settleBalances = (db, keepsBalances) => {
@@ -85,15 +80,14 @@ const settleBalances = (db, keepsBalances) => {
 export const takeOver = (db, {invoicedThrough, keepsBalances}) =>
   db.write(() => {
     if (findOfficeKind(db) !== 'desk') {
-      const uninvoiced = listUninvoiced(db, invoicedThrough);
+      const uninvoiced = listUninvoiced(
+        db,
+        boundsOfUninvoiced(db, invoicedThrough),
+      );
       storeOfficeKind(db, 'desk');
       noteChargedDays(db, listRecords(db, 'charges'));
       for (const charge of uninvoiced) {
-        addWaiting(db, {
-          chargeId: charge.id,
-          date: billingDateOf(charge),
-          receivedAt: Date.now(),
-        });
+        addWaiting(db, {...charge, receivedAt: Date.now()});
       }
       settleBalances(db, keepsBalances);
     }

@@ -22,12 +22,14 @@ export const ownerIdsOf = ({lines, weighed}) =>
 const asCredits = parts =>
   parts.map(part => ({...part, amount: 0 - part.amount, isCredit: true}));
 
+const keptNameKeyOf = keptWith(nameKeyOf);
+
 /** Gives a function that says why an owner cannot be invoiced, if so. Programs match them by name. */
 const ownerCheckOf = keptWith(owners => {
   const firstCalled = new Map();
   const causes = new Map();
   for (const [id, owner] of owners) {
-    const key = nameKeyOf(owner);
+    const key = keptNameKeyOf(owner);
     if (!key) {
       causes.set(id, 'ownerNameless');
     } else if (firstCalled.has(key)) {

@@ -1,5 +1,6 @@
-import {readHorses} from './books.js';
+import {readBooks} from './books.js';
 import {divideCharge} from '../../../contract/ownerParts.js';
+import {keptWith} from '../../../contract/remember.js';
 import {
   listBilledOfHorse,
   readBilledShares,
@@ -10,8 +11,9 @@ import {claimOffice} from '../office.js';
 
 // A back-dated sale or a correction can change the parts of charges that are billed.
 
-const sharesKeyOf = ({earlierShares, ownerships}) =>
-  JSON.stringify([earlierShares, ownerships]);
+const sharesKeyOf = keptWith(({earlierShares, ownerships}) =>
+  JSON.stringify([earlierShares, ownerships]),
+);
 const amountsOf = parts =>
   JSON.stringify(parts.map(({ownerId, amount}) => [ownerId, amount]));
 
@@ -55,7 +57,7 @@ export const noteAgreeingShares = (db, horses) => {
 export const settleChangedParts = (db, {horseId, billsAfresh}) =>
   db.write(() => {
     claimOffice(db, 'desk');
-    const horse = readHorses(db).get(horseId);
+    const horse = readBooks(db).horses.get(horseId);
     if (horse && billsAfresh) {
       for (const {charge} of listChangedOfHorse(db, horse)) {
         addWaiting(db, {

@@ -7,6 +7,7 @@ import {readSettings} from './settings.js';
 import {toCents} from '../../../contract/apportion.js';
 import {addDays} from '../../../contract/days.js';
 import {amountOf} from '../../../contract/money.js';
+import {keptWith} from '../../../contract/remember.js';
 import {untilChanged} from '../../database/untilChanged.js';
 
 /** A charge with the names and codes that its invoice lines need, as they are now. */
@@ -30,16 +31,17 @@ const describeCharge = (charge, {horses, items}, settings) => {
   };
 };
 
+const idsByName = keptWith(owners =>
+  sortedBy(owners.values(), 'name').map(({id}) => id),
+);
+
 /** The ids of the owners who get an invoice, in the order of their names. */
 const listInvoicedOwners = (postings, owners) => {
   const ids = new Set();
   for (const ownerIds of new Set(postings.map(ownerIdsOf))) {
     ownerIds.forEach(id => ids.add(id));
   }
-  return sortedBy(
-    Array.from(ids, id => owners.get(id)),
-    'name',
-  ).map(({id}) => id);
+  return idsByName(owners).filter(id => ids.has(id));
 };
 
 export const invoiceNumber = ({invoicePrefix, nextNumber}, place) =>

@@ -66,10 +66,11 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
         }),
       ),
     });
-    for (const posting of postings) {
-      runs.insertPosting(db, number, posting);
-      deleteWaiting(db, posting.charge.id);
-    }
+    postings.forEach(posting => runs.insertPosting(db, number, posting));
+    deleteWaiting(
+      db,
+      postings.map(({charge}) => charge.id),
+    );
     storeSettings(db, {nextNumber: plan.head.lastNumber + 1});
     return number;
   });
@@ -130,10 +131,12 @@ export const withdrawRun = (db, number) =>
         'Only the latest run can be withdrawn.',
       );
     }
-    for (const waited of runs.listWaited(db, number)) {
-      // One that was to be billed afresh is now unbilled again.
-      deleteWaiting(db, waited.chargeId);
-      addWaiting(db, waited);
-    }
+    const freed = runs.listWaited(db, number);
+    // One that was to be billed afresh is now unbilled again.
+    deleteWaiting(
+      db,
+      freed.map(({chargeId}) => chargeId),
+    );
+    freed.forEach(waited => addWaiting(db, waited));
     runs.markWithdrawn(db, number);
   });

@@ -9,9 +9,9 @@ import {planOwners} from './ownerPlan.js';
 import {reviewRows} from './review.js';
 import {readTable} from './table.js';
 import {RECORDS} from '../../../../contract/records.js';
-import {untilChanged} from '../../../database/untilChanged.js';
+import {changeIn, untilChanged} from '../../../database/untilChanged.js';
 import {refuseOtherOffice} from '../../office.js';
-import {listsState, readHorses, readItems, readOwners} from '../books.js';
+import {readHorses, readItems, readOwners} from '../books.js';
 import {changeRecords} from '../changeRecords.js';
 import {readSettings} from '../settings.js';
 
@@ -72,6 +72,8 @@ const makePlan = (db, {list, dates, table}, tableRows) => {
     problems: problems.sort((a, b) => (a.row ?? 0) - (b.row ?? 0)),
   };
 };
+
+const listsState = changeIn(['horses', 'ownerships', 'owners', 'chargeItems']);
 
 // An upload is checked, paged through and loaded in separate requests, and read once for all.
 const lastFiles = new WeakMap();
