@@ -29,6 +29,13 @@ export const restateExport = (db, exported, standing) =>
     exported.packageId,
   );
 
+export const addWarning = (db, packageId, warning) =>
+  db.run(
+    "UPDATE exports SET result = json_insert(result, '$.warnings[#]', json(?)) WHERE packageId = ?",
+    JSON.stringify(warning),
+    packageId,
+  );
+
 export const rememberFieldEdit = (db, {list, key, field, sequence, value}) =>
   db.run(
     'REPLACE INTO fieldEdits VALUES (?, ?, ?, ?, ?)',

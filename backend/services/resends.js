@@ -1,4 +1,5 @@
 import {nextSequence} from './collect.js';
+import {createRemarks} from './intake/remarks.js';
 import {KEPT_FIELDS, LISTS, TRACKED_KINDS} from '../../contract/fields.js';
 import {exportedFields, isSame} from '../../contract/merge.js';
 import {hasPackage} from '../database/exports.js';
@@ -36,26 +37,32 @@ export const standingOf = (db, records, {resent, charges}) => {
 
 /**
  * Takes out of an exported horse or owner what has been edited since
- * `firstSequence`. A new record instead takes on the edits that came ahead of it.
- * `superseded` lists the values given up, as `{field, lost, kept}`.
+ * `firstSequence`, and remarks on each value given up. A record's creation comes
+ * before every edit of it, whenever it arrives, and so takes them all on.
  */
-export const yieldToLaterEdits = (db, kind, exported, firstSequence) => {
-  const fields = exportedFields(kind, exported);
+export const yieldToLaterEdits = (
+  {db, remarks, firstSequence},
+  kind,
+  exported,
+  {isCreation},
+) => {
+  const edited = isCreation ? [] : exportedFields(kind, exported);
   const record = structuredClone(exported);
   const superseded = [];
   for (const {field, value} of resends.listFieldEditsAfter(
     db,
     LISTS[kind],
     record.id,
-    firstSequence,
+    isCreation ? 0 : firstSequence,
   )) {
-    if (fields.includes(field) && !isSame(kind, field, record[field], value)) {
+    if (edited.includes(field) && !isSame(kind, field, record[field], value)) {
       superseded.push({field, lost: record[field], kept: value});
     }
     record[field] = value;
     delete record.previous?.[field];
   }
-  return {record, superseded};
+  superseded.forEach(loss => remarks.noteSuperseded(kind, record, loss));
+  return record;
 };
 
 export const listEditedFields = (db, kind, {id}) =>
@@ -110,20 +117,21 @@ const showsIn = (records, exported) => {
   return exported.notes.length === 0 && areEditsThere.every(Boolean);
 };
 
-const offerAfterAll = (db, exported, firstSequence) => {
+// Its sender has had an answer already, so what gives way now is told at the desk.
+const offerAfterAll = (db, records, exported, firstSequence) => {
   const offered = {...exported, sequence: nextSequence(db)};
+  const remarks = createRemarks(records, {isResent: true});
   for (const kind of TRACKED_KINDS) {
-    offered[LISTS[kind]] = exported[LISTS[kind]].map(
-      record =>
-        yieldToLaterEdits(
-          db,
-          kind,
-          record,
-          record.changeState === 'new' ? 0 : firstSequence,
-        ).record,
+    offered[LISTS[kind]] = exported[LISTS[kind]].map(record =>
+      yieldToLaterEdits({db, remarks, firstSequence}, kind, record, {
+        isCreation: record.changeState === 'new',
+      }),
     );
   }
   resends.restateExport(db, offered, 'offered');
+  remarks.warnings.forEach(warning =>
+    resends.addWarning(db, offered.packageId, warning),
+  );
 };
 
 /**
@@ -140,7 +148,7 @@ export const reviewPresumed = (db, records, appliedThrough) => {
     if (proven.has(firstSequence) || showsIn(records, exported)) {
       resends.restateExport(db, exported, 'applied');
     } else {
-      offerAfterAll(db, exported, firstSequence);
+      offerAfterAll(db, records, exported, firstSequence);
     }
   }
 };

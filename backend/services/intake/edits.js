@@ -25,20 +25,18 @@ const asCollected = (kind, sent, held) => {
 export const takeEdit = (intake, sent, kind) => {
   const {db, records, remarks, firstSequence} = intake;
   const held = records.findTracked(kind, sent.id);
-  // A record's creation comes before every edit of it, whenever it arrives.
   const isCreation = sent.changeState === 'new';
-  const {record, superseded} = yieldToLaterEdits(
-    db,
+  const record = yieldToLaterEdits(
+    intake,
     kind,
     withShareHistory(kind, asCollected(kind, sent, held), held),
-    isCreation ? 0 : firstSequence,
+    {isCreation},
   );
   // A resend may be ahead of the edit that it followed, and then meets a value that
   // was replaced knowingly. Only another phone's edit can be news to its sender.
   const reportable = intake.isResent && listEditedFields(db, kind, record);
   if (!isCreation) {
     rememberEdit(db, kind, record, firstSequence);
-    superseded.forEach(loss => remarks.noteSuperseded(kind, record, loss));
   }
   if (intake.isInSnapshot) {
     records.applyEdit(kind, keptPartOf(kind, record));

@@ -1,4 +1,5 @@
 import {reverseCharges} from './charges';
+import {signInAtDesk} from '../../../backend/testing/deskVisitor';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {DAY_MS} from '../../../contract/limits';
@@ -148,6 +149,27 @@ test('nor does it hide the uncollected exports of a backup that is restored seco
   stable.exports(cursor);
   stable.publish(smallStable({appliedThrough: cursor}));
   expect(chargeIds(stable.exports(cursor))).toEqual([uncollected]);
+});
+
+test('the desk names an edit that gave way while its package was in doubt', async () => {
+  await moveAmber(first, 'Paddock');
+  await restore();
+  await exportCharge(second);
+  const cursor = cursorOf(stable.exports());
+  await restore();
+
+  stable.exports(cursor);
+  stable.publish(smallStable({appliedThrough: cursor}));
+  await first.import();
+  await moveAmber(second, 'Box 9');
+  stable.publish(smallStable({appliedThrough: cursor}));
+
+  await first.import();
+  expect((await first.horse('amber')).location).toBe('Box 9');
+  const desk = await signInAtDesk(relay.url, stable.login('admin'));
+  const {words} = await desk.get('/desk');
+  expect(words).toContain('a later one, which stands');
+  expect(words).toMatch(/Paddock\W+Box 9/);
 });
 
 test('a package whose answer was never seen comes twice, under one id', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 
 import {applyToBooks, profileOf, snapshotOf} from './office.js';
+import {findExport} from '../../../backend/database/exports.js';
 import {sessionOf} from '../../src/services/runtime.js';
 import {besideFirstImport, readCopy} from '../copies.js';
 
@@ -92,6 +93,7 @@ export const checkReversedOnce = ({office: {books}, ledger, restores}) => {
 
 export const checkNoEditLostUnreported = ({
   devices,
+  stable,
   office,
   ledger,
   restores,
@@ -107,12 +109,16 @@ export const checkNoEditLostUnreported = ({
   const remarks = devices.flatMap(({sqlite}) =>
     sqlite.prepare('SELECT remark FROM exportRemarks').pluck().all(),
   );
+  const deskWarnings = stable
+    .offered()
+    .flatMap(({sequence}) => findExport(stable.db(), sequence).warnings);
   for (const {id, field, lost} of [
     ...remarks.map(text => JSON.parse(text)),
     ...books.overwritten,
     // A second restore can lose the relay's memory of an edit that came ahead of
-    // its horse. Then only the office knows that it could not place it.
-    ...(restores > 1 ? books.ignored : []),
+    // its horse. Then only the office knows that it could not place it. It can also
+    // hold a package back until after its sender's answer, and then the desk is told.
+    ...(restores > 1 ? [...books.ignored, ...deskWarnings] : []),
   ]) {
     ledger.account(id, field, lost);
   }
