@@ -1,3 +1,4 @@
+import {fromRow} from './recordRows.js';
 import {wholeList} from './servedLists.js';
 
 export const findPublish = db => db.get('SELECT * FROM publish');
@@ -14,6 +15,9 @@ export const findRow = (db, list, key) =>
     list,
     key,
   );
+
+/** The records under one key: a horse's shares, or else one at most. */
+export const findRecords = (db, list, key) => fromRow(findRow(db, list, key));
 
 export const hasRow = (db, list, key) =>
   Boolean(

@@ -1,7 +1,7 @@
 import {KEPT_FIELDS, LISTS, pickFields} from '../../contract/fields.js';
 import {mergeExported} from '../../contract/merge.js';
-import {fromRow, toRow} from '../database/recordRows.js';
-import {findRow, hasRow, storeRow} from '../database/records.js';
+import {toRow} from '../database/recordRows.js';
+import {findRecords, findRow, hasRow, storeRow} from '../database/records.js';
 
 /** What can be done with a stable's records, whether in its database or in a new snapshot. */
 export const stableRecords = ({findAll, store}) => {
@@ -53,7 +53,7 @@ export const stableRecords = ({findAll, store}) => {
 /** The records as they are served. What is stored counts as changed at `revision`. */
 export const storedRecords = (db, revision) => ({
   ...stableRecords({
-    findAll: (list, key) => fromRow(findRow(db, list, key)),
+    findAll: (list, key) => findRecords(db, list, key),
     store: (list, key, records) =>
       storeRow(db, revision, toRow(list, key, records)),
   }),

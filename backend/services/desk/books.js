@@ -2,8 +2,7 @@ import {normaliseField} from '../../../contract/fieldTypes.js';
 import {groupBy} from '../../../contract/groups.js';
 import {comparableName, sortKeyOf} from '../../../contract/nameKeys.js';
 import {keptList} from '../../database/keptList.js';
-import {fromRow} from '../../database/recordRows.js';
-import {findRow, listRecords} from '../../database/records.js';
+import {findRecords, listRecords} from '../../database/records.js';
 
 // The desk keeps no books of its own: the records that the phones import are its lists.
 
@@ -48,21 +47,20 @@ export const readOwners = db => byKey(listRecords(db, 'owners'), 'id');
 
 export const readItems = db => byKey(listRecords(db, 'chargeItems'), 'code');
 
-const findAll = (db, list, key) => fromRow(findRow(db, list, key));
-
+// A change of shares always marks their horse as changed too.
 const keptHorses = keptList('horses', readHorses, (db, id) => {
-  const [horse] = findAll(db, 'horses', id);
-  return horse && withShares(horse, findAll(db, 'ownerships', id));
+  const [horse] = findRecords(db, 'horses', id);
+  return horse && withShares(horse, findRecords(db, 'ownerships', id));
 });
 const keptOwners = keptList(
   'owners',
   readOwners,
-  (db, id) => findAll(db, 'owners', id)[0],
+  (db, id) => findRecords(db, 'owners', id)[0],
 );
 const keptItems = keptList(
   'chargeItems',
   readItems,
-  (db, code) => findAll(db, 'chargeItems', code)[0],
+  (db, code) => findRecords(db, 'chargeItems', code)[0],
 );
 
 /** The three lists, shared between calls: leave them as they are. */

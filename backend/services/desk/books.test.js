@@ -39,6 +39,15 @@ test('the kept lists follow the desk and the phones, and read only what changed'
   expect(after.owners).toBe(before.owners);
 });
 
+test('they follow a change of shares alone', () => {
+  const db = addDeskStable(relay).db();
+  const ownerships = sharesOf({oak: 100});
+  const amber = readBooks(db).horses.get('amber');
+  expect(amber.ownerships).not.toEqual(ownerships);
+  changeRecords(db, {horses: [{...amber, ownerships}]});
+  expect(readBooks(db).horses.get('amber').ownerships).toEqual(ownerships);
+});
+
 test('they forget a change that was rolled back', () => {
   const db = addDeskStable(relay).db();
   const addAndFail = () => {

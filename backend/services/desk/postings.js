@@ -3,7 +3,7 @@ import {amountOf} from '../../../contract/money.js';
 import {createScales, divideByWeight} from '../../../contract/ownerParts.js';
 import {keptWith} from '../../../contract/remember.js';
 import {findEntry} from '../../database/exports.js';
-import {findRow} from '../../database/records.js';
+import {hasRow} from '../../database/records.js';
 import {findBilledParts, listLostRuns} from '../../database/runs.js';
 import {listWaiting} from '../../database/waiting.js';
 
@@ -113,7 +113,7 @@ export const planPostings = (db, {horses, owners}, through) => {
     if (paid) {
       return checked({lines: asCredits(paid), parts: []});
     }
-    if (!findRow(db, 'charges', id) && !findEntry(db, 'charges', id)) {
+    if (!hasRow(db, 'charges', id) && !findEntry(db, 'charges', id)) {
       return {cause: 'originalMissing'};
     }
     // A program billed the original.

@@ -4,8 +4,7 @@ import {listInvoices, postingsFor, withLines} from './invoices.js';
 import {listChangedParts} from './rebills.js';
 import {planRun} from './runPlan.js';
 import {groupBy} from '../../../contract/groups.js';
-import {fromRow} from '../../database/recordRows.js';
-import {findRow} from '../../database/records.js';
+import {findRecords} from '../../database/records.js';
 import {untilChanged} from '../../database/untilChanged.js';
 import {listLikelyDoubles} from '../../database/waiting.js';
 
@@ -30,8 +29,7 @@ const readPreview = untilChanged((db, through) => {
   const {books, describe, head, fingerprint} = plan;
   const named = parts =>
     parts.map(part => ({...part, owner: ownerName(books, part.ownerId)}));
-  const describeById = id =>
-    fromRow(findRow(db, 'charges', id)).map(describe)[0];
+  const describeById = id => findRecords(db, 'charges', id).map(describe)[0];
   return {
     ...head,
     fingerprint,

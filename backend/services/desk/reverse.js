@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {findRow} from '../../database/records.js';
+import {hasRow} from '../../database/records.js';
 import {storeSettings} from '../../database/settings.js';
 import {claimOffice} from '../office.js';
 import {receiveExport} from '../receiveExport.js';
@@ -10,7 +10,7 @@ import {Refusal} from '../refusal.js';
 export const reverseCharge = (db, {user, chargeId}) =>
   db.write(() => {
     claimOffice(db, 'desk');
-    if (!findRow(db, 'charges', chargeId)) {
+    if (!hasRow(db, 'charges', chargeId)) {
       throw new Refusal(404, 'unknown_charge', 'There is no such charge.');
     }
     const {accepted, warnings} = receiveExport(db, user, {

@@ -1,20 +1,17 @@
 import {groupBy} from '../../../../contract/groups.js';
 import {searchKeyOf} from '../../../../contract/nameKeys.js';
-import {fromRow} from '../../../database/recordRows.js';
-import {findRow, listRecords} from '../../../database/records.js';
+import {findRecords, listRecords} from '../../../database/records.js';
 import {sortedBy, textOf} from '../books.js';
 import {showShares} from '../wording.js';
 
 const MOST_SHARES_SHOWN = 4;
 
-const find = (db, list, key) => fromRow(findRow(db, list, key));
-
 const withShares = (db, horses) =>
   horses.map(horse => ({
     ...horse,
     owners: showShares(
-      find(db, 'ownerships', horse.id),
-      id => find(db, 'owners', id)[0]?.name,
+      findRecords(db, 'ownerships', horse.id),
+      id => findRecords(db, 'owners', id)[0]?.name,
       MOST_SHARES_SHOWN,
     ),
   }));
