@@ -31,7 +31,8 @@ export const createStableMaker = async relay => {
     const {stableId, serial} = stable;
     const users = {};
     for (const role of ROLES) {
-      users[role] = {id: randomUUID(), stableId, username: role, role};
+      // A random id could hold the digits of a price that a test looks for.
+      users[role] = {id: `${role}-${stableId}`, stableId, username: role, role};
       insertUser(db, {...users[role], passwordHash});
     }
     const stableDb = () => relay.stableDb(serial);
