@@ -1,5 +1,6 @@
-import {chargeOf, packageOf} from './http.js';
+import {call, chargeOf, packageOf} from './http.js';
 import {changeRecords} from '../services/desk/changeRecords.js';
+import {readRun} from '../services/desk/runs.js';
 import {receiveExport} from '../services/receiveExport.js';
 
 export const sharesOf = percents =>
@@ -7,6 +8,18 @@ export const sharesOf = percents =>
     ownerId,
     sharePercent,
   }));
+
+/** The amounts of a run's lines, by owner. */
+export const amountsOfRun = (db, number) =>
+  Object.fromEntries(
+    readRun(db, number).invoices.map(({owner, lines}) => [
+      owner.id,
+      lines.map(({amount}) => amount),
+    ]),
+  );
+
+export const snapshotFor = async (relay, stable, role) =>
+  (await call(relay.url, 'GET /snapshot', stable.session(role))).json;
 
 /** A new stable that is run from the desk. Amber was Larkfield's until a quarter was sold on 13 December 2026. */
 export const addDeskStable = relay => {

@@ -1,6 +1,7 @@
 import {createTestForeground} from './foreground.js';
 import {openNodeSqlite} from './nodeSqlite.js';
 import {overSignal} from './signal.js';
+import {jpegBytes} from '../../backend/testing/http.js';
 import {findEditable} from '../src/database/editables.js';
 import {listExportRemarks} from '../src/database/exportRemarks.js';
 import {countPending} from '../src/database/pending.js';
@@ -10,6 +11,7 @@ import {exportChanges} from '../src/services/exportChanges.js';
 import {fillPrices} from '../src/services/fillPrices.js';
 import {saveHorse} from '../src/services/horses.js';
 import {importSnapshot} from '../src/services/importSnapshot.js';
+import {keepMedia} from '../src/services/noteMedia.js';
 import {queueNote} from '../src/services/notes.js';
 import {createRuntime, sessionOf} from '../src/services/runtime.js';
 
@@ -132,6 +134,13 @@ export const createTestPhone = (relayUrl, {file, stallMs} = {}) => {
     addCharge: async charge => (await device.addCharges([charge]))[0],
     editCharge: (id, changes, options) =>
       changeCharges(device.runtime, [{id, ...changes}], options),
+    keepPhoto: details =>
+      keepMedia(device.runtime, {
+        source: new Blob([jpegBytes()]),
+        type: 'photo',
+        extension: 'jpg',
+        ...details,
+      }),
     queueNote: (id, values) =>
       queueNote(device.runtime, id, {...NOTE, ...values}),
     export: () => exportChanges(device.runtime),

@@ -1,5 +1,12 @@
-import {previewTakeOver, takeOver} from './handOver.js';
-import {chargeOf} from '../../testing/http.js';
+import {handBack, previewTakeOver, takeOver} from './handOver.js';
+import {reverseCharge} from './reverse.js';
+import {createRun} from './runs.js';
+import {
+  addDeskStable,
+  amountsOfRun,
+  snapshotFor,
+} from '../../testing/deskStable.js';
+import {call, chargeOf, packageOf} from '../../testing/http.js';
 import {smallStable} from '../../testing/smallStable.js';
 import {shareStandIn} from '../../testing/standIn.js';
 
@@ -20,4 +27,77 @@ test('a take-over leaves what its preview said: later charges, and any whose dat
   const left = {count: 6, firstDate: '', lastDate: '2026-12-31', amount: 28.3};
   expect(previewTakeOver(db, bounds)).toEqual(left);
   expect(takeOver(db, bounds)).toEqual(left);
+});
+
+describe('a stable has one office', () => {
+  const through = '2026-12-31';
+  let stable;
+  let db;
+  beforeEach(() => {
+    stable = addDeskStable(relay);
+    db = stable.db();
+  });
+
+  const reverse = chargeId => reverseCharge(db, {user: stable.user, chargeId});
+  const asProgram = route =>
+    call(relay.url, route, {
+      token: stable.officeKey,
+      body: route.startsWith('PUT')
+        ? smallStable({appliedThrough: 0})
+        : undefined,
+    });
+
+  test('a program is refused, until a desk that has billed nothing hands back', async () => {
+    for (const route of ['PUT /office/snapshot', 'GET /office/exports']) {
+      expect((await asProgram(route)).json.message).toContain(
+        'run from the desk',
+      );
+    }
+    stable.charge();
+    handBack(db);
+    expect((await asProgram('GET /office/exports')).json.exports).toHaveLength(
+      1,
+    );
+    expect(() => createRun(db, {through})).toThrow('take over first');
+  });
+
+  test.each([() => createRun(db, {through}), id => reverse(id)])(
+    'one that has cannot: %#',
+    act => {
+      act(stable.charge());
+      expect(() => handBack(db)).toThrow('could bill a charge twice');
+    },
+  );
+
+  test('taking over bills what the program has not, and credits what it has', async () => {
+    const [charge] = smallStable().charges;
+    stable = {
+      ...relay.addStable(
+        smallStable({
+          charges: [{...charge, id: 'old', date: '2026-11-30'}, charge],
+        }),
+      ),
+      user: stable.user,
+    };
+    db = stable.db();
+    const late = packageOf({charges: [chargeOf({date: '2026-11-02'})]});
+    await call(relay.url, 'POST /export', {
+      ...stable.session('staff'),
+      body: late,
+    });
+    expect(() => takeOver(db, {})).toThrow('the program has invoiced');
+    expect(takeOver(db, {invoicedThrough: '2026-11-30'})).toMatchObject({
+      count: 2,
+      amount: 812.5,
+    });
+    expect(
+      (await snapshotFor(relay, stable, 'admin')).owners[0].balance,
+    ).toBeNull();
+
+    reverse('old');
+    expect(amountsOfRun(db, createRun(db, {through}))).toEqual({
+      lark: [25, -482.81, 482.81],
+      oak: [15, -289.69, 289.69],
+    });
+  });
 });

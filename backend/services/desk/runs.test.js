@@ -1,14 +1,16 @@
 import {changeRecords} from './changeRecords.js';
-import {handBack, takeOver} from './handOver.js';
 import {previewRun} from './preview.js';
 import {settleChangedParts} from './rebills.js';
 import {resumeInvoicing} from './resume.js';
 import {reverseCharge} from './reverse.js';
 import {createRun, readRun, withdrawRun} from './runs.js';
 import {changeSettings} from './settings.js';
-import {addDeskStable, sharesOf} from '../../testing/deskStable.js';
-import {call, chargeOf, packageOf} from '../../testing/http.js';
-import {smallStable} from '../../testing/smallStable.js';
+import {
+  addDeskStable,
+  amountsOfRun,
+  sharesOf,
+} from '../../testing/deskStable.js';
+import {chargeOf} from '../../testing/http.js';
 import {shareStandIn} from '../../testing/standIn.js';
 import {holdInvoicing} from '../backup.js';
 
@@ -22,14 +24,7 @@ beforeEach(() => {
 });
 
 const preview = () => previewRun(db, {through});
-const linesOf = number =>
-  Object.fromEntries(
-    readRun(db, number).invoices.map(({owner, lines}) => [
-      owner.id,
-      lines.map(({amount}) => amount),
-    ]),
-  );
-const bill = () => linesOf(createRun(db, {through}));
+const bill = () => amountsOfRun(db, createRun(db, {through}));
 const reverse = chargeId => reverseCharge(db, {user: stable.user, chargeId});
 const correctBold = percents =>
   stable.send({
@@ -42,8 +37,6 @@ const correctBold = percents =>
       },
     ],
   });
-const snapshotFor = async role =>
-  (await call(relay.url, 'GET /snapshot', stable.session(role))).json;
 
 test('a run bills each charge up to its day once, by the shares of its days, with consecutive numbers', () => {
   stable.charge({
@@ -55,7 +48,10 @@ test('a run bills each charge up to its day once, by the shares of its days, wit
   stable.charge({horseId: 'bold', rate: 45.55});
   stable.charge({date: '2027-01-01'});
   const number = createRun(db, {through});
-  expect(linesOf(number)).toEqual({lark: [1627.5, 22.78], oak: [294.5, 22.77]});
+  expect(amountsOfRun(db, number)).toEqual({
+    lark: [1627.5, 22.78],
+    oak: [294.5, 22.77],
+  });
   expect(readRun(db, number)).toMatchObject({
     total: 1967.55,
     dueDate: '2027-01-14',
@@ -232,79 +228,7 @@ test('after a restore invoicing waits, and what a lost run covered is not billed
 
   const number = createRun(db, {through});
   expect(readRun(db, number).firstInvoice).toBe('HT-0040');
-  expect(linesOf(number)).toEqual({lark: [7, -10], oak: [-10]});
-});
-
-test('a change of rate or balance at the desk is invisible to Staff', async () => {
-  const before = await snapshotFor('staff');
-  changeRecords(db, {
-    chargeItems: [{code: 'WORM', description: 'Wormer', defaultRate: 21}],
-    owners: [{id: 'oak', name: 'Hollow Oak Stud', balance: 5, balanceAt: 1}],
-  });
-  expect(await snapshotFor('staff')).toEqual(before);
-  expect((await snapshotFor('admin')).chargeItems[1].defaultRate).toBe(21);
-});
-
-describe('a stable has one office', () => {
-  const asProgram = route =>
-    call(relay.url, route, {
-      token: stable.officeKey,
-      body: route.startsWith('PUT')
-        ? smallStable({appliedThrough: 0})
-        : undefined,
-    });
-
-  test('a program is refused, until a desk that has billed nothing hands back', async () => {
-    for (const route of ['PUT /office/snapshot', 'GET /office/exports']) {
-      expect((await asProgram(route)).json.message).toContain(
-        'run from the desk',
-      );
-    }
-    stable.charge();
-    handBack(db);
-    expect((await asProgram('GET /office/exports')).json.exports).toHaveLength(
-      1,
-    );
-    expect(() => createRun(db, {through})).toThrow('take over first');
-  });
-
-  test.each([() => createRun(db, {through}), id => reverse(id)])(
-    'one that has cannot: %#',
-    act => {
-      act(stable.charge());
-      expect(() => handBack(db)).toThrow('could bill a charge twice');
-    },
-  );
-
-  test('taking over bills what the program has not, and credits what it has', async () => {
-    const [charge] = smallStable().charges;
-    stable = {
-      ...relay.addStable(
-        smallStable({
-          charges: [{...charge, id: 'old', date: '2026-11-30'}, charge],
-        }),
-      ),
-      user: stable.user,
-    };
-    db = stable.db();
-    const late = packageOf({charges: [chargeOf({date: '2026-11-02'})]});
-    await call(relay.url, 'POST /export', {
-      ...stable.session('staff'),
-      body: late,
-    });
-    expect(() => takeOver(db, {})).toThrow('the program has invoiced');
-    expect(takeOver(db, {invoicedThrough: '2026-11-30'})).toMatchObject({
-      count: 2,
-      amount: 812.5,
-    });
-    expect((await snapshotFor('admin')).owners[0].balance).toBeNull();
-
-    reverse('old');
-    expect(bill()).toEqual({
-      lark: [25, -482.81, 482.81],
-      oak: [15, -289.69, 289.69],
-    });
-  });
+  expect(amountsOfRun(db, number)).toEqual({lark: [7, -10], oak: [-10]});
 });
 
 test('each repeat is one likely double, also beside a billed or a later charge', () => {

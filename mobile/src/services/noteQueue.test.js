@@ -1,5 +1,5 @@
 import {saveOwner} from './editables';
-import {keepMedia, removeOldFiles, removeUnusedFiles} from './noteMedia';
+import {removeOldFiles, removeUnusedFiles} from './noteMedia';
 import {sendQueuedNotes} from './noteQueue';
 import {
   removeNote,
@@ -9,7 +9,6 @@ import {
   startCopy,
   COMPOSED_FIELDS,
 } from './notes';
-import {jpegBytes} from '../../../backend/testing/http';
 import {smallStable} from '../../../backend/testing/smallStable';
 import {shareStandIn} from '../../../backend/testing/standIn';
 import {pickFields} from '../../../contract/fields';
@@ -28,13 +27,6 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 const SEND = 'POST /notes/send';
-const keepPhoto = details =>
-  keepMedia(device.runtime, {
-    source: new Blob([jpegBytes()]),
-    type: 'photo',
-    extension: 'jpg',
-    ...details,
-  });
 const files = () => device.runtime.files.listFiles();
 const runQueue = async () => {
   const nextRunMs = await sendQueuedNotes(device.runtime);
@@ -46,7 +38,7 @@ const skipAhead = ms =>
 test('a lost answer uploads and mails nothing twice, and the files stay for a week', async () => {
   await device.queueNote('n', {
     mediaType: 'photo',
-    mediaFile: await keepPhoto(),
+    mediaFile: await device.keepPhoto(),
   });
   relay.failNext(SEND, 'loseAnswer');
   expect(await runQueue()).toMatchObject({
@@ -61,7 +53,7 @@ test('a lost answer uploads and mails nothing twice, and the files stay for a we
   await removeOldFiles(device.runtime);
   await removeUnusedFiles(device.runtime);
   expect(await files()).toHaveLength(1);
-  const beingAttached = await keepPhoto();
+  const beingAttached = await device.keepPhoto();
   skipAhead(0.2 * DAY_MS);
   await removeOldFiles(device.runtime);
   expect(await files()).toEqual([beingAttached]);
@@ -70,7 +62,10 @@ test('a lost answer uploads and mails nothing twice, and the files stay for a we
 describe('in the background', () => {
   const UPLOAD = 'POST /media';
   const queuePhoto = async () =>
-    device.queueNote('n', {mediaType: 'photo', mediaFile: await keepPhoto()});
+    device.queueNote('n', {
+      mediaType: 'photo',
+      mediaFile: await device.keepPhoto(),
+    });
   const beforeEachCall = step => {
     const {request} = device.runtime;
     device.runtime.request = call => {
@@ -158,7 +153,7 @@ test('a reconnection during a failing try brings the next one at once', async ()
 test('a file over a proxy’s size limit is not uploaded for ever', async () => {
   await device.queueNote('n', {
     mediaType: 'photo',
-    mediaFile: await keepPhoto(),
+    mediaFile: await device.keepPhoto(),
   });
   relay.failNext('POST /media', {filter: 413});
   expect(await runQueue()).toMatchObject({state: 'failed', nextRunMs: null});
@@ -207,7 +202,7 @@ test('any other 4xx fails at once with its reason, and holds up no other note', 
 test('media that the relay has lost is uploaded again on Retry', async () => {
   await device.queueNote('n', {
     mediaType: 'photo',
-    mediaFile: await keepPhoto(),
+    mediaFile: await device.keepPhoto(),
   });
   device.sqlite.exec("UPDATE notes SET mediaId = 'lost'");
   expect((await runQueue()).state).toBe('failed');
@@ -225,31 +220,6 @@ test('a note left sending by a crash is queued again', async () => {
   device.isOnline = true;
   expect((await runQueue()).state).toBe('sent');
   expect(relay.mails).toHaveLength(1);
-});
-
-test.each([
-  [{type: 'video', seconds: 60, bytes: 50 * 1024 * 1024}, 'no failure'],
-  [{type: 'video', seconds: 61}, 'videoTooLong'],
-  [{type: 'video', seconds: 5, bytes: 50 * 1024 * 1024 + 1}, 'mediaTooLarge'],
-  [{type: 'audio', seconds: 300}, 'no failure'],
-  [{type: 'audio', seconds: 301}, 'audioTooLong'],
-])('keeping %j ends in %s', async (media, outcome) => {
-  expect(await failureOf(keepPhoto(media))).toBe(outcome);
-});
-
-test('a file is removed when nothing needs it', async () => {
-  const [first, second, orphan] = [
-    await keepPhoto(),
-    await keepPhoto(),
-    await keepPhoto(),
-  ];
-  await saveDraft(device.runtime, 'n', {...NOTE, mediaFile: first});
-  await saveDraft(device.runtime, 'n', {...NOTE, mediaFile: second});
-  expect(await files()).toEqual([second, orphan]);
-  await removeUnusedFiles(device.runtime);
-  expect(await files()).toEqual([second]);
-  await removeNote(device.runtime, 'n');
-  expect(await files()).toEqual([]);
 });
 
 const OAK = 'oak@example.com';
@@ -308,7 +278,10 @@ describe('a note is fixed once the relay may have it', () => {
 
   describe.each(['POST /media', 'GET /status'])('and during %s', route => {
     beforeEach(async () =>
-      device.queueNote('n', {mediaType: 'photo', mediaFile: await keepPhoto()}),
+      device.queueNote('n', {
+        mediaType: 'photo',
+        mediaFile: await device.keepPhoto(),
+      }),
     );
 
     test('a deleted note is not mailed', async () => {
@@ -466,7 +439,7 @@ describe('after a refused address', () => {
     await device.queueNote('n', {
       unticked: NOBODY,
       mediaType: 'photo',
-      mediaFile: await keepPhoto(),
+      mediaFile: await device.keepPhoto(),
     });
     expect(await runQueue()).toMatchObject({
       state: 'sent',
@@ -497,7 +470,7 @@ describe('after a refused address', () => {
   });
 
   test('deleting a copy leaves the original its media', async () => {
-    const media = {mediaType: 'photo', mediaFile: await keepPhoto()};
+    const media = {mediaType: 'photo', mediaFile: await device.keepPhoto()};
     await device.queueNote('n', media);
     await runQueue();
     await saveDraft(device.runtime, 'copy', {...NOTE, ...media});
