@@ -48,7 +48,7 @@ const workOnPhone = async (standIn, device) => {
   await queuePhotoNote('Queued');
 };
 
-const workAtDesk = standIn => {
+const workAtDesk = async standIn => {
   const stable = addDeskStable(standIn);
   const db = stable.db();
   changeSettings(db, {dates: 'dmy', taxType: 'OUTPUT2'});
@@ -60,7 +60,7 @@ const workAtDesk = standIn => {
   });
   const number = createRun(db, {through: '2026-12-31'});
   stable.charge({horseId: 'bold'});
-  const [{bytes}] = writeRunFiles(db, {number, format: 'xero'});
+  const [{bytes}] = await writeRunFiles(db, {number, format: 'xero'});
   return {serial: stable.serial, xero: String(bytes)};
 };
 
@@ -87,7 +87,7 @@ const held = {
   officeKey,
   keychain: await device.keychain.read(),
   files: {},
-  desk: workAtDesk(standIn),
+  desk: await workAtDesk(standIn),
 };
 for (const name of await files.listFiles()) {
   const blob = await files.uploadPart(name);

@@ -83,7 +83,7 @@ const list = db => {
 // The writers load late, which keeps the other subcommands quick to start.
 const write = async (db, {number, format, out}) => {
   const {writeRunFiles} = await import('../../services/desk/files/runFiles.js');
-  const files = writeRunFiles(db, {number, format});
+  const files = await writeRunFiles(db, {number, format});
   mkdirSync(out, {recursive: true});
   for (const {name, bytes} of files) {
     writeFileSync(join(out, name), bytes);

@@ -1,7 +1,8 @@
 import {ownerIdsOf} from './postings.js';
 import {completePosting, invoiceNumber} from './runPlan.js';
 import {toCents} from '../../../contract/apportion.js';
-import {keptWith} from '../../../contract/remember.js';
+import {groupBy} from '../../../contract/groups.js';
+import {keptWith, remember} from '../../../contract/remember.js';
 
 const presentSharesOf = keptWith(
   ({ownerships}) =>
@@ -59,17 +60,23 @@ export const listInvoices = (
   });
 };
 
-/** Gives each invoice its `lines`: `{charge, amount, sharePercent, isCredit}`, by horse and date. */
-export const withLines = (invoices, postings) => {
+const plainLineMaker =
+  (charge, isCredit) =>
+  ({amount, sharePercent}) => ({charge, amount, sharePercent, isCredit});
+
+/**
+ * Gives each invoice its `lines`, by horse and date. `lineMaker(charge, isCredit)` works out
+ * what the owners' lines have in common, and gives a function from one part to its line.
+ */
+export const withLines = ({invoices, postings}, lineMaker = plainLineMaker) => {
   const lines = new Map(invoices.map(({owner}) => [owner.id, []]));
-  const byHorse = postings
-    .filter(posting => posting.lines.some(({ownerId}) => lines.has(ownerId)))
-    .sort(
-      ({charge: a}, {charge: b}) => (a.horse > b.horse) - (a.horse < b.horse),
-    );
-  for (const {charge, lines: parts} of byHorse) {
-    for (const {ownerId, amount, sharePercent, isCredit = false} of parts) {
-      lines.get(ownerId)?.push({charge, amount, sharePercent, isCredit});
+  const byHorse = groupBy(postings, ({charge}) => charge.horse);
+  for (const horse of [...byHorse.keys()].sort()) {
+    for (const {charge, lines: parts} of byHorse.get(horse)) {
+      const makerOf = remember(isCredit => lineMaker(charge, isCredit));
+      for (const part of parts) {
+        lines.get(part.ownerId)?.push(makerOf(Boolean(part.isCredit))(part));
+      }
     }
   }
   return invoices.map(invoice => ({

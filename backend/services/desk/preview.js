@@ -76,9 +76,7 @@ export const previewInvoice = (db, {through, ownerId}) =>
   db.read(() => {
     const plan = planRun(db, through);
     const postings = postingsFor(plan, [ownerId]);
-    const [invoice] = withLines(
-      listInvoices(plan, [ownerId], postings),
-      postings,
-    );
+    const invoices = listInvoices(plan, [ownerId], postings);
+    const [invoice] = withLines({invoices, postings});
     return invoice && {...plan.head, invoice};
   });

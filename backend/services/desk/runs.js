@@ -93,8 +93,8 @@ export const readRunTotals = (db, number) =>
     invoices: runs.readInvoices(db, number),
   }));
 
-/** A sealed run with its `invoices`. Only those that `wants` picks are read, each with its lines. */
-export const readRun = (db, number, wants) =>
+/** A sealed run with the `invoices` that `wants` picks, and the `postings` that hold their lines. */
+export const readRunPostings = (db, number, wants) =>
   db.read(() => {
     const run = readRunTotals(db, number);
     const invoices = wants ? run.invoices.filter(wants) : run.invoices;
@@ -102,9 +102,16 @@ export const readRun = (db, number, wants) =>
       wants && invoices.flatMap(({horses}) => horses.map(([id]) => id));
     return {
       ...run,
-      invoices: withLines(invoices, runs.listPostings(db, number, horseIds)),
+      invoices,
+      postings: runs.listPostings(db, number, horseIds),
     };
   });
+
+/** The same, with each invoice's lines in place of the postings. */
+export const readRun = (db, number, wants) => {
+  const {invoices, postings, ...run} = readRunPostings(db, number, wants);
+  return {...run, invoices: withLines({invoices, postings})};
+};
 
 /** The order of day and month in a run's files. It is fixed with the first, so that none ever changes. */
 export const fixDateOrder = (db, number) =>

@@ -116,7 +116,7 @@ test.each(RELEASES.filter(release => release !== '1.0.0'))(
   async release => {
     const {desk} = await upgradeFrom(release);
     const db = standIn.relay.stableDb(desk.serial);
-    const [{bytes}] = writeRunFiles(db, {number: 1, format: 'xero'});
+    const [{bytes}] = await writeRunFiles(db, {number: 1, format: 'xero'});
     expect(String(bytes)).toBe(desk.xero);
     expect(previewRun(db, {through: '2026-12-31'})).toMatchObject({
       firstInvoice: 'HT-0003',

@@ -6,11 +6,15 @@ import {toCsv} from '../csv.js';
 export const csvPiece = cells =>
   toCsv([cells], {hasByteOrderMark: false}).slice(0, -2);
 
+/** An invoice's rows, which all have the same `start`. */
+export const csvRows = (start, ends) => {
+  const opening = `${csvPiece(start)},`;
+  return `${opening}${ends.join(`\r\n${opening}`)}\r\n`;
+};
+
 /** `rowsOf(invoice)` gives the text of its rows. */
 export const csvBytes = (firstRow, invoices, rowsOf) =>
   Buffer.concat([
     Buffer.from(firstRow),
-    ...invoices.map(invoice =>
-      Buffer.from(`${rowsOf(invoice).join('\r\n')}\r\n`),
-    ),
+    ...invoices.map(invoice => Buffer.from(rowsOf(invoice))),
   ]);

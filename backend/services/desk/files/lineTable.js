@@ -1,15 +1,9 @@
-import {csvBytes, csvPiece} from './csvPieces.js';
-import {
-  billedRateOf,
-  centDigits,
-  oncePerShare,
-  remarkOf,
-  roundShare,
-} from './lineText.js';
+import {csvBytes, csvPiece, csvRows} from './csvPieces.js';
+import {billedRateOf, centDigits, remarkOf, roundShare} from './lineText.js';
 import {writeWorkbook} from './workbook.js';
 import {daysText} from '../../../../contract/dayText.js';
-import {keptWith} from '../../../../contract/remember.js';
 import {toCsv} from '../csv.js';
+import {withLines} from '../invoices.js';
 
 const COLUMNS = [
   {heading: 'Invoice', width: 12},
@@ -25,37 +19,27 @@ const COLUMNS = [
   {heading: 'Charge id', width: 38},
 ];
 
-// The Date column has only a charge's last day.
-const descriptionOf = keptWith(charge =>
-  [remarkOf(charge), charge.fromDate && daysText(charge)]
+/** The cells from Horse to Rate. */
+const chargeCells = (charge, isCredit) => {
+  // The Date column has only a charge's last day.
+  const description = [remarkOf(charge), charge.fromDate && daysText(charge)]
     .filter(Boolean)
-    .join(', '),
-);
+    .join(', ');
+  return [
+    charge.horse,
+    charge.date,
+    charge.item,
+    isCredit ? ['Credit', description].filter(Boolean).join(': ') : description,
+    charge.quantity,
+    billedRateOf(charge),
+  ];
+};
 
-/** The cells from Horse to Share. */
-const chargeCells = oncePerShare(({charge, sharePercent, isCredit}) => [
-  charge.horse,
-  charge.date,
-  charge.item,
-  isCredit
-    ? ['Credit', descriptionOf(charge)].filter(Boolean).join(': ')
-    : descriptionOf(charge),
-  charge.quantity,
-  billedRateOf(charge),
-  roundShare(sharePercent),
-]);
-
-const chargePiece = oncePerShare(line => csvPiece(chargeCells(line)));
-const idPiece = keptWith(({id}) => csvPiece([id]));
-
-const csvRowsOf = ({number, owner, lines}) => {
-  const start = csvPiece([number, owner.name]);
-  return lines.map(
-    line =>
-      `${start},${chargePiece(line)},${centDigits(line.amount)},${idPiece(
-        line.charge,
-      )}`,
-  );
+const csvLineMaker = (charge, isCredit) => {
+  const cells = csvPiece(chargeCells(charge, isCredit));
+  const id = csvPiece([charge.id]);
+  return ({amount, sharePercent}) =>
+    `${cells},${roundShare(sharePercent)},${centDigits(amount)},${id}`;
 };
 
 export const writeCsv = (stem, run) => [
@@ -63,29 +47,30 @@ export const writeCsv = (stem, run) => [
     name: `${stem}.csv`,
     bytes: csvBytes(
       toCsv([COLUMNS.map(({heading}) => heading)]),
-      run.invoices,
-      csvRowsOf,
+      withLines(run, csvLineMaker),
+      ({number, owner, lines}) => csvRows([number, owner.name], lines),
     ),
   },
 ];
 
-function* iterateRows({invoices}) {
-  for (const {number, owner, lines} of invoices) {
-    for (const line of lines) {
-      yield [
-        number,
-        owner.name,
-        ...chargeCells(line),
-        line.amount,
-        line.charge.id,
-      ];
+const sheetLineMaker = (charge, isCredit) => {
+  const cells = {values: chargeCells(charge, isCredit)};
+  const id = {values: [charge.id]};
+  return ({amount, sharePercent}) => ({cells, id, amount, sharePercent});
+};
+
+function* iterateRows(run) {
+  for (const {number, owner, lines} of withLines(run, sheetLineMaker)) {
+    const start = {values: [number, owner.name]};
+    for (const {cells, id, amount, sharePercent} of lines) {
+      yield [start, cells, {values: [roundShare(sharePercent), amount]}, id];
     }
   }
 }
 
-export const writeXlsx = (stem, run) => [
+export const writeXlsx = async (stem, run) => [
   {
     name: `${stem}.xlsx`,
-    bytes: writeWorkbook('Invoice lines', COLUMNS, iterateRows(run)),
+    bytes: await writeWorkbook('Invoice lines', COLUMNS, iterateRows(run)),
   },
 ];

@@ -1,27 +1,13 @@
+import {csvPiece} from './csvPieces.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {daysText, ownWordsOf} from '../../../../contract/dayText.js';
 import {rateDigits} from '../../../../contract/money.js';
-import {keptWith} from '../../../../contract/remember.js';
-
-/** Works something out once for a line without its owner and amount, which equal shares have in common. */
-export const oncePerShare = work => {
-  const resultsOf = keptWith(() => new Map());
-  return line => {
-    const results = resultsOf(line.charge);
-    const key = line.isCredit ? -line.sharePercent : line.sharePercent;
-    if (!results.has(key)) {
-      results.set(key, work(line));
-    }
-    return results.get(key);
-  };
-};
 
 /** A mean share, after a sale within a charge's days, has no end of decimals. */
 export const roundShare = percent => Math.round(percent * 1e4) / 1e4;
 
-export const remarkOf = keptWith(charge =>
-  asOneLine(ownWordsOf(charge, charge.item)).trim(),
-);
+export const remarkOf = charge =>
+  asOneLine(ownWordsOf(charge, charge.item)).trim();
 
 /** A reversal's rate is its original's with the sign turned. The line's amount shows that sign. */
 export const billedRateOf = ({rate, reverses}) => {
@@ -31,7 +17,7 @@ export const billedRateOf = ({rate, reverses}) => {
   return reverses ? 0 - rate : rate;
 };
 
-const chargeText = keptWith(charge => {
+const chargeText = charge => {
   const rate = billedRateOf(charge);
   const remark = remarkOf(charge);
   return asOneLine(
@@ -46,13 +32,16 @@ const chargeText = keptWith(charge => {
       .filter(Boolean)
       .join(', '),
   );
-});
+};
 
-/** "Amber, 1–31 Dec 2026, Training day, 31 × 62.00, 75% share". */
-export const lineText = ({charge, sharePercent, isCredit}) =>
-  `${isCredit ? 'Credit: ' : ''}${chargeText(charge)}, ${roundShare(
-    sharePercent,
-  )}% share`;
+/** Gives, for a share, a CSV cell such as "Amber, 1–31 Dec 2026, Training day, 31 × 62.00, 75% share". */
+export const textCellMaker = (charge, isCredit) => {
+  // Its comma has the cell quoted, so the share goes before the closing mark.
+  const opening = csvPiece([
+    `${isCredit ? 'Credit: ' : ''}${chargeText(charge)}, `,
+  ]).slice(0, -1);
+  return sharePercent => `${opening}${roundShare(sharePercent)}% share"`;
+};
 
 /** For an amount that is in whole cents already. */
 export const centDigits = amount => amount.toFixed(2);

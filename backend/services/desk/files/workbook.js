@@ -1,4 +1,4 @@
-import {zipFiles} from './zip.js';
+import {packFile, packFiles, zipPacked} from './zip.js';
 import {countDays} from '../../../../contract/days.js';
 import {remember} from '../../../../contract/remember.js';
 
@@ -18,7 +18,7 @@ const FORMAT_NAMES = Object.keys(NUMBER_FORMATS);
 const FIRST_FORMAT_ID = 164;
 const HEADING_STYLE = FORMAT_NAMES.length + 1;
 const FIRST_DAY = '1899-12-31';
-const CHUNK_LENGTH = 30000;
+const CHUNK_LENGTH = 100000;
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 
 const styleOf = (format, font) =>
@@ -102,9 +102,8 @@ const escapeText = text =>
     .replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
     .replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`);
 
-/** One sheet of up to 26 `columns`, each `{heading, width, format}`. Text is never a formula. */
-export const writeWorkbook = (sheetName, columns, rows) => {
-  const texts = new Map();
+/** The worksheet's XML in pieces. Its texts are gathered as the keys of `texts`. */
+function* writeSheet(columns, rows, texts) {
   const textCell = remember(() => `" t="s"><v>${texts.size}</v></c>`, texts);
   const cellWriters = columns.map(({format}) => {
     const opening = format
@@ -126,36 +125,51 @@ export const writeWorkbook = (sheetName, columns, rows) => {
   const starts = columns.map(
     (_, index) => `<c r="${String.fromCharCode(65 + index)}`,
   );
-  const rowXml = (row, number, cellOf) => {
+  const rowXml = (stretches, number) => {
     const place = String(number);
     let xml = `<row r="${place}">`;
-    row.forEach((value, index) => {
-      if (value !== null && value !== '') {
-        xml += starts[index] + place + cellOf(value, index);
+    let column = 0;
+    for (const stretch of stretches) {
+      const first = column;
+      stretch.written ??= stretch.values.map(
+        (value, index) =>
+          value !== null && value !== '' && cellWriters[first + index](value),
+      );
+      for (const cell of stretch.written) {
+        xml += cell ? starts[column] + place + cell : '';
+        column += 1;
       }
-    });
+    }
     return `${xml}</row>`;
   };
 
-  const cellOf = (value, column) => cellWriters[column](value);
   const widths = columns.map(columnXml).join('');
-  const sheet = [];
-  let chunk = `${DECLARATION}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths}</cols><sheetData>`;
-  chunk += rowXml(
-    columns,
-    1,
+  const headings = columns.map(
     ({heading}) => `" s="${HEADING_STYLE}${textCell(heading)}`,
   );
+  let chunk = `${DECLARATION}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths}</cols><sheetData>`;
+  chunk += rowXml([{written: headings}], 1);
   let rowNumber = 1;
   for (const row of rows) {
-    chunk += rowXml(row, ++rowNumber, cellOf);
+    chunk += rowXml(row, ++rowNumber);
     if (chunk.length > CHUNK_LENGTH) {
-      sheet.push(Buffer.from(chunk));
+      yield Buffer.from(chunk, 'ascii');
       chunk = '';
     }
   }
-  sheet.push(Buffer.from(`${chunk}</sheetData></worksheet>`));
+  yield Buffer.from(`${chunk}</sheetData></worksheet>`, 'ascii');
+}
 
+/**
+ * One sheet of up to 26 `columns`, each `{heading, width, format}`. Text is never a formula.
+ * A row is a list of stretches, `{values}`; one that several rows share is worked out once.
+ */
+export const writeWorkbook = async (sheetName, columns, rows) => {
+  const texts = new Map();
+  const sheet = await packFile(
+    `xl/${PARTS.worksheet}`,
+    writeSheet(columns, rows, texts),
+  );
   const parts = {
     '[Content_Types].xml': CONTENT_TYPES,
     '_rels/.rels': relationships({officeDocument: 'xl/workbook.xml'}),
@@ -167,11 +181,9 @@ export const writeWorkbook = (sheetName, columns, rows) => {
       text => `<si><t xml:space="preserve">${escapeText(text)}</t></si>`,
     ).join('')}</sst>`,
   };
-  return zipFiles([
-    ...Object.entries(parts).map(([name, xml]) => ({
-      name,
-      bytes: Buffer.from(DECLARATION + xml),
-    })),
-    {name: `xl/${PARTS.worksheet}`, bytes: Buffer.concat(sheet)},
-  ]);
+  const others = Object.entries(parts).map(([name, xml]) => ({
+    name,
+    bytes: Buffer.from(DECLARATION + xml),
+  }));
+  return zipPacked([...(await packFiles(others)), sheet]);
 };
