@@ -1,5 +1,7 @@
 import Sqlite from 'better-sqlite3';
 
+import {amountOf} from '../../contract/money.js';
+
 const LONGEST_WAIT_MS = 60 * 1000;
 
 const wrap = sqlite => {
@@ -10,6 +12,7 @@ const wrap = sqlite => {
     }
     return statements.get(sql);
   };
+  sqlite.function('amountOf', charge => amountOf(JSON.parse(charge)));
   const transaction = sqlite.transaction(work => work());
 
   return {

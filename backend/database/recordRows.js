@@ -50,5 +50,17 @@ export const toRow = (list, key, records) => {
   };
 };
 
+/**
+ * SQL for the `length` bytes that follow a field's name in some stored JSON, which
+ * is several times quicker than parsing it. Without the field, it gives ''.
+ */
+export const textAfter = (json, field, length) => {
+  const [bytes, name] = [json, `'"${field}":'`].map(
+    text => `CAST(${text} AS BLOB)`,
+  );
+  const place = `nullif(instr(${bytes}, ${name}), 0) + length(${name})`;
+  return `coalesce(CAST(substr(${bytes}, ${place}, ${length}) AS TEXT), '')`;
+};
+
 export const fromRow = row =>
   row ? JSON.parse(`[{${row.open}${row.prices}}]`) : [];

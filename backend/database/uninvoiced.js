@@ -1,26 +1,39 @@
+import {textAfter} from './recordRows.js';
 import {summaryOf} from './waiting.js';
 
-const DATE = 'dddd-dd-dd"'.replaceAll('d', '[0-9]');
+const WHOLE = "concat('{', open, prices, '}')";
+const IS_READABLE = `found GLOB '"${'dddd-dd-dd'.replaceAll('d', '[0-9]')}"'`;
+const IS_INVOICED = `(found <= :quotedDay AND ${IS_READABLE})`;
 
-// The stored charges that are dated after :day or in another form, or are among :ids.
-// Finding the date in the text is quicker than parsing it, and LIMIT has it found once.
+// LIMIT has each date found once.
+const chargesOf = (table, condition) => `
+  SELECT key, open, prices, iif(${IS_READABLE}, substr(found, 2, 10), '') AS date
+  FROM (SELECT key, open, prices, ${textAfter('open', 'date', 12)} AS found
+    FROM ${table} WHERE list = 'charges' AND open IS NOT NULL AND ${condition} LIMIT -1)`;
+
+// The stored charges that are dated after the day or in another form, or are among :ids.
 const UNINVOICED = `(
-  SELECT key, prices, iif(found GLOB '${DATE}', substr(found, 1, 10), '') AS date
-  FROM (SELECT key, prices, substr(open, instr(open, '"date":"') + 8, 11) AS found
-    FROM records NOT INDEXED WHERE list = 'charges' AND open IS NOT NULL LIMIT -1)
-  LIMIT -1)
-  WHERE date = '' OR date > :day OR key IN (SELECT value FROM json_each(:ids))`;
+  ${chargesOf('records NOT INDEXED', 'TRUE')} WHERE NOT ${IS_INVOICED}
+  UNION ALL
+  ${chargesOf(
+    'records',
+    'key IN (SELECT value FROM json_each(:ids))',
+  )} WHERE ${IS_INVOICED})`;
 
-const asParameters = ({day, ids}) => ({day, ids: JSON.stringify(ids)});
+const asParameters = ({day, ids}) => ({
+  quotedDay: JSON.stringify(day),
+  ids: JSON.stringify(ids),
+});
 
-export const listUninvoiced = (db, bounds) =>
-  db.all(
-    `SELECT key AS chargeId, date FROM ${UNINVOICED}`,
-    asParameters(bounds),
+export const addUninvoicedToWaiting = (db, bounds) =>
+  db.run(
+    `INSERT OR IGNORE INTO waiting SELECT key, date, :now, 0, ${WHOLE} FROM ${UNINVOICED}`,
+    {...asParameters(bounds), now: Date.now()},
   );
 
 export const summariseUninvoiced = (db, bounds) =>
   db.get(
-    `SELECT ${summaryOf(`concat('{"":0', prices, '}')`)} FROM ${UNINVOICED}`,
+    `SELECT ${summaryOf({prices: 'prices', whole: WHOLE})}
+     FROM ${UNINVOICED}`,
     asParameters(bounds),
   );

@@ -1,3 +1,5 @@
+import {textAfter} from './recordRows.js';
+
 export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
   db.run(
     `INSERT OR IGNORE INTO waiting SELECT key, ?, ?, ?, concat('{', open, prices, '}')
@@ -41,14 +43,18 @@ export const listWaiting = (db, through = '9999') => {
     }));
 };
 
-/** SQL for the count, sum and first and last date of some charges, each as JSON. */
-export const summaryOf = charge =>
-  `count(*) AS count, min(date) AS firstDate, max(date) AS lastDate,
-   coalesce(sum(round(${charge} ->> 'amount' * 100)), 0) / 100.0 AS amount`;
+const LONGEST_NUMBER = 25;
+
+/** SQL for the count, sum and first and last date of some charges, from the JSON of their `prices` and their `whole`. */
+export const summaryOf = ({prices, whole}) => {
+  const given = `CAST(${textAfter(prices, 'amount', LONGEST_NUMBER)} AS REAL)`;
+  return `count(*) AS count, min(date) AS firstDate, max(date) AS lastDate,
+    total(round(coalesce(nullif(${given}, 0), amountOf(${whole})) * 100)) / 100 AS amount`;
+};
 
 /** Reversals count against their originals. */
 export const summariseWaiting = db =>
-  db.get(`SELECT ${summaryOf('charge')}
+  db.get(`SELECT ${summaryOf({prices: 'charge', whole: 'charge'})}
     FROM waiting WHERE NOT isRebill AND NOT EXISTS (
       SELECT 1 FROM lostRuns WHERE date <= through AND receivedAt <= createdAt)`);
 

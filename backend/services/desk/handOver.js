@@ -1,9 +1,13 @@
 import {changeRecords} from './changeRecords.js';
 import {requireDay} from './days.js';
-import {markDaysCharged} from '../../database/chargedDays.js';
+import {markAllDaysCharged} from '../../database/chargedDays.js';
 import {listUnapplied, recordEntry, findEntry} from '../../database/exports.js';
 import {collectedThrough} from '../../database/officeCursor.js';
-import {findPublish, listRecords} from '../../database/records.js';
+import {
+  findPublish,
+  iterateValues,
+  listRecords,
+} from '../../database/records.js';
 import {listRuns} from '../../database/runs.js';
 import {
   findOfficeKind,
@@ -11,35 +15,21 @@ import {
   storeOfficeKind,
 } from '../../database/settings.js';
 import {
-  listUninvoiced,
+  addUninvoicedToWaiting,
   summariseUninvoiced,
 } from '../../database/uninvoiced.js';
-import {
-  addWaiting,
-  clearWaiting,
-  summariseWaiting,
-} from '../../database/waiting.js';
+import {clearWaiting, summariseWaiting} from '../../database/waiting.js';
 import {Refusal} from '../refusal.js';
 
-const noteChargedDays = (db, charges) => {
-  for (const {reverses} of charges) {
-    if (reverses && !findEntry(db, 'reversed', String(reverses))) {
-      recordEntry(db, 'reversed', String(reverses));
+const noteChargedDays = db => {
+  // Read whole first, since a connection cannot write while it iterates.
+  for (const {json} of [...iterateValues(db, 'charges', 'reverses')]) {
+    const id = JSON.parse(json);
+    if (id && !findEntry(db, 'reversed', String(id))) {
+      recordEntry(db, 'reversed', String(id));
     }
   }
-  // Oldest first, so that none has later days to look through.
-  for (const charge of charges.sort(
-    (a, b) => (a.date > b.date) - (a.date < b.date),
-  )) {
-    if (!charge.reverses && !findEntry(db, 'reversed', charge.id)) {
-      markDaysCharged(db, {
-        horseId: null,
-        itemCode: null,
-        date: null,
-        ...charge,
-      });
-    }
-  }
+  markAllDaysCharged(db);
 };
 
 const boundsOfUninvoiced = (db, invoicedThrough) => {
@@ -80,15 +70,9 @@ const settleBalances = (db, keepsBalances) => {
 export const takeOver = (db, {invoicedThrough, keepsBalances}) =>
   db.write(() => {
     if (findOfficeKind(db) !== 'desk') {
-      const uninvoiced = listUninvoiced(
-        db,
-        boundsOfUninvoiced(db, invoicedThrough),
-      );
+      addUninvoicedToWaiting(db, boundsOfUninvoiced(db, invoicedThrough));
       storeOfficeKind(db, 'desk');
-      noteChargedDays(db, listRecords(db, 'charges'));
-      for (const charge of uninvoiced) {
-        addWaiting(db, {...charge, receivedAt: Date.now()});
-      }
+      noteChargedDays(db);
       settleBalances(db, keepsBalances);
     }
     return summariseWaiting(db);

@@ -1,4 +1,5 @@
 import {handBack, previewTakeOver, takeOver} from './handOver.js';
+import {previewRun} from './preview.js';
 import {reverseCharge} from './reverse.js';
 import {createRun} from './runs.js';
 import {
@@ -27,6 +28,54 @@ test('a take-over leaves what its preview said: later charges, and any whose dat
   const left = {count: 6, firstDate: '', lastDate: '2026-12-31', amount: 28.3};
   expect(previewTakeOver(db, bounds)).toEqual(left);
   expect(takeOver(db, bounds)).toEqual(left);
+});
+
+test('what is left to bill is what the run bills, however a program gives or omits an amount', () => {
+  const charges = [
+    {amount: 1e-7},
+    {amount: -2.5},
+    {amount: 0, rate: 1000},
+    {amount: '', rate: 1.005},
+    {amount: null, rate: 10},
+    {rate: 100, description: 'É "amount":7 "date":"2020-01-01"'},
+  ].map(details => chargeOf({date: '2026-12-05', quantity: 1, ...details}));
+  const db = relay.addStable(smallStable({charges})).db();
+  const bounds = {invoicedThrough: '2026-11-30'};
+  const left = {count: 6, amount: 108.51};
+  expect(previewTakeOver(db, bounds)).toMatchObject(left);
+  expect(takeOver(db, bounds)).toMatchObject(left);
+  expect(previewRun(db, {through: '2026-12-31'}).total).toBe(left.amount);
+});
+
+test('after a take-over, each of the program’s repeats that is still to bill is one likely double', async () => {
+  const onDay = (id, date, details) => chargeOf({id, date, ...details});
+  const stable = relay.addStable(
+    smallStable({
+      charges: [
+        onDay('old', '2026-11-02'),
+        onDay('old again', '2026-11-02'),
+        onDay('days', '2026-12-03', {fromDate: '2026-11-28'}),
+        onDay('billed', '2026-11-29'),
+        onDay('reversed', '2026-12-10'),
+        onDay('its reversal', '2026-12-10', {reverses: 'reversed'}),
+        onDay('meant', '2026-12-10'),
+        onDay('another horse', '2026-12-10', {horseId: 'bold'}),
+        onDay('no horse', '2026-12-10', {horseId: null}),
+      ],
+    }),
+  );
+  await call(relay.url, 'POST /export', {
+    ...stable.session('staff'),
+    body: packageOf({
+      charges: [onDay('second', '2026-12-20'), onDay('first', '2026-12-20')],
+    }),
+  });
+  takeOver(stable.db(), {invoicedThrough: '2026-11-30'});
+  const {doubles} = previewRun(stable.db(), {through: '2026-12-31'});
+  expect(doubles.map(({charge, other}) => [charge.id, other.id])).toEqual([
+    ['days', 'billed'],
+    ['second', 'first'],
+  ]);
 });
 
 describe('a stable has one office', () => {
