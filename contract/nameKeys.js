@@ -35,8 +35,11 @@ export const sortKeyOf = name => {
   return plain.replace(/ {2,}/g, ' ').trim();
 };
 
+const withoutSpaces = key => key.replace(/ /g, '');
+
 /** The same without spaces, which is what a search looks in. */
-export const searchKeyOf = name => sortKeyOf(name).replace(/ /g, '');
+export const searchKeyOf = name => withoutSpaces(sortKeyOf(name));
 
 /** Equal for names that a search cannot tell apart. One of punctuation alone stands for itself. */
-export const comparableName = name => searchKeyOf(name) || name.trim();
+export const comparableName = (name, sortKey = sortKeyOf(name)) =>
+  withoutSpaces(sortKey) || name.trim();

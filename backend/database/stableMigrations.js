@@ -137,10 +137,47 @@ const DESK_STEP = `
   CREATE TABLE lostRuns (through TEXT NOT NULL, createdAt INTEGER NOT NULL);
 `;
 
+const PAYERS_STEP = `
+  -- Whom a posting's lines are for, which most of a horse's postings have in common.
+  CREATE TABLE payerLists (
+    number INTEGER PRIMARY KEY,
+    run INTEGER NOT NULL REFERENCES runs,
+    payers TEXT NOT NULL
+  );
+  CREATE INDEX payerListsByRun ON payerLists (run);
+  INSERT INTO payerLists
+  SELECT rowid, run, (SELECT json_group_array(json_remove(value, '$[1]') ORDER BY key) FROM json_each(lines))
+  FROM postings;
+
+  -- A line is a payer with the amount in the same place. date, receivedAt and isRebill are
+  -- as the charge waited. With the run first, sealing only adds to the end of each index.
+  ALTER TABLE postings RENAME TO formerPostings;
+  CREATE TABLE postings (
+    run INTEGER NOT NULL REFERENCES runs,
+    chargeId TEXT NOT NULL,
+    horseId TEXT,
+    date TEXT NOT NULL,
+    receivedAt INTEGER NOT NULL,
+    isRebill INTEGER NOT NULL,
+    parts TEXT,
+    payerList INTEGER NOT NULL,
+    amounts TEXT NOT NULL,
+    charge TEXT NOT NULL,
+    UNIQUE (run, chargeId)
+  );
+  INSERT INTO postings
+  SELECT run, chargeId, horseId, waited ->> 'date', waited ->> 'receivedAt', waited ->> 'isRebill', parts,
+    rowid, (SELECT json_group_array(json(value -> 1) ORDER BY key) FROM json_each(lines)), charge
+  FROM formerPostings ORDER BY rowid;
+  DROP TABLE formerPostings;
+  CREATE INDEX postingsByRun ON postings (run);
+  CREATE INDEX postingsByHorse ON postings (run, horseId);
+`;
+
 /**
  * For a stable's own database. Step n brings it from version n to n + 1. A
  * released step never changes.
  */
-export const STABLE_MIGRATIONS = [FIRST_STEP, DESK_STEP].map(
+export const STABLE_MIGRATIONS = [FIRST_STEP, DESK_STEP, PAYERS_STEP].map(
   script => db => db.exec(script),
 );

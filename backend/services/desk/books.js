@@ -14,10 +14,16 @@ export const textOf = value => String(value ?? '');
 
 export const nameKeyOf = ({name}) => comparableName(textOf(name));
 
+export const sortedByKey = entries =>
+  entries.sort(({sortKey: a}, {sortKey: b}) => (a < b ? -1 : Number(a > b)));
+
 export const sortedBy = (records, field) =>
-  Array.from(records, record => [sortKeyOf(textOf(record[field])), record])
-    .sort(([a], [b]) => (a > b) - (a < b))
-    .map(([, record]) => record);
+  sortedByKey(
+    Array.from(records, record => ({
+      record,
+      sortKey: sortKeyOf(textOf(record[field])),
+    })),
+  ).map(({record}) => record);
 
 const withShares = (horse, shares = []) =>
   Object.assign(horse, {

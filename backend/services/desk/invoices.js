@@ -14,8 +14,9 @@ const presentSharesOf = keptWith(
 /** The complete postings that have a line for any of these owners. */
 export const postingsFor = (plan, ownerIds) => {
   const wanted = new Set(ownerIds);
+  const hasWanted = remember(ids => ids.some(id => wanted.has(id)));
   return plan.postings
-    .filter(posting => ownerIdsOf(posting).some(id => wanted.has(id)))
+    .filter(posting => hasWanted(ownerIdsOf(posting)))
     .map(posting => completePosting(plan, posting));
 };
 
@@ -28,15 +29,19 @@ export const listInvoices = (
   const sums = new Map(
     ownerIds.map(id => [id, {cents: 0, lineCount: 0, horses: new Map()}]),
   );
-  for (const {charge, lines} of postings) {
-    for (const {ownerId, amount} of lines) {
-      const sum = sums.get(ownerId);
-      if (sum) {
-        sum.cents += toCents(amount);
-        sum.lineCount += 1;
-        sum.horses.set(charge.horseId, charge.horse);
-      }
+  const sumsOfPayers = new Map();
+  for (const {charge, payers, amounts} of postings) {
+    if (!sumsOfPayers.has(payers)) {
+      const found = payers.map(({ownerId}) => sums.get(ownerId));
+      found.forEach(sum => sum?.horses.set(charge.horseId, charge.horse));
+      sumsOfPayers.set(payers, found);
     }
+    sumsOfPayers.get(payers).forEach((sum, place) => {
+      if (sum) {
+        sum.cents += toCents(amounts[place]);
+        sum.lineCount += 1;
+      }
+    });
   }
   const shareOf = (ownerId, horseId) => {
     const horse = plan.books.horses.get(horseId);
@@ -60,24 +65,32 @@ export const listInvoices = (
   });
 };
 
-const plainLineMaker =
-  (charge, isCredit) =>
-  ({amount, sharePercent}) => ({charge, amount, sharePercent, isCredit});
+const plainLineMaker = (charge, isCredit) => (amount, sharePercent) => ({
+  charge,
+  amount,
+  sharePercent,
+  isCredit,
+});
 
 /**
- * Gives each invoice its `lines`, by horse and date. `lineMaker(charge, isCredit)` works out
- * what the owners' lines have in common, and gives a function from one part to its line.
+ * Gives each invoice its `lines`, by horse and date. `lineMaker(charge, isCredit)` works out what
+ * the owners' lines have in common, and gives a function from an amount and a share to a line.
  */
 export const withLines = ({invoices, postings}, lineMaker = plainLineMaker) => {
   const lines = new Map(invoices.map(({owner}) => [owner.id, []]));
+  const linesOfPayers = remember(payers =>
+    payers.map(({ownerId}) => lines.get(ownerId)),
+  );
+  const addLines = ({charge, payers, amounts}) => {
+    const makerOf = remember(isCredit => lineMaker(charge, isCredit));
+    linesOfPayers(payers).forEach((own, place) => {
+      const {sharePercent, isCredit = false} = payers[place];
+      own?.push(makerOf(isCredit)(amounts[place], sharePercent));
+    });
+  };
   const byHorse = groupBy(postings, ({charge}) => charge.horse);
   for (const horse of [...byHorse.keys()].sort()) {
-    for (const {charge, lines: parts} of byHorse.get(horse)) {
-      const makerOf = remember(isCredit => lineMaker(charge, isCredit));
-      for (const part of parts) {
-        lines.get(part.ownerId)?.push(makerOf(Boolean(part.isCredit))(part));
-      }
-    }
+    byHorse.get(horse).forEach(addLines);
   }
   return invoices.map(invoice => ({
     ...invoice,

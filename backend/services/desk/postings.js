@@ -1,10 +1,12 @@
-import {nameKeyOf} from './books.js';
+import {rollOf} from './ownerRoll.js';
+import {apportion} from '../../../contract/apportion.js';
 import {amountOf} from '../../../contract/money.js';
 import {createScales, divideByWeight} from '../../../contract/ownerParts.js';
 import {keptWith} from '../../../contract/remember.js';
 import {findEntry} from '../../database/exports.js';
+import {findBilledParts} from '../../database/postings.js';
 import {hasRow} from '../../database/records.js';
-import {findBilledParts, listLostRuns} from '../../database/runs.js';
+import {listLostRuns} from '../../database/runs.js';
 import {listWaiting} from '../../database/waiting.js';
 
 // A posting is what a run does with one waiting charge: `lines` go on invoices, and
@@ -13,33 +15,24 @@ import {listWaiting} from '../../database/waiting.js';
 
 const NOTHING = {lines: [], parts: []};
 
-export const linesOf = ({lines, amount, weighed}) =>
+const linesOf = ({lines, amount, weighed}) =>
   lines ?? divideByWeight(amount, weighed);
 
 export const ownerIdsOf = ({lines, weighed}) =>
   weighed?.ownerIds ?? lines.map(({ownerId}) => ownerId);
 
+const payersOf = keptWith(({ownerIds, percents}) =>
+  ownerIds.map((ownerId, place) => ({ownerId, sharePercent: percents[place]})),
+);
+
+/** A posting's lines as their `payers` and `amounts`. Postings that are weighed alike have one list of payers. */
+export const dividePosting = ({lines, amount, weighed}) =>
+  lines
+    ? {payers: lines, amounts: lines.map(line => line.amount)}
+    : {payers: payersOf(weighed), amounts: apportion(amount, weighed.weights)};
+
 const asCredits = parts =>
   parts.map(part => ({...part, amount: 0 - part.amount, isCredit: true}));
-
-const keptNameKeyOf = keptWith(nameKeyOf);
-
-/** Gives a function that says why an owner cannot be invoiced, if so. Programs match them by name. */
-const ownerCheckOf = keptWith(owners => {
-  const firstCalled = new Map();
-  const causes = new Map();
-  for (const [id, owner] of owners) {
-    const key = keptNameKeyOf(owner);
-    if (!key) {
-      causes.set(id, 'ownerNameless');
-    } else if (firstCalled.has(key)) {
-      causes.set(id, 'namesake').set(firstCalled.get(key), 'namesake');
-    } else {
-      firstCalled.set(key, id);
-    }
-  }
-  return ownerId => (owners.has(ownerId) ? causes.get(ownerId) : 'ownerGone');
-});
 
 const scalesOf = keptWith(createScales);
 
@@ -69,23 +62,20 @@ export const planPostings = (db, {horses, owners}, through) => {
   const wasInLostRun = ({date, receivedAt, isRebill}) =>
     !isRebill &&
     lostRuns.some(run => date <= run.through && receivedAt <= run.createdAt);
-  const checkOwner = ownerCheckOf(owners);
+  const {findFault} = rollOf(owners);
   const reversals = new Set(
     waiting
       .filter(({charge}) => charge.reverses)
       .map(({charge}) => String(charge.reverses)),
   );
-  const outcomes = new Map();
-  const faultyOwners = new Map();
+  const originals = new Map(
+    waiting
+      .filter(({charge}) => reversals.has(charge.id))
+      .map(entry => [entry.charge.id, entry]),
+  );
 
-  const checked = outcome => {
-    const ownerIds = outcome.cause ? [] : ownerIdsOf(outcome);
-    if (!faultyOwners.has(ownerIds)) {
-      faultyOwners.set(ownerIds, ownerIds.find(checkOwner));
-    }
-    const ownerId = faultyOwners.get(ownerIds);
-    return ownerId ? {cause: checkOwner(ownerId), ownerId} : outcome;
-  };
+  const checked = outcome =>
+    outcome.cause ? outcome : findFault(ownerIdsOf(outcome)) ?? outcome;
   const weigh = charge => checked(weighCharge(horses, charge));
 
   const postCharge = ({charge, waited}) => {
@@ -106,7 +96,7 @@ export const planPostings = (db, {horses, owners}, through) => {
 
   const postReversal = ({charge, waited}) => {
     const id = String(charge.reverses);
-    const paid = outcomes.get(id)?.parts ?? findBilledParts(db, id);
+    const paid = originals.get(id)?.parts ?? findBilledParts(db, id);
     if (wasInLostRun(waited)) {
       return NOTHING;
     }
@@ -128,16 +118,13 @@ export const planPostings = (db, {horses, owners}, through) => {
 
   // Originals come first, since a reversal depends on what becomes of its own.
   for (const entry of waiting.filter(({charge}) => !charge.reverses)) {
-    outcomes.set(entry.charge.id, postCharge(entry));
+    Object.assign(entry, postCharge(entry));
   }
   for (const entry of waiting.filter(({charge}) => charge.reverses)) {
-    outcomes.set(entry.charge.id, postReversal(entry));
+    Object.assign(entry, postReversal(entry));
   }
-  const planned = waiting.map(entry =>
-    Object.assign(entry, outcomes.get(entry.charge.id)),
-  );
   return {
-    postings: planned.filter(({cause}) => !cause),
-    held: planned.filter(({cause}) => cause),
+    postings: waiting.filter(({cause}) => !cause),
+    held: waiting.filter(({cause}) => cause),
   };
 };

@@ -1,11 +1,8 @@
 import {readBooks} from './books.js';
 import {divideCharge} from '../../../contract/ownerParts.js';
 import {keptWith} from '../../../contract/remember.js';
-import {
-  listBilledOfHorse,
-  readBilledShares,
-  storeBilledShares,
-} from '../../database/runs.js';
+import {listBilledOfHorse} from '../../database/postings.js';
+import {readBilledShares, storeBilledShares} from '../../database/runs.js';
 import {addWaiting} from '../../database/waiting.js';
 import {claimOffice} from '../office.js';
 

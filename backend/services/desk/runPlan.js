@@ -1,13 +1,14 @@
 import {createHash} from 'node:crypto';
 
-import {readBooks, sortedBy, textOf} from './books.js';
+import {readBooks, textOf} from './books.js';
 import {requireDay} from './days.js';
-import {linesOf, ownerIdsOf, planPostings} from './postings.js';
+import {rollOf} from './ownerRoll.js';
+import {dividePosting, ownerIdsOf, planPostings} from './postings.js';
 import {readSettings} from './settings.js';
 import {toCents} from '../../../contract/apportion.js';
 import {addDays} from '../../../contract/days.js';
 import {amountOf} from '../../../contract/money.js';
-import {keptWith} from '../../../contract/remember.js';
+import {keptWith, remember} from '../../../contract/remember.js';
 import {untilChanged} from '../../database/untilChanged.js';
 
 /** A charge with the names and codes that its invoice lines need, as they are now. */
@@ -31,17 +32,13 @@ const describeCharge = (charge, {horses, items}, settings) => {
   };
 };
 
-const idsByName = keptWith(owners =>
-  sortedBy(owners.values(), 'name').map(({id}) => id),
-);
-
 /** The ids of the owners who get an invoice, in the order of their names. */
 const listInvoicedOwners = (postings, owners) => {
   const ids = new Set();
   for (const ownerIds of new Set(postings.map(ownerIdsOf))) {
     ownerIds.forEach(id => ids.add(id));
   }
-  return idsByName(owners).filter(id => ids.has(id));
+  return rollOf(owners).ids.filter(id => ids.has(id));
 };
 
 export const invoiceNumber = ({invoicePrefix, nextNumber}, place) =>
@@ -51,20 +48,20 @@ const centsOf = posting =>
   posting.lines?.reduce((cents, {amount}) => cents + toCents(amount), 0) ??
   toCents(posting.amount);
 
+const traceOf = keptWith(({ownerIds, weights}) => `${ownerIds} ${weights}`);
+
 const fingerprintOf = (head, postings) => {
-  const seen = new Map();
-  const traces = postings.map(({charge, lines, amount, weighed}) => {
-    if (weighed && !seen.has(weighed)) {
-      seen.set(weighed, seen.size);
-      return `${charge.id} ${amount} ${weighed.ownerIds} ${weighed.weights}`;
-    }
-    return `${charge.id} ${amount} ${
-      seen.get(weighed) ?? JSON.stringify(lines)
-    }`;
-  });
+  const numbers = new Map();
+  const numberOf = remember(() => numbers.size, numbers);
+  const traces = postings.map(({charge, lines, amount, weighed}) =>
+    weighed
+      ? `${charge.id} ${toCents(amount)} ${numberOf(weighed)}`
+      : `${charge.id} ${JSON.stringify(lines)}`,
+  );
   return createHash('sha256')
     .update(JSON.stringify(head))
     .update(traces.join())
+    .update(Array.from(numbers.keys(), traceOf).join(';'))
     .digest('hex');
 };
 
@@ -107,11 +104,7 @@ export const planRun = untilChanged((db, through) => {
 
 /** A planned posting as it is sealed: divided, and with its charge described. */
 export const completePosting = (plan, posting) => {
-  const lines = linesOf(posting);
-  return {
-    waited: posting.waited,
-    charge: plan.describe(posting.charge),
-    lines,
-    parts: posting.parts ?? lines,
-  };
+  const {payers, amounts} = dividePosting(posting);
+  const {waited, charge, parts} = posting;
+  return {waited, charge: plan.describe(charge), payers, amounts, parts};
 };

@@ -3,6 +3,12 @@ import {noteAgreeingShares} from './rebills.js';
 import {completePosting, planRun} from './runPlan.js';
 import {readSettings} from './settings.js';
 import {normaliseFields} from '../../../contract/fieldTypes.js';
+import {
+  deletePostings,
+  insertPostings,
+  listPostings,
+  listWaited,
+} from '../../database/postings.js';
 import * as runs from '../../database/runs.js';
 import {storeSettings} from '../../database/settings.js';
 import {addWaiting, deleteWaiting} from '../../database/waiting.js';
@@ -66,7 +72,7 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
         }),
       ),
     });
-    postings.forEach(posting => runs.insertPosting(db, number, posting));
+    insertPostings(db, number, postings);
     deleteWaiting(
       db,
       postings.map(({charge}) => charge.id),
@@ -103,7 +109,7 @@ export const readRunPostings = (db, number, wants) =>
     return {
       ...run,
       invoices,
-      postings: runs.listPostings(db, number, horseIds),
+      postings: listPostings(db, number, horseIds),
     };
   });
 
@@ -138,12 +144,13 @@ export const withdrawRun = (db, number) =>
         'Only the latest run can be withdrawn.',
       );
     }
-    const freed = runs.listWaited(db, number);
+    const freed = listWaited(db, number);
     // One that was to be billed afresh is now unbilled again.
     deleteWaiting(
       db,
       freed.map(({chargeId}) => chargeId),
     );
     freed.forEach(waited => addWaiting(db, waited));
+    deletePostings(db, number);
     runs.markWithdrawn(db, number);
   });

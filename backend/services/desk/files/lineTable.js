@@ -38,7 +38,7 @@ const chargeCells = (charge, isCredit) => {
 const csvLineMaker = (charge, isCredit) => {
   const cells = csvPiece(chargeCells(charge, isCredit));
   const id = csvPiece([charge.id]);
-  return ({amount, sharePercent}) =>
+  return (amount, sharePercent) =>
     `${cells},${roundShare(sharePercent)},${centDigits(amount)},${id}`;
 };
 
@@ -56,7 +56,7 @@ export const writeCsv = (stem, run) => [
 const sheetLineMaker = (charge, isCredit) => {
   const cells = {values: chargeCells(charge, isCredit)};
   const id = {values: [charge.id]};
-  return ({amount, sharePercent}) => ({cells, id, amount, sharePercent});
+  return (amount, sharePercent) => ({cells, id, amount, sharePercent});
 };
 
 function* iterateRows(run) {

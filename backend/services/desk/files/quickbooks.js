@@ -64,7 +64,7 @@ export const writeQuickBooks = (stem, run) => {
   const invoices = withLines(run, (charge, isCredit) => {
     const makeLine = makerOf(charge);
     const textCell = textCellMaker(charge, isCredit);
-    return ({amount, sharePercent}) => makeLine(textCell(sharePercent), amount);
+    return (amount, sharePercent) => makeLine(textCell(sharePercent), amount);
   });
   const partsOf = (suffix, wants) =>
     invoices

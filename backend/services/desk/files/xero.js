@@ -21,7 +21,7 @@ export const writeXero = (stem, run) => {
     const textCell = textCellMaker(charge, isCredit);
     const codes = [charge.accountCode, charge.taxType].map(cellOf);
     const end = ['', '', ...codes, ...blanks(6)].join();
-    return ({amount, sharePercent}) =>
+    return (amount, sharePercent) =>
       `${textCell(sharePercent)},1,${centDigits(amount)}${end}`;
   };
   const rowsOf = ({number, owner, lines}) =>
