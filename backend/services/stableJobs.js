@@ -15,14 +15,14 @@ import {readStatus} from './status.js';
 
 const parseBody = bytes => parseJson(bytes ?? Buffer.alloc(0), 'The body');
 
+export const DESK_JOBS = {...INVOICE_JOBS, ...LIST_JOBS, ...OFFICE_JOBS};
+
 /**
  * All that a request does with a stable's database. A job may run in another
  * thread, so it takes and gives plain data, and parses a large body itself.
  */
 export const STABLE_JOBS = {
-  ...INVOICE_JOBS,
-  ...LIST_JOBS,
-  ...OFFICE_JOBS,
+  ...DESK_JOBS,
   publish: {
     writes: true,
     run: (db, {bytes}) => publishSnapshot(db, parseBody(bytes)),

@@ -50,7 +50,7 @@ export const startThreads = folder => {
   );
   const heavy = startPool(
     {minThreads: 1, maxThreads: threads, idleTimeout: 5000},
-    {folder, mostOpen: 1},
+    {folder, mostOpen: 1, mostDesks: 8},
   );
   const inTurn = createTurns();
 

@@ -52,11 +52,11 @@ const VIEWS = {
   },
 };
 
-const sendCsv = (reply, name, text) =>
+const sendCsv = (reply, name, content) =>
   reply
     .type('text/csv; charset=utf-8')
     .header('Content-Disposition', `attachment; filename="${name}.csv"`)
-    .send(text);
+    .send(content);
 
 const oneListRoutes = async (app, {relay, list, uploads}) => {
   const showList = async (request, reply, uploadFault) => {

@@ -1,4 +1,4 @@
-import {csvBytes} from './csvPieces.js';
+import {csvBytes} from '../csvPieces.js';
 
 /** Divides invoices, in order and each whole, into as few batches as the limits allow. */
 const listBatches = (invoices, {mostInvoices, mostLines = Infinity}) => {

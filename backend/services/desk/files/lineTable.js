@@ -1,4 +1,4 @@
-import {csvBytes, csvPiece, csvRows} from './csvPieces.js';
+import {csvBytes, csvPiece, csvRows} from '../csvPieces.js';
 import {billedRateOf, centDigits, remarkOf, roundShare} from './lineText.js';
 import {writeWorkbook} from './workbook.js';
 import {daysText} from '../../../../contract/dayText.js';
@@ -39,7 +39,7 @@ const csvLineMaker = (charge, isCredit) => {
   const cells = csvPiece(chargeCells(charge, isCredit));
   const id = csvPiece([charge.id]);
   return (amount, sharePercent) =>
-    `${cells},${roundShare(sharePercent)},${centDigits(amount)},${id}`;
+    [cells, roundShare(sharePercent), centDigits(amount), id].join();
 };
 
 export const writeCsv = (stem, run) => [

@@ -1,7 +1,7 @@
-import {csvPiece} from './csvPieces.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {daysText, ownWordsOf} from '../../../../contract/dayText.js';
 import {rateDigits} from '../../../../contract/money.js';
+import {csvPiece} from '../csvPieces.js';
 
 /** A mean share, after a sale within a charge's days, has no end of decimals. */
 export const roundShare = percent => Math.round(percent * 1e4) / 1e4;

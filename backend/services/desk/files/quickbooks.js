@@ -1,5 +1,5 @@
 import {writeBatches} from './batches.js';
-import {csvPiece, csvRows} from './csvPieces.js';
+import {csvPiece, csvRows} from '../csvPieces.js';
 import {centDigits, orderedDate, textCellMaker} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
@@ -57,7 +57,7 @@ export const writeQuickBooks = (stem, run) => {
       .join();
     return (textCell, amount) => {
       const digits = centDigits(amount);
-      const row = `${item},${textCell},1,${digits},${digits},${end}`;
+      const row = [item, textCell, '1', digits, digits, end].join();
       return {charge, amount, row};
     };
   };

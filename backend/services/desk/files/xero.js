@@ -1,5 +1,5 @@
 import {writeBatches} from './batches.js';
-import {csvPiece, csvRows} from './csvPieces.js';
+import {csvPiece, csvRows} from '../csvPieces.js';
 import {centDigits, orderedDate, textCellMaker} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
@@ -20,9 +20,9 @@ export const writeXero = (stem, run) => {
   const lineMaker = (charge, isCredit) => {
     const textCell = textCellMaker(charge, isCredit);
     const codes = [charge.accountCode, charge.taxType].map(cellOf);
-    const end = ['', '', ...codes, ...blanks(6)].join();
+    const end = [null, ...codes, ...blanks(6)].join();
     return (amount, sharePercent) =>
-      `${textCell(sharePercent)},1,${centDigits(amount)}${end}`;
+      [textCell(sharePercent), '1', centDigits(amount), end].join();
   };
   const rowsOf = ({number, owner, lines}) =>
     csvRows(

@@ -1,7 +1,9 @@
 import {SHEETS, downloadFields} from './lists.js';
 import {unambiguousDigits} from './numbers.js';
-import {readHorses, readItems, readOwners, sortedBy} from '../books.js';
+import {remember} from '../../../../contract/remember.js';
+import {readBooks, sortedBy} from '../books.js';
 import {toCsv} from '../csv.js';
+import {csvBytes, csvPiece, csvRows} from '../csvPieces.js';
 
 export const downloadCell = value => {
   if (Array.isArray(value)) {
@@ -10,39 +12,48 @@ export const downloadCell = value => {
   return typeof value === 'number' ? unambiguousDigits(value) : value ?? '';
 };
 
-const horseRows = db => {
-  const owners = readOwners(db);
-  return sortedBy(readHorses(db).values(), 'name').flatMap(horse =>
-    horse.ownerships.length === 0
-      ? horse
-      : horse.ownerships.map(({ownerId, sharePercent}) => ({
-          ...horse,
-          ownerId,
-          owner: owners.get(ownerId)?.name,
-          share: sharePercent,
-        })),
-  );
-};
-
-const ROWS = {
-  horses: horseRows,
-  owners: db => sortedBy(readOwners(db).values(), 'name'),
-  items: db => sortedBy(readItems(db).values(), 'code'),
-};
+const cellsOf = (fields, record) =>
+  fields.map(field => downloadCell(record[field]));
 
 const csvOf = (list, fields, records) =>
   toCsv([
     fields.map(field => SHEETS[list].columns[field].label),
-    ...records.map(record => fields.map(field => downloadCell(record[field]))),
+    ...records.map(record => cellsOf(fields, record)),
   ]);
 
-/** A list as CSV that loads back unchanged. */
-export const writeSheet = (db, list) =>
-  csvOf(
-    list,
-    downloadFields(list),
-    db.read(() => ROWS[list](db)),
+// Each of a horse's owners has a row, and they differ only from the Owner column on.
+const writeHorses = ({horses, owners}, fields) => {
+  const ownFields = fields.slice(0, fields.indexOf('owner'));
+  const shareFields = fields.slice(ownFields.length);
+  const cellOf = remember(value => csvPiece([downloadCell(value)]));
+  const endOf = ({id}, {ownerId, sharePercent: share}) => {
+    const values = {owner: owners.get(ownerId)?.name, share, id, ownerId};
+    return shareFields.map(field => cellOf(values[field])).join();
+  };
+  return csvBytes(
+    csvOf('horses', fields, []),
+    sortedBy(horses.values(), 'name'),
+    horse =>
+      csvRows(
+        cellsOf(ownFields, horse),
+        (horse.ownerships.length > 0 ? horse.ownerships : [{}]).map(share =>
+          endOf(horse, share),
+        ),
+      ),
   );
+};
+
+const WRITERS = {
+  horses: writeHorses,
+  owners: ({owners}, fields) =>
+    Buffer.from(csvOf('owners', fields, sortedBy(owners.values(), 'name'))),
+  items: ({items}, fields) =>
+    Buffer.from(csvOf('items', fields, sortedBy(items.values(), 'code'))),
+};
+
+/** A list as the bytes of a CSV file that loads back unchanged. */
+export const writeSheet = (db, list) =>
+  db.read(() => WRITERS[list](readBooks(db), downloadFields(list)));
 
 /** Headings alone: a row of examples would be loaded by whoever forgot to delete it. */
 export const writeTemplate = list =>

@@ -76,17 +76,17 @@ const makePlan = (db, {list, dates, table}, tableRows) => {
 const listsState = changeIn(['horses', 'ownerships', 'owners', 'chargeItems']);
 
 // An upload is checked, paged through and loaded in separate requests, and read once for all.
-const lastFiles = new WeakMap();
+let lastFile;
 
-const openFile = async (db, bytes) => {
-  if (!lastFiles.get(db)?.bytes.equals(bytes)) {
-    lastFiles.set(db, {
+const openFile = async bytes => {
+  if (!lastFile?.bytes.equals(bytes)) {
+    lastFile = {
       bytes: Buffer.from(bytes),
       grids: await readGrids(bytes),
       makePlan: untilChanged(makePlan, listsState),
-    });
+    };
   }
-  return lastFiles.get(db);
+  return lastFile;
 };
 
 const store = (db, list, {added, changed, newOwners}, sharesFrom) =>
@@ -129,7 +129,7 @@ export const loadSheet = async (
   {list, bytes, sheet, columns, sharesFrom, isDryRun, fingerprint, page},
 ) => {
   refuseOtherOffice(db, 'desk');
-  const file = await openFile(db, bytes);
+  const file = await openFile(bytes);
   const {rows, ...table} = readTable(list, file.grids, {sheet, columns});
   return db[isDryRun ? 'read' : 'write'](() => {
     const {dates} = readSettings(db);

@@ -106,7 +106,7 @@ describe('shares', () => {
 
   test('a buyer typed over the seller in a download gets the share', async () => {
     await desk.load('horses', shareRows(['100']));
-    const edited = writeSheet(desk.db, 'horses').replace('O0', 'Buyer');
+    const edited = String(writeSheet(desk.db, 'horses')).replace('O0', 'Buyer');
     await desk.load('horses', edited, {sharesFrom: 'correction'});
     expect(desk.horses()[0].shares).toEqual({Buyer: 100});
     expect(desk.owners()).toHaveLength(2);
@@ -158,7 +158,7 @@ describe('matching', () => {
     await desk.load('owners', 'Name,Phone\nPat,01632960001');
     await desk.load(
       'owners',
-      writeSheet(desk.db, 'owners').replace('Pat,0', 'Patricia,'),
+      String(writeSheet(desk.db, 'owners')).replace('Pat,0', 'Patricia,'),
     );
     expect(desk.owners()).toMatchObject([
       {name: 'Patricia', phone: '01632960001'},
@@ -196,7 +196,7 @@ test('a balance keeps its time until it changes', async () => {
 
 test('a formula stays text in a download, and comes back as itself in another stable', async () => {
   await desk.load('horses', 'Name,Owner\n=1+1,@Pat');
-  const download = writeSheet(desk.db, 'horses');
+  const download = String(writeSheet(desk.db, 'horses'));
   expect(download).toContain(`"'=1+1"`);
   const other = emptyDesk();
   await other.load('horses', download);
