@@ -1,13 +1,5 @@
+import {listTouchedKeys} from './records.js';
 import {findRevisionNumber, latestRevision} from './revisions.js';
-
-const listTouchedKeys = (db, list, revision) =>
-  db
-    .all(
-      'SELECT key FROM records INDEXED BY recordsByRevision WHERE list = ? AND touchedAt > ?',
-      list,
-      revision,
-    )
-    .map(({key}) => key);
 
 /**
  * Keeps the Map that `readAll(db)` gives for a connection, and brings it up to date with

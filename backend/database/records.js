@@ -35,6 +35,15 @@ export const iterateRows = (db, list) =>
     list,
   );
 
+export const listTouchedKeys = (db, list, revision) =>
+  db
+    .all(
+      'SELECT key FROM records INDEXED BY recordsByRevision WHERE list = ? AND touchedAt > ?',
+      list,
+      revision,
+    )
+    .map(({key}) => key);
+
 /** Each record that has a value for an open field, as `{key, json}` of that value. */
 export const iterateValues = (db, list, field) =>
   db.iterate(

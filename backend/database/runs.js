@@ -52,12 +52,13 @@ export const storeDateOrder = (db, number, order) =>
 export const markWithdrawn = (db, number) =>
   db.run('UPDATE runs SET isWithdrawn = 1 WHERE number = ?', number);
 
-export const readBilledShares = db =>
-  new Map(
-    db
-      .all('SELECT * FROM billedShares')
-      .map(({horseId, shares}) => [horseId, shares]),
-  );
+export const findBilledShares = (db, horseId) =>
+  db.get('SELECT shares FROM billedShares WHERE horseId = ?', horseId)?.shares;
+
+export const listWithoutBilledShares = db =>
+  db
+    .all("SELECT horseId FROM billedShares WHERE shares = ''")
+    .map(({horseId}) => horseId);
 
 export const storeBilledShares = (db, horseId, shares) =>
   db.run('REPLACE INTO billedShares VALUES (?, ?)', horseId, shares);

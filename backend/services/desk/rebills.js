@@ -2,7 +2,14 @@ import {readBooks} from './books.js';
 import {divideCharge} from '../../../contract/ownerParts.js';
 import {keptWith} from '../../../contract/remember.js';
 import {listBilledOfHorse} from '../../database/postings.js';
-import {readBilledShares, storeBilledShares} from '../../database/runs.js';
+import {listTouchedKeys} from '../../database/records.js';
+import {latestRevision} from '../../database/revisions.js';
+import {
+  findBilledShares,
+  listWithoutBilledShares,
+  storeBilledShares,
+} from '../../database/runs.js';
+import {readStoredSettings, storeSettings} from '../../database/settings.js';
 import {addWaiting} from '../../database/waiting.js';
 import {claimOffice} from '../office.js';
 
@@ -23,31 +30,40 @@ const listChangedOfHorse = (db, horse) =>
   });
 
 // Only a horse whose shares have changed since they were last compared needs a look.
-const listSuspects = (agreed, horses) =>
-  horses.filter(horse => agreed.get(horse.id) !== sharesKeyOf(horse));
+const listSuspects = (db, horses) => {
+  const {sharesComparedAt = 0} = readStoredSettings(db);
+  const ids = new Set([
+    ...listWithoutBilledShares(db),
+    ...listTouchedKeys(db, 'horses', sharesComparedAt),
+  ]);
+  return [...horses.values()]
+    .filter(({id}) => ids.has(id))
+    .map(horse => ({horse, agreed: findBilledShares(db, horse.id)}))
+    .filter(({horse, agreed}) => !agreed || agreed !== sharesKeyOf(horse));
+};
+
+// Each run notes every horse, so any other has no billed charge.
+const listChangedOfSuspect = (db, {horse, agreed}) =>
+  agreed === undefined ? [] : listChangedOfHorse(db, horse);
 
 /** Billed charges whose parts would now be others, as `{charge, billed, due}`. */
-export const listChangedParts = (db, horses) => {
-  const agreed = readBilledShares(db);
-  // Each run notes every horse, so any other has no billed charge.
-  const billed = [...horses.values()].filter(({id}) => agreed.has(id));
-  return listSuspects(agreed, billed).flatMap(horse =>
-    listChangedOfHorse(db, horse),
+export const listChangedParts = (db, horses) =>
+  listSuspects(db, horses).flatMap(suspect =>
+    listChangedOfSuspect(db, suspect),
   );
-};
 
 /** Before a run is sealed: its own charges agree with the present shares. */
 export const noteAgreeingShares = (db, horses) => {
-  for (const horse of listSuspects(readBilledShares(db), [
-    ...horses.values(),
-  ])) {
+  for (const suspect of listSuspects(db, horses)) {
+    const agrees = listChangedOfSuspect(db, suspect).length === 0;
     // Empty shares match none, which keeps the horse under suspicion.
     storeBilledShares(
       db,
-      horse.id,
-      listChangedOfHorse(db, horse).length === 0 ? sharesKeyOf(horse) : '',
+      suspect.horse.id,
+      agrees ? sharesKeyOf(suspect.horse) : '',
     );
   }
+  storeSettings(db, {sharesComparedAt: latestRevision(db).number});
 };
 
 /** Bills a horse's changed charges afresh in the next run, or else leaves them as they were billed. */
