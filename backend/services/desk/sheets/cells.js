@@ -11,7 +11,8 @@ import {problemMessage} from '../../../../contract/problems.js';
 import {ITEM_STATUSES, SEXES, STATUSES} from '../../../../contract/records.js';
 import {WHOLE_HORSE} from '../../../../contract/shares.js';
 
-const FORMULA_ERROR = /^#(REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!|#+)$/;
+const FORMULA_ERROR =
+  /^#(REF!|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|#+)$/;
 const FRACTION = /^(?:(\d+) )?(\d+) ?[/⁄] ?([1-9]\d*)(?:ths?)?$/;
 const PERCENT_SIGN = / ?(%|per ?cent)$/i;
 const wordsFor = (choices, others) =>

@@ -193,6 +193,34 @@ test.each([
   expect(desk.horses()).toEqual([]);
 });
 
+test.each([
+  ['A6', '#REF!', 'Row 6, column “Horse name”: #REF! is a spreadsheet’s error'],
+  ['B6', '#SPILL!', '#SPILL! is a spreadsheet’s error'],
+])(
+  'a formula’s error in cell %s of a workbook is a problem',
+  async (place, error, words) => {
+    const file = workbookWith(xml =>
+      xml.replace(
+        new RegExp(`<c r="${place}".*?</c>`),
+        `<c r="${place}" t="e"><f>Z1</f><v>${error}</v></c>`,
+      ),
+    );
+    expect(await desk.faults('horses', file)).toContain(words);
+    expect(desk.horses()).toEqual([]);
+  },
+);
+
+test('text that looks like an error cell’s markup stays as it is', async () => {
+  const file = workbookWith(xml =>
+    xml.replace(
+      /<c r="A6".*?<\/c>/,
+      '<c r="A6" t="inlineStr"><is><t>A t="e"</t></is></c>',
+    ),
+  );
+  await desk.load('horses', file);
+  expect(desk.horses()[0].name).toBe('A t="e"');
+});
+
 describe('columns', () => {
   test('are matched by hand, by heading or letter', async () => {
     const file = 'Écurie\nCheval;Mère;Box\nZéphyr;Belle;4';

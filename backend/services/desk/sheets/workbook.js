@@ -9,6 +9,8 @@ const PIECE_BYTES = 4096;
 const MOST_GRID_CELLS = 5e6;
 const NEEDED_PART = /\.xml(\.rels)?$/;
 const ROW_OR_CELL = /<(?:\w+:)?(row|c)\s[^<>]*?\br=["']([^"'<>]*)[^<>]*>/g;
+const ERROR_TYPE =
+  /\st=["']e["'](?<=<(?:\w+:)?c(?:\s[^<>]{0,200})?\st=["']e["'])/g;
 
 // The sizes that an archive declares may be false, so the bytes are counted as they come.
 const unpack = bytes => {
@@ -60,14 +62,18 @@ const gridSizeOf = xml => {
   return row + lastFilledRow * width;
 };
 
+// The reader would give a formula's error as an empty cell. As text, it is reported like a CSV file's.
+const withErrorsAsText = xml => xml.replace(ERROR_TYPE, ' t="str"');
+
 /** Each sheet of an XLSX file as `{sheet, data}`, with cells of text, numbers and dates. */
 export const readWorkbook = async bytes => {
   try {
-    const parts = unpack(bytes);
-    const gridSize = parts.reduce(
-      (sum, [, part]) => sum + gridSizeOf(part.toString('latin1')),
-      0,
-    );
+    let gridSize = 0;
+    const parts = unpack(bytes).map(([name, part]) => {
+      const xml = part.toString('latin1');
+      gridSize += gridSizeOf(xml);
+      return [name, Buffer.from(withErrorsAsText(xml), 'latin1')];
+    });
     if (gridSize > MOST_GRID_CELLS) {
       throw fileRefusal('tooSparse');
     }
