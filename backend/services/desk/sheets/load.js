@@ -76,11 +76,13 @@ const makePlan = (db, {list, dates, table}, tableRows) => {
 const listsState = changeIn(['horses', 'ownerships', 'owners', 'chargeItems']);
 
 // An upload is checked, paged through and loaded in separate requests, and read once for all.
+// A parsed file is large, so a thread keeps only one.
 let lastFile;
 
-const openFile = async bytes => {
-  if (!lastFile?.bytes.equals(bytes)) {
+const openFile = async (db, bytes) => {
+  if (lastFile?.db !== db || !lastFile.bytes.equals(bytes)) {
     lastFile = {
+      db,
       bytes: Buffer.from(bytes),
       grids: await readGrids(bytes),
       makePlan: untilChanged(makePlan, listsState),
@@ -129,7 +131,7 @@ export const loadSheet = async (
   {list, bytes, sheet, columns, sharesFrom, isDryRun, fingerprint, page},
 ) => {
   refuseOtherOffice(db, 'desk');
-  const file = await openFile(bytes);
+  const file = await openFile(db, bytes);
   const {rows, ...table} = readTable(list, file.grids, {sheet, columns});
   return db[isDryRun ? 'read' : 'write'](() => {
     const {dates} = readSettings(db);
