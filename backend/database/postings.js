@@ -1,7 +1,7 @@
 import {remember} from '../../contract/remember.js';
 
-// A sealed posting has a line for each of its `payers`, `{ownerId, sharePercent, isCredit}`,
-// with the same place's of its `amounts`. A month can have 60,000, so no field's name is stored.
+// A sealed posting's lines are its `payers`, `{ownerId, sharePercent, isCredit}`, each with the
+// amount at the same place in `amounts`. A month can have 60,000, so no field's name is stored.
 
 const packPayers = payers =>
   JSON.stringify(

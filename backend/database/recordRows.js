@@ -62,5 +62,8 @@ export const textAfter = (json, field, length) => {
   return `coalesce(CAST(substr(${bytes}, ${place}, ${length}) AS TEXT), '')`;
 };
 
+/** SQL for a row's record as JSON, with its prices. */
+export const WHOLE_RECORD = "concat('{', open, prices, '}')";
+
 export const fromRow = row =>
   row ? JSON.parse(`[{${row.open}${row.prices}}]`) : [];

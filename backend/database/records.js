@@ -53,6 +53,12 @@ export const iterateValues = (db, list, field) =>
     {list, field},
   );
 
+/** What each stored charge gives as `reverses`, where it gives anything. */
+export const listReversedIds = db =>
+  Array.from(iterateValues(db, 'charges', 'reverses'), ({json}) =>
+    JSON.parse(json),
+  );
+
 /** Without an `open` part, the row says that the record was removed. */
 export const storeRow = (db, revision, {list, key, open = null, prices = ''}) =>
   db.run(

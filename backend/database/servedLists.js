@@ -1,3 +1,5 @@
+import {WHOLE_RECORD} from './recordRows.js';
+
 // Each function gives the items of one JSON list as UTF-8, without its brackets.
 
 const joined = (db, item, from, params) =>
@@ -7,7 +9,7 @@ const joined = (db, item, from, params) =>
   ).bytes ?? Buffer.alloc(0);
 
 const record = hasPrices =>
-  hasPrices ? "concat('{', open, prices, '}')" : "concat('{', open, '}')";
+  hasPrices ? WHOLE_RECORD : "concat('{', open, '}')";
 
 const CHANGED = 'touchedAt > :copy AND changedAt > :copy';
 

@@ -1,7 +1,6 @@
-import {textAfter} from './recordRows.js';
+import {WHOLE_RECORD, textAfter} from './recordRows.js';
 import {summaryOf} from './waiting.js';
 
-const WHOLE = "concat('{', open, prices, '}')";
 const IS_READABLE = `found GLOB '"${'dddd-dd-dd'.replaceAll('d', '[0-9]')}"'`;
 const IS_INVOICED = `(found <= :quotedDay AND ${IS_READABLE})`;
 
@@ -27,13 +26,13 @@ const asParameters = ({day, ids}) => ({
 
 export const addUninvoicedToWaiting = (db, bounds) =>
   db.run(
-    `INSERT OR IGNORE INTO waiting SELECT key, date, :now, 0, ${WHOLE} FROM ${UNINVOICED}`,
+    `INSERT OR IGNORE INTO waiting SELECT key, date, :now, 0, ${WHOLE_RECORD} FROM ${UNINVOICED}`,
     {...asParameters(bounds), now: Date.now()},
   );
 
 export const summariseUninvoiced = (db, bounds) =>
   db.get(
-    `SELECT ${summaryOf({prices: 'prices', whole: WHOLE})}
+    `SELECT ${summaryOf({prices: 'prices', whole: WHOLE_RECORD})}
      FROM ${UNINVOICED}`,
     asParameters(bounds),
   );

@@ -1,8 +1,8 @@
-import {textAfter} from './recordRows.js';
+import {WHOLE_RECORD, textAfter} from './recordRows.js';
 
 export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
   db.run(
-    `INSERT OR IGNORE INTO waiting SELECT key, ?, ?, ?, concat('{', open, prices, '}')
+    `INSERT OR IGNORE INTO waiting SELECT key, ?, ?, ?, ${WHOLE_RECORD}
      FROM records WHERE list = 'charges' AND key = ?`,
     date,
     receivedAt,
@@ -13,7 +13,7 @@ export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
 /** For a charge whose record has changed. */
 export const refreshWaiting = (db, chargeId) =>
   db.run(
-    `UPDATE waiting SET charge = concat('{', open, prices, '}')
+    `UPDATE waiting SET charge = ${WHOLE_RECORD}
      FROM records WHERE chargeId = ? AND list = 'charges' AND key = chargeId`,
     chargeId,
   );

@@ -5,8 +5,8 @@ import {listUnapplied, recordEntry, findEntry} from '../../database/exports.js';
 import {collectedThrough} from '../../database/officeCursor.js';
 import {
   findPublish,
-  iterateValues,
   listRecords,
+  listReversedIds,
 } from '../../database/records.js';
 import {listRuns} from '../../database/runs.js';
 import {
@@ -22,9 +22,7 @@ import {clearWaiting, summariseWaiting} from '../../database/waiting.js';
 import {Refusal} from '../refusal.js';
 
 const noteChargedDays = db => {
-  // Read whole first, since a connection cannot write while it iterates.
-  for (const {json} of [...iterateValues(db, 'charges', 'reverses')]) {
-    const id = JSON.parse(json);
+  for (const id of listReversedIds(db)) {
     if (id && !findEntry(db, 'reversed', String(id))) {
       recordEntry(db, 'reversed', String(id));
     }

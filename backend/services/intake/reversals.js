@@ -3,15 +3,11 @@ import {chargeAmount} from '../../../contract/money.js';
 import {COPIED_FIELDS, reversalOf} from '../../../contract/reversals.js';
 import {freeChargedDays} from '../../database/chargedDays.js';
 import {findEntry, recordEntry} from '../../database/exports.js';
-import {iterateValues} from '../../database/records.js';
+import {listReversedIds} from '../../database/records.js';
 
 const isReversed = (intake, id) => {
   // The office can make reversals too. They are read once for a package.
-  intake.reversedInSnapshot ??= new Set(
-    Array.from(iterateValues(intake.db, 'charges', 'reverses'), ({json}) =>
-      JSON.parse(json),
-    ),
-  );
+  intake.reversedInSnapshot ??= new Set(listReversedIds(intake.db));
   return (
     intake.reversedInSnapshot.has(id) ||
     Boolean(findEntry(intake.db, 'reversed', id))

@@ -1,11 +1,10 @@
 import {writeBatches} from './batches.js';
-import {csvPiece, csvRows} from '../csvPieces.js';
+import {createCellWriter, csvPiece, csvRows} from '../csvPieces.js';
 import {centDigits, orderedDate, textCellMaker} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
 import {groupBy} from '../../../../contract/groups.js';
 import {totalAmount} from '../../../../contract/money.js';
-import {remember} from '../../../../contract/remember.js';
 import {withLines} from '../invoices.js';
 
 const HEADINGS =
@@ -48,7 +47,7 @@ export const writeQuickBooks = (stem, run) => {
   const memo = `Charges up to ${dayText(run.through)}`;
   const dateOf = date => orderedDate(date, run.dateOrder);
   const dates = [run.invoiceDate, run.dueDate].map(dateOf);
-  const cellOf = remember(text => csvPiece([text]));
+  const cellOf = createCellWriter();
 
   const makerOf = charge => {
     const item = cellOf(charge.item);

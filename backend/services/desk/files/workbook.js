@@ -103,7 +103,7 @@ const escapeText = text =>
     .replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`);
 
 /** The worksheet's XML in pieces. Its texts are gathered as the keys of `texts`. */
-function* writeSheet(columns, rows, texts) {
+function* iterateSheetXml(columns, rows, texts) {
   const textCell = remember(() => `" t="s"><v>${texts.size}</v></c>`, texts);
   const cellWriters = columns.map(({format}) => {
     const opening = format
@@ -168,7 +168,7 @@ export const writeWorkbook = async (sheetName, columns, rows) => {
   const texts = new Map();
   const sheet = await packFile(
     `xl/${PARTS.worksheet}`,
-    writeSheet(columns, rows, texts),
+    iterateSheetXml(columns, rows, texts),
   );
   const parts = {
     '[Content_Types].xml': CONTENT_TYPES,

@@ -1,9 +1,8 @@
 import {writeBatches} from './batches.js';
-import {csvPiece, csvRows} from '../csvPieces.js';
+import {createCellWriter, csvRows} from '../csvPieces.js';
 import {centDigits, orderedDate, textCellMaker} from './lineText.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
-import {remember} from '../../../../contract/remember.js';
 import {withLines} from '../invoices.js';
 
 const HEADINGS =
@@ -16,7 +15,7 @@ export const writeXero = (stem, run) => {
   const dates = [run.invoiceDate, run.dueDate].map(date =>
     orderedDate(date, run.dateOrder),
   );
-  const cellOf = remember(text => csvPiece([text]));
+  const cellOf = createCellWriter();
   const lineMaker = (charge, isCredit) => {
     const textCell = textCellMaker(charge, isCredit);
     const codes = [charge.accountCode, charge.taxType].map(cellOf);

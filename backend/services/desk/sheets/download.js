@@ -1,9 +1,8 @@
 import {SHEETS, downloadFields} from './lists.js';
 import {unambiguousDigits} from './numbers.js';
-import {remember} from '../../../../contract/remember.js';
 import {readBooks, sortedBy} from '../books.js';
 import {toCsv} from '../csv.js';
-import {csvBytes, csvPiece, csvRows} from '../csvPieces.js';
+import {createCellWriter, csvBytes, csvRows} from '../csvPieces.js';
 
 export const downloadCell = value => {
   if (Array.isArray(value)) {
@@ -25,10 +24,10 @@ const csvOf = (list, fields, records) =>
 const writeHorses = ({horses, owners}, fields) => {
   const ownFields = fields.slice(0, fields.indexOf('owner'));
   const shareFields = fields.slice(ownFields.length);
-  const cellOf = remember(value => csvPiece([downloadCell(value)]));
+  const cellOf = createCellWriter();
   const endOf = ({id}, {ownerId, sharePercent: share}) => {
     const values = {owner: owners.get(ownerId)?.name, share, id, ownerId};
-    return shareFields.map(field => cellOf(values[field])).join();
+    return cellsOf(shareFields, values).map(cellOf).join();
   };
   return csvBytes(
     csvOf('horses', fields, []),
