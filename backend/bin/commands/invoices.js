@@ -7,6 +7,7 @@ import {daysText} from '../../../contract/dayText.js';
 import {amountDigits} from '../../../contract/money.js';
 import {listRuns} from '../../database/runs.js';
 import {FORMATS} from '../../services/desk/files/formats.js';
+import {writeRunFiles} from '../../services/desk/files/runFiles.js';
 import {previewRun} from '../../services/desk/preview.js';
 import {resumeInvoicing} from '../../services/desk/resume.js';
 import {createRun, withdrawRun} from '../../services/desk/runs.js';
@@ -80,9 +81,7 @@ const list = db => {
   print(lines.length > 0 ? lines : ['There is no run yet.']);
 };
 
-// The writers load late, which keeps the other subcommands quick to start.
 const write = async (db, {number, format, out}) => {
-  const {writeRunFiles} = await import('../../services/desk/files/runFiles.js');
   const files = await writeRunFiles(db, {number, format});
   mkdirSync(out, {recursive: true});
   for (const {name, bytes} of files) {

@@ -10,15 +10,5 @@ export const csvPiece = cells =>
 /** Gives a function from one value to its cell, for a file in which values repeat. */
 export const createCellWriter = () => remember(value => csvPiece([value]));
 
-/** Rows that all begin with the cells of `start`. Their `ends` are CSV already. */
-export const csvRows = (start, ends) => {
-  const opening = `${csvPiece(start)},`;
-  return `${opening}${ends.join(`\r\n${opening}`)}\r\n`;
-};
-
-/** `rowsOf(group)` gives the text of a group's rows. */
-export const csvBytes = (firstRow, groups, rowsOf) =>
-  Buffer.concat([
-    Buffer.from(firstRow),
-    ...groups.map(group => Buffer.from(rowsOf(group))),
-  ]);
+/** The first cells of several rows, with the comma that follows them. */
+export const csvOpening = cells => `${csvPiece(cells)},`;

@@ -1,7 +1,6 @@
 import {ownerIdsOf} from './postings.js';
 import {completePosting, invoiceNumber} from './runPlan.js';
 import {toCents} from '../../../contract/apportion.js';
-import {groupBy} from '../../../contract/groups.js';
 import {keptWith, remember} from '../../../contract/remember.js';
 
 const presentSharesOf = keptWith(
@@ -63,37 +62,4 @@ export const listInvoices = (
         }
       : [];
   });
-};
-
-const plainLineMaker = (charge, isCredit) => (amount, sharePercent) => ({
-  charge,
-  amount,
-  sharePercent,
-  isCredit,
-});
-
-/**
- * Gives each invoice its `lines`, by horse and date. `lineMaker(charge, isCredit)` works out what
- * the owners' lines have in common, and gives a function from an amount and a share to a line.
- */
-export const withLines = ({invoices, postings}, lineMaker = plainLineMaker) => {
-  const lines = new Map(invoices.map(({owner}) => [owner.id, []]));
-  const linesOfPayers = remember(payers =>
-    payers.map(({ownerId}) => lines.get(ownerId)),
-  );
-  const addLines = ({charge, payers, amounts}) => {
-    const makerOf = remember(isCredit => lineMaker(charge, isCredit));
-    linesOfPayers(payers).forEach((own, place) => {
-      const {sharePercent, isCredit = false} = payers[place];
-      own?.push(makerOf(isCredit)(amounts[place], sharePercent));
-    });
-  };
-  const byHorse = groupBy(postings, ({charge}) => charge.horse);
-  for (const horse of [...byHorse.keys()].sort()) {
-    byHorse.get(horse).forEach(addLines);
-  }
-  return invoices.map(invoice => ({
-    ...invoice,
-    lines: lines.get(invoice.owner.id),
-  }));
 };

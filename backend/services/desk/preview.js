@@ -1,6 +1,7 @@
 import {textOf} from './books.js';
 import {explainHold} from './heldBack.js';
-import {listInvoices, postingsFor, withLines} from './invoices.js';
+import {withLines} from './invoiceLines.js';
+import {listInvoices, postingsFor} from './invoices.js';
 import {listChangedParts} from './rebills.js';
 import {planRun} from './runPlan.js';
 import {groupBy} from '../../../contract/groups.js';

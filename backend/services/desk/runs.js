@@ -1,4 +1,5 @@
-import {listInvoices, withLines} from './invoices.js';
+import {withLines} from './invoiceLines.js';
+import {listInvoices} from './invoices.js';
 import {noteAgreeingShares} from './rebills.js';
 import {completePosting, planRun} from './runPlan.js';
 import {readSettings} from './settings.js';

@@ -1,7 +1,5 @@
 import {asOneLine} from '../../../../contract/characters.js';
-import {daysText, ownWordsOf} from '../../../../contract/dayText.js';
-import {rateDigits} from '../../../../contract/money.js';
-import {csvPiece} from '../csvPieces.js';
+import {ownWordsOf} from '../../../../contract/dayText.js';
 
 /** A mean share, after a sale within a charge's days, has no end of decimals. */
 export const roundShare = percent => Math.round(percent * 1e4) / 1e4;
@@ -15,32 +13,6 @@ export const billedRateOf = ({rate, reverses}) => {
     return null;
   }
   return reverses ? 0 - rate : rate;
-};
-
-const chargeText = charge => {
-  const rate = billedRateOf(charge);
-  const remark = remarkOf(charge);
-  return asOneLine(
-    [
-      charge.horse,
-      daysText(charge),
-      remark ? `${charge.item} (${remark})` : charge.item,
-      rate !== null &&
-        typeof charge.quantity === 'number' &&
-        `${charge.quantity} × ${rateDigits(rate)}`,
-    ]
-      .filter(Boolean)
-      .join(', '),
-  );
-};
-
-/** Gives, for a share, a CSV cell such as "Amber, 1–31 Dec 2026, Training day, 31 × 62.00, 75% share". */
-export const textCellMaker = (charge, isCredit) => {
-  // Its comma has the cell quoted, so the share goes before the closing mark.
-  const opening = csvPiece([
-    `${isCredit ? 'Credit: ' : ''}${chargeText(charge)}, `,
-  ]).slice(0, -1);
-  return sharePercent => `${opening}${roundShare(sharePercent)}% share"`;
 };
 
 /** For an amount that is in whole cents already. */

@@ -1,11 +1,14 @@
 import {writeBatches} from './batches.js';
-import {createCellWriter, csvPiece, csvRows} from '../csvPieces.js';
-import {centDigits, orderedDate, textCellMaker} from './lineText.js';
+import {createCellWriter, csvOpening, csvPiece} from '../csvPieces.js';
+import {centDigits, orderedDate} from './lineText.js';
+import {createTextOpener, textClosing} from './textCell.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
 import {groupBy} from '../../../../contract/groups.js';
 import {totalAmount} from '../../../../contract/money.js';
-import {withLines} from '../invoices.js';
+import {remember} from '../../../../contract/remember.js';
+import {walkLines} from '../invoiceLines.js';
+import {PieceWriter} from '../pieceWriter.js';
 
 const HEADINGS =
   '*InvoiceNo,*Customer,*InvoiceDate,*DueDate,Terms,Location,Memo,Item(Product/Service),ItemDescription,ItemQuantity,ItemRate,*ItemAmount,ItemTaxCode,Service Date';
@@ -14,17 +17,18 @@ const HEADINGS =
 const LIMITS = {mostInvoices: 100, mostLines: 999};
 
 /** One line for all that have the same values of these fields of their charges. */
-const combine = (lines, fields, makerOf) => {
-  const groups = groupBy(lines, ({charge}) =>
+const combine = (lines, fields, makeLine) => {
+  const groups = groupBy(lines, ({subject: {charge}}) =>
     JSON.stringify([...fields, 'taxType'].map(field => charge[field])),
   );
   return Array.from(groups.values(), group => {
-    const {charge} = group.at(-1);
-    const subject = fields.map(field => charge[field]).join(', ');
-    const text = `${subject}, ${group.length} lines of the printed invoice`;
+    const {charge} = group.at(-1).subject;
+    const names = fields.map(field => charge[field]).join(', ');
+    const text = `${names}, ${group.length} lines of the printed invoice`;
     return group.length === 1
       ? group[0]
-      : makerOf({item: charge.item, taxType: charge.taxType})(
+      : makeLine(
+          {item: charge.item, taxType: charge.taxType},
           csvPiece([asOneLine(text)]),
           totalAmount(group.map(({amount}) => amount)),
         );
@@ -32,64 +36,94 @@ const combine = (lines, fields, makerOf) => {
 };
 
 // An invoice is never split, so one that no file could hold is shortened instead.
-const fitted = (lines, makerOf) => {
+const fitted = (lines, makeLine) => {
   if (lines.length <= LIMITS.mostLines) {
     return lines;
   }
-  const byHorse = combine(lines, ['horse', 'item'], makerOf);
+  const byHorse = combine(lines, ['horse', 'item'], makeLine);
   return byHorse.length <= LIMITS.mostLines
     ? byHorse
-    : combine(lines, ['item'], makerOf);
+    : combine(lines, ['item'], makeLine);
 };
 
 /** The invoice import takes no negative line, so an owner's negative lines are a credit note with its own number. */
-export const writeQuickBooks = (stem, run) => {
+export const writeFiles = (stem, run) => {
   const memo = `Charges up to ${dayText(run.through)}`;
-  const dateOf = date => orderedDate(date, run.dateOrder);
+  const dateOf = remember(date => orderedDate(date, run.dateOrder));
   const dates = [run.invoiceDate, run.dueDate].map(dateOf);
   const cellOf = createCellWriter();
+  const openText = createTextOpener();
+  const file = new PieceWriter();
+  const [noShare, quantity, comma] = ['', ',1,', ','].map(csv =>
+    file.keep(csv),
+  );
 
-  const makerOf = charge => {
-    const item = cellOf(charge.item);
-    const end = [charge.taxType, charge.date && dateOf(charge.date)]
-      .map(cellOf)
-      .join();
-    return (textCell, amount) => {
-      const digits = centDigits(amount);
-      const row = [item, textCell, '1', digits, digits, end].join();
-      return {charge, amount, row};
-    };
-  };
-  const invoices = withLines(run, (charge, isCredit) => {
-    const makeLine = makerOf(charge);
-    const textCell = textCellMaker(charge, isCredit);
-    return (amount, sharePercent) => makeLine(textCell(sharePercent), amount);
+  const keepSubject = (charge, text) => ({
+    charge,
+    text: file.keep(`${cellOf(charge.item)},${text}`),
+    end: file.keep(
+      `,${cellOf(charge.taxType)},${cellOf(
+        charge.date && dateOf(charge.date),
+      )}\r\n`,
+    ),
   });
-  const partsOf = (suffix, wants) =>
-    invoices
-      .map(({number, owner, lines}) => ({
-        number: number + suffix,
-        owner,
-        lines: fitted(lines.filter(wants), makerOf),
-      }))
-      .filter(({lines}) => lines.length > 0);
-
-  const rowsOf = ({number, owner, lines}) =>
-    csvRows(
-      [number, asOneLine(owner.name), ...dates, null, null, memo],
-      lines.map(({row}) => row),
+  const eachLine = walkLines(run, {
+    subjectOf: (charge, isCredit) =>
+      keepSubject(charge, openText(charge, isCredit)),
+    shareOf: percent => file.keep(textClosing(percent)),
+  });
+  const makeLine = (charge, text, amount) => ({
+    subject: keepSubject(charge, text),
+    share: noShare,
+    amount,
+  });
+  const listLines = (invoice, wants) => {
+    const lines = [];
+    eachLine(
+      invoice,
+      (subject, share, amount) =>
+        wants(amount) && lines.push({subject, share, amount}),
     );
-  const layout = {headings: HEADINGS, rowsOf, ...LIMITS};
+    return fitted(lines, makeLine);
+  };
+
+  const writeSide = (ownStem, suffix, wants) => {
+    const invoices = run.invoices
+      .map(invoice => ({invoice, lineCount: listLines(invoice, wants).length}))
+      .filter(({lineCount}) => lineCount > 0);
+    const addRows = ({invoice}) => {
+      const {number, owner} = invoice;
+      const start = file.keep(
+        csvOpening([
+          number + suffix,
+          asOneLine(owner.name),
+          ...dates,
+          null,
+          null,
+          memo,
+        ]),
+      );
+      for (const {subject, share, amount} of listLines(invoice, wants)) {
+        const digits = centDigits(amount);
+        file.add(start);
+        file.add(subject.text);
+        file.add(share);
+        file.add(quantity);
+        file.addDigits(digits);
+        file.add(comma);
+        file.addDigits(digits);
+        file.add(subject.end);
+      }
+    };
+    return writeBatches(ownStem, invoices, {
+      file,
+      headings: HEADINGS,
+      addRows,
+      ...LIMITS,
+    });
+  };
   return [
-    ...writeBatches(
-      stem,
-      partsOf('', ({amount}) => amount >= 0),
-      layout,
-    ),
-    ...writeBatches(
-      `${stem}-credits`,
-      partsOf('-CR', ({amount}) => amount < 0),
-      layout,
-    ),
+    ...writeSide(stem, '', amount => amount >= 0),
+    ...writeSide(`${stem}-credits`, '-CR', amount => amount < 0),
   ];
 };

@@ -1,15 +1,12 @@
 import {FORMATS} from './formats.js';
-import {writeCsv, writeXlsx} from './lineTable.js';
-import {writeQuickBooks} from './quickbooks.js';
-import {writeXero} from './xero.js';
-import {packFiles, zipPacked} from './zip.js';
 import {fixDateOrder, readRunPostings} from '../runs.js';
 
+// Each loads on first use, so that no command or thread waits for another's library.
 const WRITERS = {
-  xero: writeXero,
-  quickbooks: writeQuickBooks,
-  xlsx: writeXlsx,
-  csv: writeCsv,
+  xero: () => import('./xero.js'),
+  quickbooks: () => import('./quickbooks.js'),
+  xlsx: () => import('./tableXlsx.js'),
+  csv: () => import('./tableCsv.js'),
 };
 
 const stemOf = (number, format) => `run-${number}${FORMATS[format].suffix}`;
@@ -19,16 +16,20 @@ export const writeRunFiles = async (db, {number, format}) => {
   if (FORMATS[format].needsDateOrder) {
     fixDateOrder(db, number);
   }
-  return WRITERS[format](stemOf(number, format), readRunPostings(db, number));
+  const run = readRunPostings(db, number);
+  const {writeFiles} = await WRITERS[format]();
+  return writeFiles(stemOf(number, format), run);
 };
 
 /** The same as one download: several files come in a zip. */
 export const writeRunDownload = async (db, {number, format}) => {
   const files = await writeRunFiles(db, {number, format});
-  return files.length === 1
-    ? files[0]
-    : {
-        name: `${stemOf(number, format)}.zip`,
-        bytes: zipPacked(await packFiles(files)),
-      };
+  if (files.length === 1) {
+    return files[0];
+  }
+  const {packFiles, zipPacked} = await import('./zip.js');
+  return {
+    name: `${stemOf(number, format)}.zip`,
+    bytes: zipPacked(await packFiles(files)),
+  };
 };

@@ -1,6 +1,5 @@
+import {startRows} from './worksheet.js';
 import {packFile, packFiles, zipPacked} from './zip.js';
-import {countDays} from '../../../../contract/days.js';
-import {remember} from '../../../../contract/remember.js';
 
 // write-excel-file needs several seconds for a large stable's month, so the one sheet is written here.
 
@@ -17,8 +16,7 @@ const NUMBER_FORMATS = {
 const FORMAT_NAMES = Object.keys(NUMBER_FORMATS);
 const FIRST_FORMAT_ID = 164;
 const HEADING_STYLE = FORMAT_NAMES.length + 1;
-const FIRST_DAY = '1899-12-31';
-const CHUNK_LENGTH = 100000;
+const CHUNK_BYTES = 512 * 1024;
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 
 const styleOf = (format, font) =>
@@ -102,74 +100,27 @@ const escapeText = text =>
     .replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
     .replace(/[&<>]/g, mark => `&#${mark.charCodeAt(0)};`);
 
-/** The worksheet's XML in pieces. Its texts are gathered as the keys of `texts`. */
-function* iterateSheetXml(columns, rows, texts) {
-  const textCell = remember(() => `" t="s"><v>${texts.size}</v></c>`, texts);
-  const cellWriters = columns.map(({format}) => {
-    const opening = format
-      ? `" s="${FORMAT_NAMES.indexOf(format) + 1}"><v>`
-      : '"><v>';
-    const numberCell = number => `${opening}${number}</v></c>`;
-    return format === 'date'
-      ? remember(day => {
-          const serial = countDays(FIRST_DAY, day);
-          return Number.isInteger(serial)
-            ? numberCell(serial)
-            : textCell(String(day));
-        })
-      : value =>
-          typeof value === 'number'
-            ? numberCell(value)
-            : textCell(String(value));
-  });
-  const starts = columns.map(
-    (_, index) => `<c r="${String.fromCharCode(65 + index)}`,
-  );
-  const rowXml = (stretches, number) => {
-    const place = String(number);
-    let xml = `<row r="${place}">`;
-    let column = 0;
-    for (const stretch of stretches) {
-      const first = column;
-      stretch.written ??= stretch.values.map(
-        (value, index) =>
-          value !== null && value !== '' && cellWriters[first + index](value),
-      );
-      for (const cell of stretch.written) {
-        xml += cell ? starts[column] + place + cell : '';
-        column += 1;
-      }
-    }
-    return `${xml}</row>`;
-  };
-
+/** The worksheet's XML in chunks, so that it is compressed while it is written. */
+function* iterateSheetXml(columns, rows, groups, addRows) {
   const widths = columns.map(columnXml).join('');
-  const headings = columns.map(
-    ({heading}) => `" s="${HEADING_STYLE}${textCell(heading)}`,
+  const headings = columns.map(({heading}) => heading);
+  rows.file.addText(
+    `${DECLARATION}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths}</cols><sheetData>`,
   );
-  let chunk = `${DECLARATION}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths}</cols><sheetData>`;
-  chunk += rowXml([{written: headings}], 1);
-  let rowNumber = 1;
-  for (const row of rows) {
-    chunk += rowXml(row, ++rowNumber);
-    if (chunk.length > CHUNK_LENGTH) {
-      yield Buffer.from(chunk, 'ascii');
-      chunk = '';
+  rows.startRow();
+  rows.addCells(rows.keepStyledTexts(HEADING_STYLE, headings));
+  rows.endRow();
+  for (const group of groups) {
+    addRows(group);
+    if (rows.file.length > CHUNK_BYTES) {
+      yield rows.file.take();
     }
   }
-  yield Buffer.from(`${chunk}</sheetData></worksheet>`, 'ascii');
+  rows.file.addText('</sheetData></worksheet>');
+  yield rows.file.take();
 }
 
-/**
- * One sheet of up to 26 `columns`, each `{heading, width, format}`. Text is never a formula.
- * A row is a list of stretches, `{values}`; one that several rows share is worked out once.
- */
-export const writeWorkbook = async (sheetName, columns, rows) => {
-  const texts = new Map();
-  const sheet = await packFile(
-    `xl/${PARTS.worksheet}`,
-    iterateSheetXml(columns, rows, texts),
-  );
+const listOtherParts = (sheetName, texts) => {
   const parts = {
     '[Content_Types].xml': CONTENT_TYPES,
     '_rels/.rels': relationships({officeDocument: 'xl/workbook.xml'}),
@@ -181,9 +132,30 @@ export const writeWorkbook = async (sheetName, columns, rows) => {
       text => `<si><t xml:space="preserve">${escapeText(text)}</t></si>`,
     ).join('')}</sst>`,
   };
-  const others = Object.entries(parts).map(([name, xml]) => ({
+  return Object.entries(parts).map(([name, xml]) => ({
     name,
     bytes: Buffer.from(DECLARATION + xml),
   }));
-  return zipPacked([...(await packFiles(others)), sheet]);
+};
+
+/**
+ * A workbook of one sheet, with `columns` of `{heading, width, format}`. Text is never a formula.
+ * `write(groups, addRows)` gives its bytes, where `addRows(group)` adds to `rows`.
+ */
+export const startWorkbook = (sheetName, columns) => {
+  const rows = startRows(
+    columns.map(({format}) => ({
+      style: FORMAT_NAMES.indexOf(format) + 1,
+      isDate: format === 'date',
+    })),
+  );
+  const write = async (groups, addRows) => {
+    const sheet = await packFile(
+      `xl/${PARTS.worksheet}`,
+      iterateSheetXml(columns, rows, groups, addRows),
+    );
+    const others = await packFiles(listOtherParts(sheetName, rows.texts));
+    return zipPacked([...others, sheet]);
+  };
+  return {rows, write};
 };

@@ -2,7 +2,7 @@ import {SHEETS, downloadFields} from './lists.js';
 import {unambiguousDigits} from './numbers.js';
 import {readBooks, sortedBy} from '../books.js';
 import {toCsv} from '../csv.js';
-import {createCellWriter, csvBytes, csvRows} from '../csvPieces.js';
+import {createCellWriter, csvOpening} from '../csvPieces.js';
 
 export const downloadCell = value => {
   if (Array.isArray(value)) {
@@ -29,16 +29,15 @@ const writeHorses = ({horses, owners}, fields) => {
     const values = {owner: owners.get(ownerId)?.name, share, id, ownerId};
     return cellsOf(shareFields, values).map(cellOf).join();
   };
-  return csvBytes(
-    csvOf('horses', fields, []),
-    sortedBy(horses.values(), 'name'),
-    horse =>
-      csvRows(
-        cellsOf(ownFields, horse),
-        (horse.ownerships.length > 0 ? horse.ownerships : [{}]).map(share =>
-          endOf(horse, share),
-        ),
-      ),
+  const rowsOf = horse => {
+    const opening = csvOpening(cellsOf(ownFields, horse));
+    return (horse.ownerships.length > 0 ? horse.ownerships : [{}])
+      .map(share => `${opening}${endOf(horse, share)}\r\n`)
+      .join('');
+  };
+  return Buffer.from(
+    csvOf('horses', fields, []) +
+      sortedBy(horses.values(), 'name').map(rowsOf).join(''),
   );
 };
 
