@@ -1,6 +1,8 @@
+import {textOf} from './books.js';
 import {ownerIdsOf} from './postings.js';
 import {completePosting, invoiceNumber} from './runPlan.js';
 import {toCents} from '../../../contract/apportion.js';
+import {groupBy} from '../../../contract/groups.js';
 import {keptWith, remember} from '../../../contract/remember.js';
 
 const presentSharesOf = keptWith(
@@ -19,47 +21,57 @@ export const postingsFor = (plan, ownerIds) => {
     .map(posting => completePosting(plan, posting));
 };
 
+const addresseeOf = ({id, name, email, address1, address2}) => ({
+  id,
+  name: textOf(name),
+  email: textOf(email),
+  address1: textOf(address1),
+  address2: textOf(address2),
+});
+
 /** The invoices of some of a plan's owners, from their `postings`. `horses` are `[id, name, present share]`. */
 export const listInvoices = (
   plan,
   ownerIds,
   postings = postingsFor(plan, ownerIds),
 ) => {
+  const {books, settings} = plan;
   const sums = new Map(
-    ownerIds.map(id => [id, {cents: 0, lineCount: 0, horses: new Map()}]),
+    ownerIds.map(id => [id, {cents: 0, lineCount: 0, horses: []}]),
   );
-  const sumsOfPayers = new Map();
-  for (const {charge, payers, amounts} of postings) {
-    if (!sumsOfPayers.has(payers)) {
-      const found = payers.map(({ownerId}) => sums.get(ownerId));
-      found.forEach(sum => sum?.horses.set(charge.horseId, charge.horse));
-      sumsOfPayers.set(payers, found);
-    }
-    sumsOfPayers.get(payers).forEach((sum, place) => {
-      if (sum) {
+  const sumsNaming = remember(() => new Set());
+  for (const [payers, alike] of groupBy(postings, posting => posting.payers)) {
+    const {horseId, horse: name} = alike[0].charge;
+    const horse = books.horses.get(horseId);
+    const shares = horse && presentSharesOf(horse);
+    const named = sumsNaming(horseId);
+    payers.forEach(({ownerId}, place) => {
+      const sum = sums.get(ownerId);
+      if (!sum) {
+        return;
+      }
+      for (const {amounts} of alike) {
         sum.cents += toCents(amounts[place]);
-        sum.lineCount += 1;
+      }
+      sum.lineCount += alike.length;
+      if (!named.has(sum)) {
+        named.add(sum);
+        sum.horses.push([horseId, name, shares?.get(ownerId) ?? null]);
       }
     });
   }
-  const shareOf = (ownerId, horseId) => {
-    const horse = plan.books.horses.get(horseId);
-    return (horse && presentSharesOf(horse).get(ownerId)) ?? null;
-  };
-  return plan.ownerIds.flatMap((id, place) => {
+  const invoices = [];
+  plan.ownerIds.forEach((id, place) => {
     const sum = sums.get(id);
-    return sum
-      ? {
-          number: invoiceNumber(plan.settings, place),
-          owner: plan.books.owners.get(id),
-          total: sum.cents / 100,
-          lineCount: sum.lineCount,
-          horses: Array.from(sum.horses, ([horseId, name]) => [
-            horseId,
-            name,
-            shareOf(id, horseId),
-          ]),
-        }
-      : [];
+    if (sum) {
+      invoices.push({
+        number: invoiceNumber(settings, place),
+        owner: addresseeOf(books.owners.get(id)),
+        total: sum.cents / 100,
+        lineCount: sum.lineCount,
+        horses: sum.horses,
+      });
+    }
   });
+  return invoices;
 };

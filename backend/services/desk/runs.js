@@ -3,7 +3,6 @@ import {listInvoices} from './invoices.js';
 import {noteAgreeingShares} from './rebills.js';
 import {completePosting, planRun} from './runPlan.js';
 import {readSettings} from './settings.js';
-import {normaliseFields} from '../../../contract/fieldTypes.js';
 import {
   deletePostings,
   insertPostings,
@@ -12,11 +11,13 @@ import {
 } from '../../database/postings.js';
 import * as runs from '../../database/runs.js';
 import {storeSettings} from '../../database/settings.js';
-import {addWaiting, deleteWaiting} from '../../database/waiting.js';
+import {
+  addWaiting,
+  deleteWaiting,
+  deleteWaitingThrough,
+} from '../../database/waiting.js';
 import {claimOffice} from '../office.js';
 import {Refusal} from '../refusal.js';
-
-const ADDRESSEE_FIELDS = ['name', 'email', 'address1', 'address2'];
 
 const requireInvoicing = db => {
   claimOffice(db, 'desk');
@@ -63,20 +64,13 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
     const number = runs.insertRun(db, {
       fingerprint: plan.fingerprint,
       head: {...plan.head, createdAt: new Date().toISOString(), createdBy},
-      invoices: listInvoices(plan, plan.ownerIds, postings).map(
-        ({owner, ...invoice}) => ({
-          ...invoice,
-          owner: {
-            id: owner.id,
-            ...normaliseFields('owner', owner, ADDRESSEE_FIELDS),
-          },
-        }),
-      ),
+      invoices: listInvoices(plan, plan.ownerIds, postings),
     });
     insertPostings(db, number, postings);
-    deleteWaiting(
+    deleteWaitingThrough(
       db,
-      postings.map(({charge}) => charge.id),
+      through,
+      plan.held.map(({charge}) => charge.id),
     );
     storeSettings(db, {nextNumber: plan.head.lastNumber + 1});
     return number;

@@ -108,7 +108,7 @@ function* iterateSheetXml(columns, rows, groups, addRows) {
     `${DECLARATION}<worksheet ${MAIN}>${FROZEN_HEADINGS}<cols>${widths}</cols><sheetData>`,
   );
   rows.startRow();
-  rows.addCells(rows.keepStyledTexts(HEADING_STYLE, headings));
+  rows.addCells(rows.keepHeadings(headings, HEADING_STYLE));
   rows.endRow();
   for (const group of groups) {
     addRows(group);

@@ -7,6 +7,9 @@ const CELL_END = '</v></c>';
 
 const styleXml = style => (style ? ` s="${style}"` : '');
 
+const textXml = (place, style) =>
+  `"${styleXml(style)} t="s"><v>${place}${CELL_END}`;
+
 /**
  * Writes the XML of a worksheet's rows to its `file`, for up to 26 `columns`, each `{style, isDate}`. Cells that
  * rows share are kept first, and a row is added from left to right. The keys of `texts` are the shared strings.
@@ -14,8 +17,7 @@ const styleXml = style => (style ? ` s="${style}"` : '');
 export const startRows = columns => {
   const file = new PieceWriter();
   const texts = new Map();
-  const textXml = remember(() => `" t="s"><v>${texts.size}${CELL_END}`, texts);
-  const keepText = remember(text => file.keep(textXml(text)));
+  const keepText = remember(() => file.keep(textXml(texts.size)), texts);
   const layouts = columns.map(({style, isDate}, index) => {
     const numberOpening = `"${styleXml(style)}><v>`;
     const keepNumber = number => file.keep(numberOpening + number + CELL_END);
@@ -58,8 +60,12 @@ export const startRows = columns => {
           ? null
           : layouts[firstColumn + index].keep(value),
       ),
-    keepStyledTexts: (style, values) =>
-      values.map(text => file.keep(`" s="${style}${textXml(text)}`)),
+    /** They differ, and come before any other text. */
+    keepHeadings: (headings, style) =>
+      headings.map((heading, place) => {
+        keepText(heading);
+        return file.keep(textXml(place, style));
+      }),
     startRow: () => {
       rowName = file.keep(String(++rowCount));
       column = 0;
