@@ -1,3 +1,4 @@
+import {statSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {LRUCache} from 'lru-cache';
@@ -27,3 +28,20 @@ export const openStableFiles = ({folder, mostOpen = 16, ...options}) => {
     close: () => open.forEach(db => db.close()),
   };
 };
+
+const writtenAt = (folder, serial) =>
+  Math.max(
+    ...['', '-wal'].map(
+      ending =>
+        statSync(stableFile(folder, serial) + ending, {throwIfNoEntry: false})
+          ?.mtimeMs ?? 0,
+    ),
+  );
+
+/** Those of the `serials` that have a database, the last written first. */
+export const byLastWritten = (folder, serials) =>
+  serials
+    .map(serial => ({serial, time: writtenAt(folder, serial)}))
+    .filter(({time}) => time > 0)
+    .sort((a, b) => b.time - a.time)
+    .map(({serial}) => serial);

@@ -3,14 +3,19 @@ import {crc32} from 'node:zlib';
 
 import Piscina from 'piscina';
 
+import {createDeskBalancer} from './balancer.js';
+import {KEPT_DESKS} from '../services/desk/preparing.js';
 import {Refusal} from '../services/refusal.js';
-import {STABLE_JOBS} from '../services/stableJobs.js';
+import {DESK_JOBS, STABLE_JOBS} from '../services/stableJobs.js';
 import {createTurns} from '../services/turns.js';
 
 const HEAVY_BODY_BYTES = 64 * 1024;
 
 // The main thread cannot feed more than this many.
 const MOST_THREADS = 8;
+
+// A thread takes a quarter of a second to start, so one stands by while another works.
+const LASTING_HEAVY_THREADS = 2;
 
 const startPool = (options, workerData) =>
   new Piscina({
@@ -49,15 +54,24 @@ export const startThreads = folder => {
     ),
   );
   const heavy = startPool(
-    {minThreads: 1, maxThreads: threads, idleTimeout: 5000},
-    {folder, mostOpen: 1, mostDesks: 8},
+    {
+      minThreads: LASTING_HEAVY_THREADS,
+      maxThreads: threads,
+      idleTimeout: 5000,
+      loadBalancer: createDeskBalancer(),
+    },
+    {folder, mostOpen: 1, mostDesks: KEPT_DESKS},
   );
   const inTurn = createTurns();
 
   const runHeavy = task => {
     const {bytes} = task.input;
     const isOwnMemory = bytes?.length > HEAVY_BODY_BYTES;
-    return heavy.run(task, {transferList: isOwnMemory ? [bytes.buffer] : []});
+    const desk = task.job in DESK_JOBS ? task.serial : null;
+    return heavy.run(
+      {...task, [Piscina.queueOptionsSymbol]: {desk}},
+      {transferList: isOwnMemory ? [bytes.buffer] : []},
+    );
   };
   const runQuick = async task => {
     // Always the same thread, which keeps the stable's database open.

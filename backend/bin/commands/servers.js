@@ -2,6 +2,7 @@ import {resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
 
 import {takeRestoreNotice} from '../../services/backup.js';
+import {prepareLatestDesks} from '../../services/desk/preparing.js';
 import {checkSnapshot} from '../../services/publish.js';
 import {DEMO_FOLDER, dataCommand} from '../dataFolder.js';
 import {closeOnSignal, findFreePort, parsePort} from '../listening.js';
@@ -26,11 +27,13 @@ const serve = async ({data, port, host, trustProxy, app: withApp}) => {
   if (withApp) {
     requireBrowserApp(BROWSER_APP);
   }
-  const {buildServer} = await import('../../routes/server.js');
   const {openRelay} = await import('../../services/relay.js');
   const {startThreads} = await import('../../threads/pools.js');
 
   const relay = openRelay({dataDir: data, mail, mediaQuota, startThreads});
+  prepareLatestDesks(relay);
+  // The threads start while the routes load.
+  const {buildServer} = await import('../../routes/server.js');
   const app = buildServer(relay, {logLevel: 'info', trustProxy});
   if (withApp) {
     app.register(browserAppRoutes, {folder: BROWSER_APP});

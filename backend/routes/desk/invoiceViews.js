@@ -1,6 +1,5 @@
 import {showAmount, showCount, showDay, showFirst, showRate} from './format.js';
 import {amountTile, countTile} from './tiles.js';
-import {endOfMonthBefore, utcToday} from '../../../contract/days.js';
 import {daysText} from '../../../contract/dayText.js';
 import {
   billedRateOf,
@@ -11,9 +10,6 @@ import {
 export const INVOICES = '/desk/invoices';
 export const INVOICES_A_PAGE = 100;
 const HORSES_NAMED = 2;
-
-/** The day through which Invoices opens. */
-export const usualLastDay = () => endOfMonthBefore(utcToday());
 
 export const linkTo = (path, query) =>
   `${INVOICES}${path}?${new URLSearchParams(query)}`;

@@ -16,11 +16,11 @@ import {
   runPath,
   sheetView,
   totalsView,
-  usualLastDay,
 } from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
 import {catchRefusal} from './pages.js';
 import {utcToday} from '../../../contract/days.js';
+import {usualLastDay} from '../../services/desk/days.js';
 import {Refusal} from '../../services/refusal.js';
 
 const TITLE = 'Invoice the owners';

@@ -1,6 +1,7 @@
 import {checkView} from './listCheckView.js';
 import {catchRefusal} from './pages.js';
 import {BYTE_LIMITS} from '../../../contract/limits.js';
+import {prepareDesks} from '../../services/desk/preparing.js';
 import {
   fileRefusal,
   sheetRefusal,
@@ -83,6 +84,7 @@ export const uploadRoutes = async (app, {relay, list, uploads, showList}) => {
     });
     if (outcome.isLoaded) {
       uploads.drop(user.serial, list, upload.id);
+      prepareDesks(relay, [user.serial]);
       return reply.goTo(
         listPath,
         `Loaded: ${describeCounts(

@@ -1,8 +1,10 @@
 import {exportView} from './exportWords.js';
 import {showDay} from './format.js';
-import {INVOICES, jobRunner, linkTo, usualLastDay} from './invoiceViews.js';
+import {INVOICES, linkTo} from './invoiceViews.js';
 import {pageRange, pagerView} from './pager.js';
 import {waitingTiles} from './tiles.js';
+import {usualLastDay} from '../../services/desk/days.js';
+import {prepareDesks} from '../../services/desk/preparing.js';
 
 const EXPORTS_PER_PAGE = 5;
 const LINES_PER_PAGE = 100;
@@ -63,6 +65,10 @@ export const overviewRoutes = async (app, {relay}) => {
     const {user, settings} = request;
     const range = pageRange(request, EXPORTS_PER_PAGE);
     const isProgram = settings.office === 'program';
+    if (!isProgram) {
+      // Invoices is most often the next page.
+      prepareDesks(relay, [user.serial]);
+    }
     const {exports, total} = await relay.run(
       user.serial,
       'readExportSummaries',
@@ -72,12 +78,6 @@ export const overviewRoutes = async (app, {relay}) => {
       !isProgram &&
       range.offset === 0 &&
       (await relay.run(user.serial, 'readProgress', {}));
-    if (progress?.waiting?.count > 0) {
-      // Invoices is most often the next page, and a large stable's takes a moment.
-      jobRunner(relay)(request, 'preparePreview', {
-        through: usualLastDay(),
-      }).catch(error => request.log.warn(error));
-    }
     return reply.page('overview', {
       title: 'Overview',
       isProgram,

@@ -1,3 +1,4 @@
+import {endOfMonthBefore, utcToday} from '../../../contract/days.js';
 import {findEntryProblems} from '../../../contract/entries.js';
 import {refuseProblems} from '../refusal.js';
 
@@ -11,3 +12,6 @@ export const requireDay = (field, label, date) => {
     ]);
   }
 };
+
+/** The day through which Invoices opens. */
+export const usualLastDay = () => endOfMonthBefore(utcToday());

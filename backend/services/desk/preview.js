@@ -1,4 +1,5 @@
 import {textOf} from './books.js';
+import {usualLastDay} from './days.js';
 import {explainHold} from './heldBack.js';
 import {withLines} from './invoiceLines.js';
 import {listInvoices, postingsFor} from './invoices.js';
@@ -6,6 +7,7 @@ import {listChangedParts} from './rebills.js';
 import {planRun} from './runPlan.js';
 import {groupBy} from '../../../contract/groups.js';
 import {findRecords} from '../../database/records.js';
+import {findOfficeKind} from '../../database/settings.js';
 import {untilChanged} from '../../database/untilChanged.js';
 import {listLikelyDoubles} from '../../database/waiting.js';
 
@@ -51,10 +53,13 @@ const readPreview = untilChanged((db, through) => {
   };
 });
 
-/** Works a preview out before it is asked for. */
-export const preparePreview = (db, {through}) => {
-  db.read(() => readPreview(db, through));
-};
+/** Works out the usual preview before it is asked for. */
+export const preparePreview = db =>
+  db.read(() => {
+    if (findOfficeKind(db) === 'desk') {
+      readPreview(db, usualLastDay());
+    }
+  });
 
 /**
  * What a run through this day would be: its head, a `range` of its `invoices` without
