@@ -9,3 +9,13 @@ export const groupBy = (members, keyOf) => {
   }
   return groups;
 };
+
+/** A stable sort by a text, and a quick one where many members have the same. */
+export const inOrderOf = (members, textOf) => {
+  const groups = groupBy(members, textOf);
+  const ordered = [];
+  for (const text of [...groups.keys()].sort()) {
+    groups.get(text).forEach(member => ordered.push(member));
+  }
+  return ordered;
+};

@@ -1,4 +1,5 @@
 import {WHOLE_RECORD, textAfter} from './recordRows.js';
+import {inOrderOf} from '../../contract/groups.js';
 
 export const addWaiting = (db, {chargeId, date, receivedAt, isRebill = 0}) =>
   db.run(
@@ -34,21 +35,16 @@ export const deleteWaitingThrough = (db, through, sparedIds) =>
 
 export const clearWaiting = db => db.run('DELETE FROM waiting');
 
-/** What waits with a date up to `through`, as `{waited, charge}`, oldest first. */
+/** What waits with a date up to `through`, as `{date, receivedAt, isRebill, charge}`, oldest first. */
 export const listWaiting = (db, through = '9999') => {
   // One piece of JSON is read several times quicker than its rows.
   const {entries} = db.get(
-    `SELECT concat('[', group_concat(concat('[', waiting.rowid, ',', json_quote(date), ',',
-       receivedAt, ',', isRebill, ',', charge, ']')), ']') AS entries
-     FROM waiting WHERE date <= ?`,
+    `SELECT concat('[', group_concat(concat('{"date":', json_quote(date), ',"receivedAt":', receivedAt,
+       ',"isRebill":', isRebill, ',"charge":', charge, '}')), ']') AS entries
+     FROM waiting NOT INDEXED WHERE date <= ?`,
     through,
   );
-  return JSON.parse(entries)
-    .sort((a, b) => (a[1] === b[1] ? a[0] - b[0] : a[1] < b[1] ? -1 : 1))
-    .map(([, date, receivedAt, isRebill, charge]) => ({
-      waited: {chargeId: charge.id, date, receivedAt, isRebill},
-      charge,
-    }));
+  return inOrderOf(JSON.parse(entries), ({date}) => date);
 };
 
 const LONGEST_NUMBER = 25;

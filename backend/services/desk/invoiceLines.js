@@ -1,4 +1,4 @@
-import {groupBy} from '../../../contract/groups.js';
+import {inOrderOf} from '../../../contract/groups.js';
 import {remember} from '../../../contract/remember.js';
 
 /**
@@ -36,10 +36,7 @@ const tabulate = ({invoices, postings}) => {
       }
     });
   };
-  const byHorse = groupBy(postings, ({charge}) => charge.horse);
-  for (const horse of [...byHorse.keys()].sort()) {
-    byHorse.get(horse).forEach(addLines);
-  }
+  inOrderOf(postings, ({charge}) => charge.horse).forEach(addLines);
   return {spans, subject, share, amount, charges, percents};
 };
 

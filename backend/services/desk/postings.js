@@ -68,17 +68,14 @@ export const planPostings = (db, {horses, owners}, through) => {
       .filter(({charge}) => charge.reverses)
       .map(({charge}) => String(charge.reverses)),
   );
-  const originals = new Map(
-    waiting
-      .filter(({charge}) => reversals.has(charge.id))
-      .map(entry => [entry.charge.id, entry]),
-  );
+  const paidInThisRun = new Map();
 
   const checked = outcome =>
     outcome.cause ? outcome : findFault(ownerIdsOf(outcome)) ?? outcome;
   const weigh = charge => checked(weighCharge(horses, charge));
 
-  const postCharge = ({charge, waited}) => {
+  const postCharge = waited => {
+    const {charge} = waited;
     const paid = waited.isRebill ? findBilledParts(db, charge.id) : [];
     const fresh = weigh(charge);
     if (fresh.weighed && wasInLostRun(waited)) {
@@ -94,9 +91,10 @@ export const planPostings = (db, {horses, owners}, through) => {
     return checked({lines: [...asCredits(paid), ...parts], parts});
   };
 
-  const postReversal = ({charge, waited}) => {
+  const postReversal = waited => {
+    const {charge} = waited;
     const id = String(charge.reverses);
-    const paid = originals.get(id)?.parts ?? findBilledParts(db, id);
+    const paid = paidInThisRun.get(id) ?? findBilledParts(db, id);
     if (wasInLostRun(waited)) {
       return NOTHING;
     }
@@ -117,14 +115,25 @@ export const planPostings = (db, {horses, owners}, through) => {
   };
 
   // Originals come first, since a reversal depends on what becomes of its own.
-  for (const entry of waiting.filter(({charge}) => !charge.reverses)) {
-    Object.assign(entry, postCharge(entry));
-  }
-  for (const entry of waiting.filter(({charge}) => charge.reverses)) {
-    Object.assign(entry, postReversal(entry));
-  }
-  return {
-    postings: waiting.filter(({cause}) => !cause),
-    held: waiting.filter(({cause}) => cause),
-  };
+  const outcomes = waiting.map(waited => {
+    const {id, reverses} = waited.charge;
+    const outcome = reverses ? null : postCharge(waited);
+    if (outcome?.parts) {
+      paidInThisRun.set(id, outcome.parts);
+    }
+    return outcome;
+  });
+  const postings = [];
+  const held = [];
+  waiting.forEach((waited, place) => {
+    const {charge} = waited;
+    const {cause, ownerId, lines, parts, amount, weighed} =
+      outcomes[place] ?? postReversal(waited);
+    if (cause) {
+      held.push({charge, cause, ownerId});
+    } else {
+      postings.push({waited, charge, lines, parts, amount, weighed});
+    }
+  });
+  return {postings, held};
 };
