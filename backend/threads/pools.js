@@ -3,7 +3,7 @@ import {crc32} from 'node:zlib';
 
 import Piscina from 'piscina';
 
-import {createDeskBalancer} from './balancer.js';
+import {shareThreads} from './sharing.js';
 import {KEPT_DESKS} from '../services/desk/preparing.js';
 import {Refusal} from '../services/refusal.js';
 import {DESK_JOBS, STABLE_JOBS} from '../services/stableJobs.js';
@@ -17,11 +17,12 @@ const MOST_THREADS = 8;
 // A thread takes a quarter of a second to start, so one stands by while another works.
 const LASTING_HEAVY_THREADS = 2;
 
-const startPool = (options, workerData) =>
+const startThread = (options, workerData) =>
   new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
     workerData,
     recordTiming: false,
+    maxThreads: 1,
     ...options,
   });
 
@@ -43,34 +44,30 @@ const unwrap = ({output, refusal, failure}) => {
 export const startThreads = folder => {
   const threads = Math.min(MOST_THREADS, Math.max(2, availableParallelism()));
   const quick = Array.from({length: threads}, () =>
-    startPool(
+    startThread(
       // Each of these would otherwise grow a nursery of 48 MB.
-      {
-        minThreads: 1,
-        maxThreads: 1,
-        resourceLimits: {maxYoungGenerationSizeMb: 12},
-      },
+      {minThreads: 1, resourceLimits: {maxYoungGenerationSizeMb: 12}},
       {folder, mostOpen: 256, cacheKilobytes: 128, waitMs: 20},
     ),
   );
-  const heavy = startPool(
-    {
-      minThreads: LASTING_HEAVY_THREADS,
-      maxThreads: threads,
-      idleTimeout: 5000,
-      loadBalancer: createDeskBalancer(),
-    },
-    {folder, mostOpen: 1, mostDesks: KEPT_DESKS},
-  );
+  const startHeavy = (length, options) =>
+    Array.from({length}, () =>
+      startThread(options, {folder, mostOpen: 1, mostDesks: KEPT_DESKS}),
+    );
+  const lasting = startHeavy(LASTING_HEAVY_THREADS, {minThreads: 1});
+  const spare = startHeavy(threads - lasting.length, {
+    minThreads: 0,
+    idleTimeout: 5000,
+  });
+  const withHeavyThread = shareThreads({lasting, spare});
   const inTurn = createTurns();
 
   const runHeavy = task => {
     const {bytes} = task.input;
     const isOwnMemory = bytes?.length > HEAVY_BODY_BYTES;
     const desk = task.job in DESK_JOBS ? task.serial : null;
-    return heavy.run(
-      {...task, [Piscina.queueOptionsSymbol]: {desk}},
-      {transferList: isOwnMemory ? [bytes.buffer] : []},
+    return withHeavyThread(desk, thread =>
+      thread.run(task, {transferList: isOwnMemory ? [bytes.buffer] : []}),
     );
   };
   const runQuick = async task => {
@@ -93,6 +90,9 @@ export const startThreads = folder => {
       const run = isHeavy ? runHeavy : runQuick;
       return unwrap(await inTurn(line, () => run({serial, job, input})));
     },
-    close: () => Promise.all([...quick, heavy].map(pool => pool.destroy())),
+    close: () =>
+      Promise.all(
+        [...quick, ...lasting, ...spare].map(thread => thread.destroy()),
+      ),
   };
 };
