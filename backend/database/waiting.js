@@ -25,14 +25,6 @@ export const deleteWaiting = (db, chargeIds) =>
     JSON.stringify(chargeIds),
   );
 
-/** All that `listWaiting` gives for this day, but for these charges. */
-export const deleteWaitingThrough = (db, through, sparedIds) =>
-  db.run(
-    'DELETE FROM waiting WHERE date <= ? AND chargeId NOT IN (SELECT value FROM json_each(?))',
-    through,
-    JSON.stringify(sparedIds),
-  );
-
 export const clearWaiting = db => db.run('DELETE FROM waiting');
 
 /** What waits with a date up to `through`, as `{date, receivedAt, isRebill, charge}`, oldest first. */

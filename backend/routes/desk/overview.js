@@ -65,7 +65,8 @@ export const overviewRoutes = async (app, {relay}) => {
     const {user, settings} = request;
     const range = pageRange(request, EXPORTS_PER_PAGE);
     const isProgram = settings.office === 'program';
-    if (!isProgram) {
+    const showsProgress = !isProgram && range.offset === 0;
+    if (showsProgress) {
       // Invoices is most often the next page.
       prepareDesks(relay, [user.serial]);
     }
@@ -75,9 +76,7 @@ export const overviewRoutes = async (app, {relay}) => {
       range,
     );
     const progress =
-      !isProgram &&
-      range.offset === 0 &&
-      (await relay.run(user.serial, 'readProgress', {}));
+      showsProgress && (await relay.run(user.serial, 'readProgress', {}));
     return reply.page('overview', {
       title: 'Overview',
       isProgram,

@@ -1,4 +1,4 @@
-import {listStables} from '../../database/accounts.js';
+import {listSerials} from '../../database/accounts.js';
 import {byLastWritten} from '../../database/stableFiles.js';
 
 // A large stable's preview takes ten times as long to work out as to show, so it is begun
@@ -18,7 +18,7 @@ export const prepareDesks = (relay, serials) =>
 
 /** For a relay that has just started. */
 export const prepareLatestDesks = relay => {
-  const serials = listStables(relay.db).map(({serial}) => serial);
+  const serials = listSerials(relay.db);
   const latest = byLastWritten(relay.stablesDir, serials).slice(0, KEPT_DESKS);
   return prepareDesks(relay, latest);
 };

@@ -11,11 +11,7 @@ import {
 } from '../../database/postings.js';
 import * as runs from '../../database/runs.js';
 import {storeSettings} from '../../database/settings.js';
-import {
-  addWaiting,
-  deleteWaiting,
-  deleteWaitingThrough,
-} from '../../database/waiting.js';
+import {addWaiting, deleteWaiting} from '../../database/waiting.js';
 import {claimOffice} from '../office.js';
 import {Refusal} from '../refusal.js';
 
@@ -67,10 +63,9 @@ export const createRun = (db, {through, fingerprint, createdBy = null}) =>
       invoices: listInvoices(plan, plan.ownerIds, postings),
     });
     insertPostings(db, number, postings);
-    deleteWaitingThrough(
+    deleteWaiting(
       db,
-      through,
-      plan.held.map(({charge}) => charge.id),
+      postings.map(({charge}) => charge.id),
     );
     storeSettings(db, {nextNumber: plan.head.lastNumber + 1});
     return number;

@@ -30,7 +30,7 @@ test('a stable that is run from the desk bills each charge once', async () => {
 });
 
 test('it fails when a run leaves its charges waiting', async () => {
-  jest.spyOn(waiting, 'deleteWaitingThrough').mockImplementation(() => {});
+  jest.spyOn(waiting, 'deleteWaiting').mockImplementation(() => {});
   await expect(simulate(relay, DESK_RUN)).rejects.toThrow(
     /lines do not add up|still owed/,
   );

@@ -77,53 +77,53 @@ export const writeFiles = (stem, run) => {
     share: noShare,
     amount,
   });
-  const listLines = (invoice, wants) => {
+  const invoices = run.invoices.map(invoice => {
     const lines = [];
-    eachLine(
-      invoice,
-      (subject, share, amount) =>
-        wants(amount) && lines.push({subject, share, amount}),
+    eachLine(invoice, (subject, share, amount) =>
+      lines.push({subject, share, amount}),
     );
-    return fitted(lines, makeLine);
-  };
-
-  const writeSide = (ownStem, suffix, wants) => {
-    const invoices = run.invoices
-      .map(invoice => ({invoice, lineCount: listLines(invoice, wants).length}))
+    return {number: invoice.number, owner: invoice.owner, lines};
+  });
+  const partsOf = (suffix, wants) =>
+    invoices
+      .map(({number, owner, lines}) => {
+        const own = fitted(lines.filter(wants), makeLine);
+        return {
+          number: number + suffix,
+          owner,
+          lines: own,
+          lineCount: own.length,
+        };
+      })
       .filter(({lineCount}) => lineCount > 0);
-    const addRows = ({invoice}) => {
-      const {number, owner} = invoice;
-      const start = file.keep(
-        csvOpening([
-          number + suffix,
-          asOneLine(owner.name),
-          ...dates,
-          null,
-          null,
-          memo,
-        ]),
-      );
-      for (const {subject, share, amount} of listLines(invoice, wants)) {
-        const digits = centDigits(amount);
-        file.add(start);
-        file.add(subject.text);
-        file.add(share);
-        file.add(quantity);
-        file.addDigits(digits);
-        file.add(comma);
-        file.addDigits(digits);
-        file.add(subject.end);
-      }
-    };
-    return writeBatches(ownStem, invoices, {
-      file,
-      headings: HEADINGS,
-      addRows,
-      ...LIMITS,
-    });
+
+  const addRows = ({number, owner, lines}) => {
+    const start = file.keep(
+      csvOpening([number, asOneLine(owner.name), ...dates, null, null, memo]),
+    );
+    for (const {subject, share, amount} of lines) {
+      const digits = centDigits(amount);
+      file.add(start);
+      file.add(subject.text);
+      file.add(share);
+      file.add(quantity);
+      file.addDigits(digits);
+      file.add(comma);
+      file.addDigits(digits);
+      file.add(subject.end);
+    }
   };
+  const layout = {file, headings: HEADINGS, addRows, ...LIMITS};
   return [
-    ...writeSide(stem, '', amount => amount >= 0),
-    ...writeSide(`${stem}-credits`, '-CR', amount => amount < 0),
+    ...writeBatches(
+      stem,
+      partsOf('', ({amount}) => amount >= 0),
+      layout,
+    ),
+    ...writeBatches(
+      `${stem}-credits`,
+      partsOf('-CR', ({amount}) => amount < 0),
+      layout,
+    ),
   ];
 };

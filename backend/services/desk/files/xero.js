@@ -1,10 +1,10 @@
 import {writeBatches} from './batches.js';
-import {createCellWriter, csvOpening} from '../csvPieces.js';
-import {centDigits, orderedDate} from './lineText.js';
+import {createRowAdder} from './csvLines.js';
+import {createCellWriter} from '../csvPieces.js';
+import {orderedDate} from './lineText.js';
 import {createTextOpener, textClosing} from './textCell.js';
 import {asOneLine} from '../../../../contract/characters.js';
 import {dayText} from '../../../../contract/dayText.js';
-import {walkLines} from '../invoiceLines.js';
 import {PieceWriter} from '../pieceWriter.js';
 
 const HEADINGS =
@@ -18,44 +18,26 @@ export const writeFiles = (stem, run) => {
     orderedDate(date, run.dateOrder),
   );
   const cellOf = createCellWriter();
-  const openText = createTextOpener();
   const file = new PieceWriter();
   const trailingBlanks = blanks(6).join();
-  const eachLine = walkLines(run, {
-    subjectOf: (charge, isCredit) => ({
-      text: file.keep(openText(charge, isCredit)),
-      end: file.keep(
-        `,,${cellOf(charge.accountCode)},${cellOf(
-          charge.taxType,
-        )},${trailingBlanks}\r\n`,
-      ),
-    }),
-    shareOf: percent => file.keep(`${textClosing(percent)},1,`),
+  const addRows = createRowAdder(file, run, {
+    textOf: createTextOpener(),
+    shareOf: percent => `${textClosing(percent)},1,`,
+    endOf: ({accountCode, taxType}) =>
+      `,,${cellOf(accountCode)},${cellOf(taxType)},${trailingBlanks}`,
   });
-  const addRows = invoice => {
-    const {name, email, address1, address2} = invoice.owner;
-    const start = file.keep(
-      csvOpening([
-        ...[name, email, address1, address2].map(text => asOneLine(text ?? '')),
-        ...blanks(6),
-        invoice.number,
-        reference,
-        ...dates,
-        null,
-      ]),
-    );
-    eachLine(invoice, ({text, end}, share, amount) => {
-      file.add(start);
-      file.add(text);
-      file.add(share);
-      file.addDigits(centDigits(amount));
-      file.add(end);
-    });
-  };
+  const startOf = ({number, owner: {name, email, address1, address2}}) => [
+    ...[name, email, address1, address2].map(text => asOneLine(text ?? '')),
+    ...blanks(6),
+    number,
+    reference,
+    ...dates,
+    null,
+  ];
   return writeBatches(stem, run.invoices, {
     file,
     headings: HEADINGS,
-    addRows,
+    addRows: invoice => addRows(invoice, startOf(invoice)),
     mostInvoices: 500,
   });
 };
